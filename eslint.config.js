@@ -1,0 +1,55 @@
+const expoConfig = require("eslint-config-expo/flat");
+const { defineConfig } = require("eslint/config");
+
+// Each layer, with the layers that it may import.
+const ALLOWED_IMPORTS = {
+  "index.tsx": ["Root.tsx", "device", "transfer"],
+  "Root.tsx": ["app", "views", "store", "components", "i18n", "models"],
+  app: ["views", "components", "i18n"],
+  views: ["components", "store", "stats", "transfer", "i18n", "models", "utils", "assets"],
+  components: ["assets", "utils"],
+  store: ["stats", "models", "utils"],
+  stats: ["models", "utils"],
+  transfer: ["models", "utils"],
+  device: ["models"],
+  i18n: [],
+  models: ["utils"],
+  utils: [],
+};
+const SOURCE_LAYERS = Object.keys(ALLOWED_IMPORTS);
+const ALL_LAYERS = [...SOURCE_LAYERS, "assets", "plugins", "dev", "test", "tools"];
+
+const zones = SOURCE_LAYERS.map((target) => ({
+  target,
+  from: ALL_LAYERS.filter((layer) => layer !== target && !ALLOWED_IMPORTS[target].includes(layer)),
+}));
+
+const MISSING_IN_HERMES = [
+  { property: "toSorted" },
+  { property: "groupBy" },
+  { object: "crypto" },
+  ...["Segmenter", "PluralRules", "RelativeTimeFormat", "ListFormat"].map((property) => ({
+    object: "Intl",
+    property,
+  })),
+].map((restriction) => ({ ...restriction, message: "Hermes does not implement this." }));
+
+module.exports = defineConfig([
+  { ignores: ["**/dist/", "**/.expo/", "android/", "ios/", "test-results/"] },
+  expoConfig,
+  {
+    files: ["**/*.ts", "**/*.tsx"],
+    rules: {
+      "@typescript-eslint/no-explicit-any": "error",
+      "@typescript-eslint/consistent-type-imports": "error",
+    },
+  },
+  {
+    files: SOURCE_LAYERS.map((layer) => (layer.endsWith(".tsx") ? layer : `${layer}/**`)),
+    rules: {
+      "import/no-restricted-paths": ["error", { zones }],
+      "import/no-cycle": ["error", { ignoreExternal: true }],
+      "no-restricted-properties": ["error", ...MISSING_IN_HERMES],
+    },
+  },
+]);
