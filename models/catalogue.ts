@@ -1,0 +1,121 @@
+import { memoizeByReference } from "../utils/memoize";
+import { type Result, createFailure } from "../utils/result";
+import { compareText, normalizeName, normalizeSearchText } from "../utils/text";
+import { type CatalogueItem, GEAR_FIELDS, type GearSlot, type ReferenceField } from "./entities";
+import { MAX_ITEMS_PER_LIST, MAX_TEXT_LENGTHS } from "./limits";
+import { type InputError, parseName } from "./validation";
+
+export const CATALOGUE_LISTS = ["rules", "stages", "weapons", "gear"] as const;
+export type CatalogueList = (typeof CATALOGUE_LISTS)[number];
+export type Catalogue = Record<CatalogueList, CatalogueItem[]>;
+
+// A reference field identifies an item's kind: its list and, for gear, its slot.
+export const LIST_BY_FIELD: Record<ReferenceField, CatalogueList> = {
+  ruleId: "rules",
+  stageId: "stages",
+  weaponId: "weapons",
+  headId: "gear",
+  clothingId: "gear",
+  shoesId: "gear",
+};
+
+export const FIELDS_BY_LIST: Record<CatalogueList, readonly ReferenceField[]> = {
+  rules: ["ruleId"],
+  stages: ["stageId"],
+  weapons: ["weaponId"],
+  gear: GEAR_FIELDS,
+};
+
+const SLOT_BY_FIELD: Partial<Record<ReferenceField, GearSlot>> = {
+  headId: "head",
+  clothingId: "clothing",
+  shoesId: "shoes",
+};
+
+export const getItemField = (list: CatalogueList, item: CatalogueItem): ReferenceField =>
+  item.slot ? `${item.slot}Id` : FIELDS_BY_LIST[list][0];
+
+export const createItem = (field: ReferenceField, id: string, name: string): CatalogueItem => {
+  const slot = SLOT_BY_FIELD[field];
+  return { id, name, archived: false, ...(slot && { slot }) };
+};
+
+const filterByField = (items: CatalogueItem[], field: ReferenceField) =>
+  items.filter((item) => item.slot === SLOT_BY_FIELD[field]);
+
+/** The items that `field` may refer to, archived ones included. */
+export const getFieldItems = (catalogue: Catalogue, field: ReferenceField): CatalogueItem[] =>
+  filterByField(catalogue[LIST_BY_FIELD[field]], field);
+
+const indexItemsById = memoizeByReference(
+  (items: CatalogueItem[]) => new Map(items.map((item) => [item.id, item])),
+);
+
+export const findItem = (items: CatalogueItem[], id: string | null): CatalogueItem | undefined =>
+  id === null ? undefined : indexItemsById(items).get(id);
+
+/** Returns undefined unless `id` is an item of the kind that `field` refers to. */
+export const findFieldItem = (catalogue: Catalogue, field: ReferenceField, id: string | null) => {
+  const item = findItem(catalogue[LIST_BY_FIELD[field]], id);
+  return item?.slot === SLOT_BY_FIELD[field] ? item : undefined;
+};
+
+export const getNameKey = memoizeByReference((item: CatalogueItem) => normalizeName(item.name));
+const getSearchKey = memoizeByReference((item: CatalogueItem) => normalizeSearchText(item.name));
+
+export const findItemByName = (catalogue: Catalogue, field: ReferenceField, name: string) => {
+  const nameKey = normalizeName(name);
+  return getFieldItems(catalogue, field).find((item) => getNameKey(item) === nameKey);
+};
+
+export const compareItemNames = (left: CatalogueItem, right: CatalogueItem): number =>
+  compareText(getSearchKey(left), getSearchKey(right));
+
+export const sortItemsByName = memoizeByReference((items: CatalogueItem[]) =>
+  [...items].sort(compareItemNames),
+);
+
+export const getSortedFieldItems = (catalogue: Catalogue, field: ReferenceField) =>
+  filterByField(sortItemsByName(catalogue[LIST_BY_FIELD[field]]), field);
+
+export const searchItems = (items: CatalogueItem[], query: string): CatalogueItem[] => {
+  const searchKey = normalizeSearchText(query);
+  return searchKey === "" ? items : items.filter((item) => getSearchKey(item).includes(searchKey));
+};
+
+export const parseItemName = (field: ReferenceField, text: string): Result<string, InputError> =>
+  parseName(text, MAX_TEXT_LENGTHS[LIST_BY_FIELD[field]]);
+
+const getRemainingCapacity = (catalogue: Catalogue, field: ReferenceField) =>
+  MAX_ITEMS_PER_LIST - catalogue[LIST_BY_FIELD[field]].length;
+
+export const parseNewItemName = (
+  catalogue: Catalogue,
+  field: ReferenceField,
+  text: string,
+): Result<string, InputError> => {
+  if (findItemByName(catalogue, field, text)) return createFailure({ code: "duplicateName" });
+  if (getRemainingCapacity(catalogue, field) <= 0) {
+    return createFailure({ code: "listFull", max: MAX_ITEMS_PER_LIST });
+  }
+  return parseItemName(field, text);
+};
+
+/** Splits `text` at line ends and tabs into the names that can be added, and counts the rest. */
+export const parseNameList = (catalogue: Catalogue, field: ReferenceField, text: string) => {
+  const nameKeys = new Set(getFieldItems(catalogue, field).map(getNameKey));
+  const names: string[] = [];
+  const skippedCounts = { duplicateName: 0, tooLong: 0, listFull: 0 };
+  for (const entry of text.split(/[\r\n\t]+/).filter((line) => line.trim() !== "")) {
+    const name = parseItemName(field, entry);
+    const nameKey = normalizeName(entry);
+    if (!name.ok) skippedCounts.tooLong++;
+    else if (nameKeys.has(nameKey)) skippedCounts.duplicateName++;
+    else if (names.length >= getRemainingCapacity(catalogue, field)) skippedCounts.listFull++;
+    else {
+      nameKeys.add(nameKey);
+      names.push(name.value);
+    }
+  }
+  return { names, skippedCounts };
+};

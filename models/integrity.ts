@@ -1,0 +1,92 @@
+import { CATALOGUE_LISTS, findFieldItem, getNameKey } from "./catalogue";
+import { type Documents, findActivePreset, findPlayer } from "./database";
+import { REFERENCE_FIELDS, type References } from "./entities";
+
+// The rules between entities. Backups, stored data and every change are held to them.
+
+export interface IntegrityViolation {
+  code: "duplicateValue" | "brokenReference" | "missingFirstPlayer";
+  /** The location of the value, such as ["presets", 2, "weaponId"]. */
+  path: (string | number)[];
+}
+
+interface OwnedEntity extends Partial<References> {
+  playerId: string;
+  secondStageId?: string | null;
+}
+
+/** The name of the first field of `entity` that refers to no entity of the right kind. */
+export const findBrokenField = (documents: Documents, entity: OwnedEntity): string | undefined => {
+  if (!findPlayer(documents, entity.playerId)) return "playerId";
+  if (entity.secondStageId && !findFieldItem(documents, "stageId", entity.secondStageId)) {
+    return "secondStageId";
+  }
+  return REFERENCE_FIELDS.find((field) => {
+    const id = entity[field];
+    return id && !findFieldItem(documents, field, id);
+  });
+};
+
+const findDuplicateIndex = (values: unknown[]): number => {
+  const seenValues = new Set<unknown>();
+  return values.findIndex((value) => {
+    const isDuplicate = seenValues.has(value);
+    seenValues.add(value);
+    return isDuplicate;
+  });
+};
+
+const findDuplicateValue = (documents: Documents): IntegrityViolation | undefined => {
+  const { players, presets, currentSetups } = documents;
+  const uniqueColumns = [
+    { list: "players", field: "id", values: players.map((player) => player.id) },
+    { list: "players", field: "slot", values: players.map((player) => player.slot) },
+    { list: "presets", field: "id", values: presets.map((preset) => preset.id) },
+    {
+      list: "currentSetups",
+      field: "playerId",
+      values: currentSetups.map((setup) => setup.playerId),
+    },
+    ...CATALOGUE_LISTS.flatMap((list) => [
+      { list, field: "id", values: documents[list].map((item) => item.id) },
+      {
+        list,
+        field: "name",
+        values: documents[list].map((item) => `${item.slot}:${getNameKey(item)}`),
+      },
+    ]),
+  ];
+  for (const { list, field, values } of uniqueColumns) {
+    const index = findDuplicateIndex(values);
+    if (index >= 0) return { code: "duplicateValue", path: [list, index, field] };
+  }
+  return undefined;
+};
+
+const findBrokenPath = (documents: Documents): IntegrityViolation["path"] | undefined => {
+  if (!findPlayer(documents, documents.appState.activePlayerId)) {
+    return ["appState", "activePlayerId"];
+  }
+  for (const [index, player] of documents.players.entries()) {
+    if (player.activePresetId !== null && !findActivePreset(documents, player)) {
+      return ["players", index, "activePresetId"];
+    }
+  }
+  for (const list of ["currentSetups", "presets"] as const) {
+    for (const [index, entity] of documents[list].entries()) {
+      const field = findBrokenField(documents, entity);
+      if (field) return [list, index, field];
+    }
+  }
+  return undefined;
+};
+
+export const findIntegrityViolation = (documents: Documents): IntegrityViolation | undefined => {
+  if (!documents.players.some((player) => player.slot === 1)) {
+    return { code: "missingFirstPlayer", path: ["players"] };
+  }
+  const duplicate = findDuplicateValue(documents);
+  if (duplicate) return duplicate;
+  const path = findBrokenPath(documents);
+  return path && { code: "brokenReference", path };
+};

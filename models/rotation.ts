@@ -1,0 +1,13 @@
+import type { Rotation } from "./entities";
+
+export const EMPTY_ROTATION: Rotation = { ruleId: null, stageId: null, secondStageId: null };
+
+/** The distinct stages of `rotation`: none, one or two. */
+export const getRotationStageIds = ({ stageId, secondStageId }: Rotation): string[] =>
+  Array.from(new Set([stageId, secondStageId])).filter((id) => id !== null);
+
+/** Ensures that `secondStageId` is set only beside a different `stageId`. */
+export const normalizeRotation = (rotation: Rotation): Rotation => {
+  const [stageId = null, secondStageId = null] = getRotationStageIds(rotation);
+  return { ruleId: rotation.ruleId, stageId, secondStageId };
+};

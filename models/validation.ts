@@ -1,0 +1,32 @@
+import { type Result, createFailure, createSuccess } from "../utils/result";
+import { isWithinLength, parseWholeNumber } from "../utils/text";
+import { MAX_TEXT_LENGTHS, MAX_TIMESTAMP, MIN_TIMESTAMP } from "./limits";
+
+// The rules for single values, shared by forms and file readers.
+
+export type InputError =
+  | { code: "required" | "duplicateName" | "futureTime" }
+  | { code: "tooLong" | "outOfRange" | "listFull"; max: number };
+
+export const parseName = (text: string, maxLength: number): Result<string, InputError> => {
+  const name = text.trim();
+  if (name === "") return createFailure({ code: "required" });
+  if (!isWithinLength(name, maxLength)) return createFailure({ code: "tooLong", max: maxLength });
+  return createSuccess(name);
+};
+
+export const parseNote = (text: string): Result<string | null, InputError> =>
+  text.trim() === "" ? createSuccess(null) : parseName(text, MAX_TEXT_LENGTHS.note);
+
+/** Blank text is null, never 0. */
+export const parseOptionalNumber = (
+  text: string,
+  max: number,
+): Result<number | null, InputError> => {
+  if (text.trim() === "") return createSuccess(null);
+  const value = parseWholeNumber(text, max);
+  return value === undefined ? createFailure({ code: "outOfRange", max }) : createSuccess(value);
+};
+
+export const isValidTimestamp = (value: unknown): value is number =>
+  typeof value === "number" && value >= MIN_TIMESTAMP && value <= MAX_TIMESTAMP;

@@ -1,0 +1,52 @@
+import dayjs from "dayjs";
+
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+/** Epoch milliseconds. `start` is inclusive and `end` is exclusive. */
+export interface TimeRange {
+  start: number;
+  end: number;
+}
+
+export const CALENDAR_UNITS = ["day", "week", "month"] as const;
+export type CalendarUnit = (typeof CALENDAR_UNITS)[number];
+
+/** The local weekday of `time`, from 0 for Monday to 6 for Sunday. */
+export const getWeekdayIndex = (time: number): number => (new Date(time).getDay() + 6) % 7;
+
+/**
+ * The local day, week (from Monday) or month that contains `time`. This runs for every day of a
+ * history, so it uses `Date`, which is ten times faster than dayjs on Hermes.
+ */
+export const getCalendarRange = (time: number, unit: CalendarUnit): TimeRange => {
+  const date = new Date(time);
+  const year = date.getFullYear();
+  const month = date.getMonth();
+  if (unit === "month") {
+    return { start: new Date(year, month).getTime(), end: new Date(year, month + 1).getTime() };
+  }
+  const firstDay = date.getDate() - (unit === "week" ? getWeekdayIndex(time) : 0);
+  const dayCount = unit === "week" ? 7 : 1;
+  return {
+    start: new Date(year, month, firstDay).getTime(),
+    end: new Date(year, month, firstDay + dayCount).getTime(),
+  };
+};
+
+export const getDayStart = (time: number): number => getCalendarRange(time, "day").start;
+
+/** The start of the local day that is `dayCount` calendar days after the day of `time`. */
+export const addDays = (time: number, dayCount: number): number =>
+  getDayStart(dayjs(time).hour(12).add(dayCount, "day").valueOf());
+
+export const setTimeOfDay = (time: number, hour: number, minute = 0): number =>
+  new Date(time).setHours(hour, minute, 0, 0);
+
+/** The local date of `time` as YYYY-MM-DD. */
+export const formatIsoDate = (time: number): string => dayjs(time).format("YYYY-MM-DD");
+
+/** The local time of `time` in ISO 8601, with its UTC offset. */
+export const formatLocalIsoTime = (time: number): string =>
+  dayjs(time).format(time % 1000 === 0 ? "YYYY-MM-DDTHH:mm:ssZ" : "YYYY-MM-DDTHH:mm:ss.SSSZ");
