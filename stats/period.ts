@@ -1,0 +1,33 @@
+import { type TimeRange, addDays, getDayStart } from "../utils/calendar";
+
+export const RELATIVE_PERIODS = ["today", "last7Days", "last30Days", "all"] as const;
+export type RelativePeriod = (typeof RELATIVE_PERIODS)[number];
+
+/** Both days are included. Each is given as any time within that local day. */
+export interface CustomPeriod {
+  firstDay: number;
+  lastDay: number;
+}
+
+export type Period = RelativePeriod | CustomPeriod;
+
+export const ALL_TIME: TimeRange = { start: -Infinity, end: Infinity };
+
+const DAY_COUNTS = { today: 1, last7Days: 7, last30Days: 30 };
+
+export const getPeriodRange = (period: Period, now: number): TimeRange => {
+  if (period === "all") return ALL_TIME;
+  if (typeof period === "object") {
+    return { start: getDayStart(period.firstDay), end: addDays(period.lastDay, 1) };
+  }
+  return { start: addDays(now, 1 - DAY_COUNTS[period]), end: addDays(now, 1) };
+};
+
+/** The days of `range` that also belong to `period`. */
+export const intersectPeriod = (period: Period, range: TimeRange, now: number): CustomPeriod => {
+  const { start, end } = getPeriodRange(period, now);
+  return {
+    firstDay: Math.max(start, range.start),
+    lastDay: getDayStart(Math.min(end, range.end) - 1),
+  };
+};

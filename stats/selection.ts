@@ -1,0 +1,80 @@
+import type { Match } from "../models/entities";
+import { type MatchPage, getRowCount, readMatch } from "../models/matchPage";
+import type { TimeRange } from "../utils/calendar";
+import { findPartitionIndex } from "../utils/collections";
+import { memoizeByValue } from "../utils/memoize";
+
+/** Some rows of a page, in ascending order. Never empty. */
+export interface PageSlice {
+  page: MatchPage;
+  rows: readonly number[];
+}
+
+/** A subset of a history, oldest first. Every statistic takes one as its input. */
+export type MatchSelection = readonly PageSlice[];
+
+const getRowSequence = memoizeByValue((length: number) => Array.from({ length }, (_, row) => row));
+
+export const selectAllMatches = (pages: readonly MatchPage[]): MatchSelection =>
+  pages.map((page) => ({ page, rows: getRowSequence(getRowCount(page)) }));
+
+/** Finds the matches of `history` within `range` by binary search. */
+export const selectTimeRange = (
+  history: readonly MatchPage[],
+  { start, end }: TimeRange,
+): MatchSelection => {
+  const pages = history.slice(
+    findPartitionIndex(history, (page) => page.playedAt[getRowCount(page) - 1] >= start),
+    findPartitionIndex(history, (page) => page.playedAt[0] >= end),
+  );
+  return selectAllMatches(pages)
+    .map(({ page, rows }, index) => {
+      if (index > 0 && index < pages.length - 1) return { page, rows };
+      const startRow = findPartitionIndex(page.playedAt, (time) => time >= start);
+      const endRow = findPartitionIndex(page.playedAt, (time) => time >= end);
+      return { page, rows: rows.slice(startRow, endRow) };
+    })
+    .filter((slice) => slice.rows.length > 0);
+};
+
+/** Up to `limit` matches of `selection`, newest first. */
+export const listNewestMatches = (selection: MatchSelection, limit: number): Match[] => {
+  const matches: Match[] = [];
+  for (let index = selection.length - 1; index >= 0 && matches.length < limit; index--) {
+    const { page, rows } = selection[index];
+    const newestRows = rows.slice(matches.length - limit).reverse();
+    for (const row of newestRows) matches.push(readMatch(page, row));
+  }
+  return matches;
+};
+
+export interface TimeBucket<Range extends TimeRange> {
+  range: Range;
+  selection: PageSlice[];
+}
+
+/** Splits `selection` into the ranges of `getRange`, which is called once per non-empty range. */
+export const splitByTime = <Range extends TimeRange>(
+  selection: MatchSelection,
+  getRange: (time: number) => Range,
+): TimeBucket<Range>[] => {
+  const buckets: TimeBucket<Range>[] = [];
+  let bucket: TimeBucket<Range> | undefined;
+  for (const { page, rows } of selection) {
+    const { playedAt } = page;
+    let startIndex = 0;
+    while (startIndex < rows.length) {
+      const time = playedAt[rows[startIndex]];
+      if (!bucket || time >= bucket.range.end) {
+        bucket = { range: getRange(time), selection: [] };
+        buckets.push(bucket);
+      }
+      const rangeEnd = bucket.range.end;
+      let endIndex = startIndex + 1;
+      while (endIndex < rows.length && playedAt[rows[endIndex]] < rangeEnd) endIndex++;
+      bucket.selection.push({ page, rows: rows.slice(startIndex, endIndex) });
+      startIndex = endIndex;
+    }
+  }
+  return buckets;
+};
