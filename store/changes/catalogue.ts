@@ -1,0 +1,84 @@
+import { type PayloadAction, original } from "@reduxjs/toolkit";
+import { LIST_BY_FIELD, findFieldItem } from "../../models/catalogue";
+import { type Database, getAllPages } from "../../models/database";
+import type { CatalogueItem, ReferenceField } from "../../models/entities";
+import { MAX_ITEMS_PER_LIST } from "../../models/limits";
+import { collectReferencedIds, replaceReference } from "../../models/matchHistory";
+import { normalizeRotation } from "../../models/rotation";
+
+export interface ItemKey {
+  field: ReferenceField;
+  id: string;
+}
+
+const requireItemIndex = (draft: Database, { field, id }: ItemKey): number => {
+  const database = original(draft);
+  const item = findFieldItem(database, field, id);
+  if (!item) throw new Error(`No catalogue item for field ${field} has id ${id}`);
+  return database[LIST_BY_FIELD[field]].indexOf(item);
+};
+
+const requireItem = (draft: Database, key: ItemKey): CatalogueItem =>
+  draft[LIST_BY_FIELD[key.field]][requireItemIndex(draft, key)];
+
+/** Points the presets and setups that refer to the item at `targetId` instead. */
+const redirectDefaults = (draft: Database, { field, id }: ItemKey, targetId: string | null) => {
+  if (field !== "ruleId" && field !== "stageId") {
+    for (const preset of draft.presets) if (preset[field] === id) preset[field] = targetId;
+    return;
+  }
+  for (const setup of draft.currentSetups) {
+    if (setup[field] === id) setup[field] = targetId;
+    if (field === "stageId" && setup.secondStageId === id) setup.secondStageId = targetId;
+    Object.assign(setup, normalizeRotation(setup));
+  }
+};
+
+export const catalogueReducers = {
+  itemsAdded(
+    draft: Database,
+    { payload }: PayloadAction<{ field: ReferenceField; items: CatalogueItem[] }>,
+  ) {
+    const list = LIST_BY_FIELD[payload.field];
+    const items = original(draft)[list].concat(payload.items);
+    if (items.length > MAX_ITEMS_PER_LIST) {
+      throw new RangeError(`List ${list} would have ${items.length} items > ${MAX_ITEMS_PER_LIST}`);
+    }
+    draft[list] = items;
+  },
+
+  itemRenamed(draft: Database, { payload }: PayloadAction<ItemKey & { name: string }>) {
+    requireItem(draft, payload).name = payload.name;
+  },
+
+  itemArchived(draft: Database, { payload }: PayloadAction<ItemKey>) {
+    requireItem(draft, payload).archived = true;
+  },
+
+  itemRestored(draft: Database, { payload }: PayloadAction<ItemKey>) {
+    requireItem(draft, payload).archived = false;
+  },
+
+  itemDeleted(draft: Database, { payload }: PayloadAction<ItemKey>) {
+    const { field, id } = payload;
+    if (collectReferencedIds(getAllPages(original(draft)), [field]).has(id)) {
+      throw new Error(`Item ${id} cannot be deleted while field ${field} of a match refers to it`);
+    }
+    draft[LIST_BY_FIELD[field]].splice(requireItemIndex(draft, payload), 1);
+    redirectDefaults(draft, payload, null);
+  },
+
+  /** Moves every reference from the item to `targetId`, and archives the item. */
+  itemMerged(draft: Database, { payload }: PayloadAction<ItemKey & { targetId: string }>) {
+    const { field, id, targetId } = payload;
+    if (id === targetId) throw new Error(`Item ${id} cannot be merged into itself`);
+    const source = requireItem(draft, payload);
+    // Merging an item that is in use must not leave it hidden from the pickers under both names.
+    requireItem(draft, { field, id: targetId }).archived &&= source.archived;
+    source.archived = true;
+    redirectDefaults(draft, payload, targetId);
+    for (const [playerId, history] of Object.entries(original(draft).histories)) {
+      draft.histories[playerId] = replaceReference(history, field, id, targetId);
+    }
+  },
+};

@@ -1,0 +1,23 @@
+import { type PayloadAction, createSlice } from "@reduxjs/toolkit";
+import { type Database, EMPTY_DATABASE } from "../../models/database";
+import { catalogueReducers } from "./catalogue";
+import { matchReducers } from "./matches";
+import { playerReducers } from "./players";
+import { presetReducers } from "./presets";
+
+/** The database with the change that is being written. redux-persist observes it; screens do not. */
+export const stagedSlice = createSlice({
+  name: "staged",
+  initialState: EMPTY_DATABASE,
+  reducers: {
+    ...playerReducers,
+    ...catalogueReducers,
+    ...presetReducers,
+    ...matchReducers,
+    databaseReplaced: (_draft, { payload: database }: PayloadAction<Database>) => database,
+  },
+});
+
+/** Creators of every kind of change. Pass the result to `commitChange`. */
+export const changes = stagedSlice.actions;
+export type Change = ReturnType<(typeof changes)[keyof typeof changes]>;

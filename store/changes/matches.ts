@@ -1,0 +1,58 @@
+import { type PayloadAction, original } from "@reduxjs/toolkit";
+import { type Database, getHistory } from "../../models/database";
+import type { Match, Preset } from "../../models/entities";
+import { findBrokenField } from "../../models/integrity";
+import { type MatchHistory, insertMatch, removeMatch } from "../../models/matchHistory";
+import { addActivePreset } from "./presets";
+
+export type MatchKey = Pick<Match, "id" | "playerId">;
+
+// Histories are read from `original(draft)`, so that Immer creates no proxies for their pages.
+
+const setHistory = (draft: Database, playerId: string, history: MatchHistory) => {
+  if (history.length === 0) {
+    delete draft.histories[playerId];
+    return;
+  }
+  // Its pages are already frozen, and Immer does not traverse a frozen array.
+  Object.freeze(history);
+  draft.histories[playerId] = history;
+};
+
+const assertValidReferences = (database: Database, match: Match) => {
+  const field = findBrokenField(database, match);
+  if (field) throw new Error(`Field ${field} of match ${match.id} is a broken reference`);
+};
+
+export const matchReducers = {
+  /** `preset`, if given, is added and activated in the same commit. */
+  matchAdded(draft: Database, { payload }: PayloadAction<{ match: Match; preset?: Preset }>) {
+    const { match, preset } = payload;
+    const database = original(draft);
+    assertValidReferences(database, match);
+    setHistory(draft, match.playerId, insertMatch(getHistory(database, match.playerId), match));
+    if (preset) addActivePreset(draft, preset);
+  },
+
+  matchEdited(
+    draft: Database,
+    { payload }: PayloadAction<{ match: Match; previousPlayerId: string }>,
+  ) {
+    const { match, previousPlayerId } = payload;
+    const database = original(draft);
+    assertValidReferences(database, match);
+    const previousHistory = getHistory(database, previousPlayerId);
+    const remainingHistory = removeMatch(previousHistory, match.id);
+    if (remainingHistory === previousHistory) {
+      throw new Error(`Player ${previousPlayerId} has no match ${match.id}`);
+    }
+    const targetHistory =
+      match.playerId === previousPlayerId ? remainingHistory : getHistory(database, match.playerId);
+    setHistory(draft, previousPlayerId, remainingHistory);
+    setHistory(draft, match.playerId, insertMatch(targetHistory, match));
+  },
+
+  matchDeleted(draft: Database, { payload: { id, playerId } }: PayloadAction<MatchKey>) {
+    setHistory(draft, playerId, removeMatch(getHistory(original(draft), playerId), id));
+  },
+};

@@ -1,0 +1,55 @@
+import type { PayloadAction } from "@reduxjs/toolkit";
+import { type Database, findPlayer, sortPlayers } from "../../models/database";
+import type { CurrentSetup, Player } from "../../models/entities";
+
+export const requirePlayer = (draft: Database, playerId: string): Player => {
+  const player = findPlayer(draft, playerId);
+  if (!player) throw new Error(`No player has playerId ${playerId}`);
+  return player;
+};
+
+const setFormExpanded = (draft: Database, playerId: string, isExpanded: boolean) => {
+  const otherIds = draft.preferences.expandedFormPlayerIds.filter((id) => id !== playerId);
+  draft.preferences.expandedFormPlayerIds = isExpanded ? [...otherIds, playerId] : otherIds;
+};
+
+export const playerReducers = {
+  playersAdded(draft: Database, { payload: players }: PayloadAction<Player[]>) {
+    draft.players = sortPlayers([...draft.players, ...players]);
+    draft.appState.activePlayerId ??= draft.players[0].id;
+  },
+
+  playerRenamed(draft: Database, { payload }: PayloadAction<Pick<Player, "id" | "name">>) {
+    requirePlayer(draft, payload.id).name = payload.name;
+  },
+
+  playerActivated(draft: Database, { payload: playerId }: PayloadAction<string>) {
+    draft.appState.activePlayerId = requirePlayer(draft, playerId).id;
+  },
+
+  playerRemoved(draft: Database, { payload: playerId }: PayloadAction<string>) {
+    if (requirePlayer(draft, playerId).slot === 1) {
+      throw new Error(`Player ${playerId} is in slot 1, which cannot be removed`);
+    }
+    draft.players = draft.players.filter((player) => player.id !== playerId);
+    draft.presets = draft.presets.filter((preset) => preset.playerId !== playerId);
+    draft.currentSetups = draft.currentSetups.filter((setup) => setup.playerId !== playerId);
+    delete draft.histories[playerId];
+    setFormExpanded(draft, playerId, false);
+    if (draft.appState.activePlayerId === playerId) {
+      draft.appState.activePlayerId = draft.players[0].id;
+    }
+  },
+
+  setupSaved(draft: Database, { payload: setup }: PayloadAction<CurrentSetup>) {
+    const otherSetups = draft.currentSetups.filter((other) => other.playerId !== setup.playerId);
+    draft.currentSetups = [...otherSetups, setup];
+  },
+
+  formExpansionChanged(
+    draft: Database,
+    { payload }: PayloadAction<{ playerId: string; isExpanded: boolean }>,
+  ) {
+    setFormExpanded(draft, payload.playerId, payload.isExpanded);
+  },
+};

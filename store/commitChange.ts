@@ -1,0 +1,43 @@
+import type { Database } from "../models/database";
+import { findIntegrityViolation } from "../models/integrity";
+import type { ProgressListener } from "../utils/progress";
+import { type Change, changes } from "./changes";
+import { changeCommitted } from "./committedSlice";
+import { DOCUMENT_NAMES } from "./persistence/keys";
+import type { AppThunk } from "./types";
+
+/** Computes a change from the current database, which cannot change in the meantime. */
+export type ChangeBuilder = (database: Database) => Promise<Change>;
+
+const assertIntegrity = (previous: Database, next: Database) => {
+  const hasChangedDocuments = DOCUMENT_NAMES.some((name) => previous[name] !== next[name]);
+  if (!hasChangedDocuments || next.players.length === 0) return;
+  const violation = findIntegrityViolation(next);
+  if (violation) throw new Error(`Change causes ${violation.code} at ${violation.path.join(".")}`);
+};
+
+/**
+ * The only way to change the database. Resolves to true once the change is in storage and on
+ * screen, or to false with both as they were.
+ */
+export const commitChange =
+  (source: Change | ChangeBuilder, onProgress?: ProgressListener): AppThunk<Promise<boolean>> =>
+  (dispatch, getState, persistence) =>
+    persistence.enqueueTask(async () => {
+      const previous = getState().database;
+      let change: Change;
+      try {
+        change = typeof source === "function" ? await source(previous) : source;
+        dispatch(change);
+        assertIntegrity(previous, getState().staged);
+        await persistence.flushStaged(onProgress);
+      } catch {
+        // Without this, redux-persist would write the failed change along with the next one.
+        dispatch(changes.databaseReplaced(previous));
+        await persistence.flushStaged();
+        return false;
+      }
+      const { _persist, ...database } = getState().staged;
+      dispatch(changeCommitted({ database, change }));
+      return true;
+    });

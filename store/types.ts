@@ -1,0 +1,23 @@
+import type { ThunkAction, ThunkDispatch, UnknownAction } from "@reduxjs/toolkit";
+import type { PersistState } from "redux-persist";
+import type { Database } from "../models/database";
+import type { ProgressListener } from "../utils/progress";
+import type { browsingSlice } from "./browsingSlice";
+import type { UndoableMatch } from "./undoSlice";
+
+export interface RootState {
+  database: Database;
+  staged: Database & { _persist: PersistState };
+  undo: UndoableMatch | null;
+  browsing: ReturnType<typeof browsingSlice.reducer>;
+}
+
+export interface Persistence {
+  /** Runs `task` after every earlier task has settled. */
+  enqueueTask<Value>(task: () => Promise<Value>): Promise<Value>;
+  /** Writes the staged state, and rejects if the write fails. */
+  flushStaged(onProgress?: ProgressListener): Promise<void>;
+}
+
+export type AppThunk<Value> = ThunkAction<Value, RootState, Persistence, UnknownAction>;
+export type AppDispatch = ThunkDispatch<RootState, Persistence, UnknownAction>;
