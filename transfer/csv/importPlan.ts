@@ -1,0 +1,146 @@
+import {
+  CATALOGUE_LISTS,
+  type Catalogue,
+  FIELDS_BY_LIST,
+  createItem,
+  getFieldItems,
+  getNameKey,
+} from "../../models/catalogue";
+import { type Database, addMatches, countAllMatches } from "../../models/database";
+import {
+  type CatalogueItem,
+  type Match,
+  type PlayerSlot,
+  REFERENCE_FIELDS,
+  type ReferenceField,
+} from "../../models/entities";
+import type { FileError } from "../../models/fileErrors";
+import { MAX_IMPORTED_MATCHES, MAX_ITEMS_PER_LIST } from "../../models/limits";
+import { createRecord } from "../../utils/collections";
+import { memoizeByValue } from "../../utils/memoize";
+import { type ProgressListener, processInBatches, scaleProgress } from "../../utils/progress";
+import { type Result, createFailure, createSuccess } from "../../utils/result";
+import { normalizeName } from "../../utils/text";
+import { type MatchCandidate, dropKnownMatches } from "./knownMatches";
+import type { CsvMatch } from "./parseRecord";
+
+export interface ImportChoices {
+  /** The player for the rows of each slot. Rows whose slot has no entry are not imported. */
+  playerIdsBySlot: Map<PlayerSlot | null, string>;
+  keepsRepeats: boolean;
+}
+
+export interface ImportPlan {
+  newMatches: MatchCandidate[];
+  newItems: Catalogue;
+  /** The number of rows that are skipped because the database already has them. */
+  knownMatchCount: number;
+}
+
+/** Resolves names to the items of `field`, and creates an item for each unknown name. */
+const createItemResolver = (
+  catalogue: Catalogue,
+  field: ReferenceField,
+  createId: () => string,
+) => {
+  const items = new Map(getFieldItems(catalogue, field).map((item) => [getNameKey(item), item]));
+  const createdItems: CatalogueItem[] = [];
+  const resolveName = memoizeByValue((name: string | null) => {
+    if (name === null) return null;
+    let item = items.get(normalizeName(name));
+    if (!item) {
+      item = createItem(field, createId(), name);
+      items.set(getNameKey(item), item);
+      createdItems.push(item);
+    }
+    return item.id;
+  });
+  const listNewItems = (matches: MatchCandidate[]) => {
+    if (createdItems.length === 0) return [];
+    const usedIds = new Set(matches.map((match) => match[field]));
+    return createdItems.filter((item) => usedIds.has(item.id));
+  };
+  return { resolveName, listNewItems };
+};
+
+/** Works out what importing `rows` would add to `database`. */
+export const planImport = async (
+  database: Database,
+  rows: CsvMatch[],
+  choices: ImportChoices,
+  createId: () => string,
+  onProgress?: ProgressListener,
+): Promise<Result<ImportPlan, FileError>> => {
+  const resolvers = createRecord(REFERENCE_FIELDS, (field) =>
+    createItemResolver(database, field, createId),
+  );
+  const candidates: MatchCandidate[] = [];
+  const addCandidate = (row: CsvMatch) => {
+    const playerId = choices.playerIdsBySlot.get(row.playerSlot);
+    if (!playerId || (row.isRepeat && !choices.keepsRepeats)) return;
+    const ids = createRecord(REFERENCE_FIELDS, (field) =>
+      resolvers[field].resolveName(row.names[field]),
+    );
+    const { playedAt, dateOnly, outcome, note } = row;
+    // Rows without a stage were rejected when the file was read.
+    const stageId = ids.stageId as string;
+    candidates.push({
+      playerId,
+      playedAt,
+      dateOnly,
+      outcome,
+      ...ids,
+      stageId,
+      ...row.metrics,
+      note,
+    });
+  };
+  await processInBatches(rows, addCandidate, scaleProgress(onProgress, 0, 0.5));
+
+  const newMatches = await dropKnownMatches(
+    database,
+    candidates,
+    scaleProgress(onProgress, 0.5, 1),
+  );
+  if (countAllMatches(database) + newMatches.length > MAX_IMPORTED_MATCHES) {
+    return createFailure({ code: "tooManyMatches" });
+  }
+  const newItems = createRecord(CATALOGUE_LISTS, (list) =>
+    FIELDS_BY_LIST[list].flatMap((field) => resolvers[field].listNewItems(newMatches)),
+  );
+  if (
+    CATALOGUE_LISTS.some(
+      (list) => database[list].length + newItems[list].length > MAX_ITEMS_PER_LIST,
+    )
+  ) {
+    return createFailure({ code: "tooManyItems" });
+  }
+  const knownMatchCount = candidates.length - newMatches.length;
+  return createSuccess({ newMatches, newItems, knownMatchCount });
+};
+
+export const addPlannedItems = (catalogue: Catalogue, plan: ImportPlan): Catalogue =>
+  createRecord(CATALOGUE_LISTS, (list) => catalogue[list].concat(plan.newItems[list]));
+
+/** Returns `database` with the matches and items of `plan` added. */
+export const applyImportPlan = async (
+  database: Database,
+  plan: ImportPlan,
+  createId: () => string,
+  now: number,
+  onProgress?: ProgressListener,
+): Promise<Database> => {
+  const matches: Match[] = [];
+  const addMatch = (candidate: MatchCandidate, index: number) => {
+    // An increasing `createdAt` keeps the file's order among matches with the same `playedAt`.
+    const createdAt = now + index;
+    matches.push({ id: createId(), ...candidate, createdAt, updatedAt: createdAt });
+  };
+  await processInBatches(plan.newMatches, addMatch, scaleProgress(onProgress, 0, 0.3));
+  const histories = await addMatches(
+    database.histories,
+    matches,
+    scaleProgress(onProgress, 0.3, 1),
+  );
+  return { ...database, ...addPlannedItems(database, plan), histories };
+};

@@ -1,0 +1,149 @@
+import { parseItemName } from "../../models/catalogue";
+import {
+  METRICS,
+  type Metrics,
+  type Outcome,
+  PLAYER_SLOTS,
+  type PlayerSlot,
+  REFERENCE_FIELDS,
+  type ReferenceField,
+} from "../../models/entities";
+import { MAX_METRIC_VALUES } from "../../models/limits";
+import { getDateOnlyTimestamp } from "../../models/playedTime";
+import { isValidTimestamp, parseNote } from "../../models/validation";
+import { createRecord } from "../../utils/collections";
+import { memoizeByValue } from "../../utils/memoize";
+import { type Result, createFailure, createSuccess } from "../../utils/result";
+import { createExcerpt } from "../../utils/text";
+import { createTimestamp } from "../../utils/timestamp";
+import { parseNumberCell, parseOutcomeCell, unescapeTextCell } from "./cells";
+import { type DateCell, type DateOrder, parseClockCell } from "./dateCells";
+import type { CsvField } from "./headings";
+
+/** The cells of one row that feed a field. A field without a column has an empty cell. */
+export interface CsvRecord {
+  line: number;
+  cells: Record<CsvField, string>;
+  dateCell: DateCell | undefined;
+  hasExtraCells: boolean;
+  equalsEarlierRow: boolean;
+}
+
+/** A match with names in place of ids. */
+export interface CsvMatch {
+  playerSlot: PlayerSlot | null;
+  playedAt: number;
+  dateOnly: boolean;
+  outcome: Outcome;
+  names: Record<ReferenceField, string | null>;
+  metrics: Metrics;
+  note: string | null;
+  /** True if the row has a time of day and equals an earlier row in every cell. */
+  isRepeat: boolean;
+}
+
+export const REJECTION_REASONS = [
+  "draw",
+  "exemptedLoss",
+  "unknownOutcome",
+  "missingStage",
+  "invalidDate",
+  "invalidNumber",
+  "invalidSlot",
+  "textTooLong",
+  "extraCells",
+] as const;
+export type RejectionReason = (typeof REJECTION_REASONS)[number];
+
+export interface RejectedRow {
+  line: number;
+  reason: RejectionReason;
+  /** The offending cell, if one cell is the cause. */
+  cell?: { field: CsvField; value: string };
+}
+
+const rejectCell = (record: CsvRecord, field: CsvField, reason: RejectionReason) =>
+  createFailure<RejectedRow>({
+    line: record.line,
+    reason,
+    cell: { field, value: createExcerpt(record.cells[field]) },
+  });
+
+const parsePlayedTime = (record: CsvRecord, dateOrder: DateOrder, now: number) => {
+  const { dateCell, cells } = record;
+  if (dateCell && "timestamp" in dateCell) {
+    return createSuccess({ playedAt: dateCell.timestamp, dateOnly: false });
+  }
+  const date = dateCell?.readings[dateOrder];
+  if (!dateCell || !date) return rejectCell(record, "playedAt", "invalidDate");
+  const clock = dateCell.clock ?? (cells.timeOfDay === "" ? null : parseClockCell(cells.timeOfDay));
+  if (clock === undefined) return rejectCell(record, "timeOfDay", "invalidDate");
+  const playedAt = clock
+    ? createTimestamp(date, clock)
+    : getDateOnlyTimestamp(new Date(date.year, date.month - 1, date.day).getTime(), now);
+  if (!isValidTimestamp(playedAt)) return rejectCell(record, "playedAt", "invalidDate");
+  return createSuccess({ playedAt, dateOnly: clock === null });
+};
+
+/** Returns a parser for the records of one file. It parses each distinct cell value only once. */
+export const createRecordParser = (dateOrder: DateOrder, now: number) => {
+  const parseOutcome = memoizeByValue(parseOutcomeCell);
+  const parseSlot = memoizeByValue((text: string) => parseNumberCell(text, PLAYER_SLOTS.length));
+  const metricParsers = createRecord(METRICS, (metric) =>
+    memoizeByValue((text: string) => parseNumberCell(text, MAX_METRIC_VALUES[metric])),
+  );
+  const nameParsers = createRecord(REFERENCE_FIELDS, (field) =>
+    memoizeByValue((text: string) =>
+      text === "" ? createSuccess(null) : parseItemName(field, unescapeTextCell(text)),
+    ),
+  );
+
+  return (record: CsvRecord): Result<CsvMatch, RejectedRow> => {
+    const { cells, line } = record;
+    if (record.hasExtraCells) return createFailure({ line, reason: "extraCells" });
+
+    const outcome = parseOutcome(cells.outcome);
+    if (outcome !== "win" && outcome !== "lose") {
+      return rejectCell(record, "outcome", outcome ?? "unknownOutcome");
+    }
+    if (cells.stageId === "") return rejectCell(record, "stageId", "missingStage");
+
+    const playedTime = parsePlayedTime(record, dateOrder, now);
+    if (!playedTime.ok) return playedTime;
+
+    const names = {} as CsvMatch["names"];
+    for (const field of REFERENCE_FIELDS) {
+      const name = nameParsers[field](cells[field]);
+      if (!name.ok) return rejectCell(record, field, "textTooLong");
+      names[field] = name.value;
+    }
+
+    const metrics = {} as Metrics;
+    for (const metric of METRICS) {
+      const value = metricParsers[metric](cells[metric]);
+      if (value === undefined) return rejectCell(record, metric, "invalidNumber");
+      metrics[metric] = value;
+    }
+
+    const note = parseNote(unescapeTextCell(cells.note));
+    if (!note.ok) return rejectCell(record, "note", "textTooLong");
+
+    const slotNumber = parseSlot(cells.playerSlot);
+    const playerSlot =
+      slotNumber === null ? null : PLAYER_SLOTS.find((slot) => slot === slotNumber);
+    if (playerSlot === undefined) return rejectCell(record, "playerSlot", "invalidSlot");
+
+    const { playedAt, dateOnly } = playedTime.value;
+    const isRepeat = record.equalsEarlierRow && !dateOnly;
+    return createSuccess({
+      playerSlot,
+      playedAt,
+      dateOnly,
+      outcome,
+      names,
+      metrics,
+      note: note.value,
+      isRepeat,
+    });
+  };
+};

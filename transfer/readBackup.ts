@@ -1,0 +1,108 @@
+import { z } from "zod";
+import { type Documents, EMPTY_DATABASE, addMatches, sortPlayers } from "../models/database";
+import type { Match } from "../models/entities";
+import type { FileError } from "../models/fileErrors";
+import { findBrokenField, findIntegrityViolation } from "../models/integrity";
+import { MAX_IMPORTED_MATCHES, SCHEMA_VERSION } from "../models/limits";
+import { createListSchemas, createMatchSchema, idSchema } from "../models/schemas";
+import type { BackupReader } from "../models/services";
+import { isValidTimestamp } from "../models/validation";
+import { type ProgressListener, processInBatches, scaleProgress } from "../utils/progress";
+import { type Result, createFailure, createSuccess } from "../utils/result";
+import { createExcerpt } from "../utils/text";
+import { parseIsoTimestamp } from "../utils/timestamp";
+
+const INVALID_TIME_MESSAGE = "Expected an ISO 8601 timestamp with a UTC offset";
+
+const timeSchema = z
+  .string()
+  .transform(parseIsoTimestamp)
+  .pipe(z.custom<number>(isValidTimestamp, INVALID_TIME_MESSAGE));
+
+const versionSchema = z.object({ schemaVersion: z.int().min(1) });
+const matchSchema = createMatchSchema(timeSchema);
+const backupSchema = z.object({
+  appState: z.object({ activePlayerId: idSchema }),
+  ...createListSchemas(timeSchema),
+  // Checked separately, in batches.
+  matches: z.custom<unknown[]>(Array.isArray),
+});
+
+/** Describes the first issue in `input`, which was found at `basePath` in the file. */
+const describeIssue = (
+  error: z.ZodError,
+  input: unknown,
+  basePath: (string | number)[],
+): FileError => {
+  const [issue] = error.issues;
+  const keys = issue.path.filter((key) => typeof key !== "symbol");
+  const value = keys.reduce<unknown>((parent, key) => Reflect.get(Object(parent), key), input);
+  const path = [...basePath, ...keys];
+  if (value === undefined || value === null) return { code: "missingValue", path };
+  if (issue.code === "too_big" && issue.origin === "array") return { code: "tooManyItems" };
+  const code = issue.message === INVALID_TIME_MESSAGE ? "invalidTime" : "invalidValue";
+  return { code, path, value: createExcerpt(JSON.stringify(value)) };
+};
+
+const parseBackupJson = (text: string): Result<unknown, FileError> => {
+  // `trim` also removes a byte-order mark.
+  const json = text.trim();
+  if (!json.startsWith("{")) return createFailure({ code: "notBackup" });
+  if (!json.endsWith("}")) return createFailure({ code: "truncatedJson" });
+  try {
+    return createSuccess(JSON.parse(json));
+  } catch (error) {
+    return createFailure({ code: "malformedJson", detail: (error as SyntaxError).message });
+  }
+};
+
+const readBackupMatches = async (
+  entries: unknown[],
+  documents: Documents,
+  onProgress?: ProgressListener,
+): Promise<Result<Match[], FileError>> => {
+  const matchesById = new Map<string, Match>();
+  const addEntry = (entry: unknown, index: number): FileError | undefined => {
+    const { data: match, error } = matchSchema.safeParse(entry);
+    if (error) return describeIssue(error, entry, ["matches", index]);
+    const brokenField = findBrokenField(documents, match);
+    if (brokenField) return { code: "brokenReference", path: ["matches", index, brokenField] };
+    if (matchesById.has(match.id))
+      return { code: "duplicateValue", path: ["matches", index, "id"] };
+    matchesById.set(match.id, match);
+    return undefined;
+  };
+
+  let firstError: FileError | undefined;
+  await processInBatches(
+    entries,
+    (entry, index) => {
+      firstError ??= addEntry(entry, index);
+    },
+    onProgress,
+  );
+  return firstError ? createFailure(firstError) : createSuccess(Array.from(matchesById.values()));
+};
+
+export const readBackup: BackupReader = async (text, onProgress) => {
+  const json = parseBackupJson(text);
+  if (!json.ok) return json;
+
+  const version = versionSchema.safeParse(json.value).data?.schemaVersion;
+  if (version === undefined) return createFailure({ code: "notBackup" });
+  if (version > SCHEMA_VERSION) return createFailure({ code: "newerVersion", version });
+
+  const backup = backupSchema.safeParse(json.value);
+  if (!backup.success) return createFailure(describeIssue(backup.error, json.value, []));
+  const { matches: entries, ...lists } = backup.data;
+  if (entries.length > MAX_IMPORTED_MATCHES) return createFailure({ code: "tooManyMatches" });
+
+  const documents: Documents = { ...lists, preferences: EMPTY_DATABASE.preferences };
+  const violation = findIntegrityViolation(documents);
+  if (violation) return createFailure(violation);
+
+  const matches = await readBackupMatches(entries, documents, scaleProgress(onProgress, 0, 0.8));
+  if (!matches.ok) return matches;
+  const histories = await addMatches({}, matches.value, scaleProgress(onProgress, 0.8, 1));
+  return createSuccess({ ...documents, players: sortPlayers(documents.players), histories });
+};
