@@ -119,3 +119,6 @@ export const parseNameList = (catalogue: Catalogue, field: ReferenceField, text:
   }
   return { names, skippedCounts };
 };
+
+export const hasSelectableItems = (catalogue: Catalogue, field: ReferenceField): boolean =>
+  getFieldItems(catalogue, field).some((item) => !item.archived);

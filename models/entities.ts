@@ -69,6 +69,9 @@ export interface Match extends References, Metrics {
   updatedAt: number;
 }
 
+/** What a player or a file says about a match, before it is stored. */
+export type MatchValues = Omit<Match, "id" | "createdAt" | "updatedAt">;
+
 export interface AppState {
   /** Null until the first player is created. */
   activePlayerId: string | null;

@@ -36,7 +36,7 @@ const compareByWinRate = (left: ItemTotals, right: ItemTotals) =>
   right.totals.winCount * left.totals.matchCount - left.totals.winCount * right.totals.matchCount ||
   compareByMatches(left, right);
 
-const hasEnoughMatches = ({ totals }: { totals: WinRecord }) =>
+export const hasEnoughMatches = ({ totals }: { totals: WinRecord }) =>
   totals.matchCount >= MIN_SAMPLE_SIZE;
 
 export const rankItems = (

@@ -1,7 +1,7 @@
 import type { Match } from "../models/entities";
 import { type CalendarUnit, type TimeRange, addDays, getCalendarRange } from "../utils/calendar";
 import { type MatchSelection, listNewestMatches } from "./selection";
-import { type PeriodTotals, TABLE_METRICS, getTableAverage } from "./totals";
+import { type PeriodTotals, TABLE_METRICS, type Totals, getTableAverage } from "./totals";
 import { type WinRecord, getWinRate } from "./winRecord";
 
 export const TREND_MEASURES = ["winRate", ...TABLE_METRICS] as const;
@@ -13,7 +13,7 @@ export const COMPARISON_WINDOW_SIZE = 100;
 export interface Trend {
   /** The start times of the first and last day, week or month on the axis. */
   domain: [number, number];
-  points: (PeriodTotals & { value: number })[];
+  points: { time: number; value: number; totals: Totals }[];
   /** True if the axis was cut to the last `MAX_CHART_DAYS` days. */
   isTruncated: boolean;
 }
@@ -36,7 +36,7 @@ export const getTrend = (
     const { totals } = period;
     const value =
       measure === "winRate" ? getWinRate(totals) : getTableAverage(totals, measure).value;
-    if (value !== null) points.push({ range: period.range, totals, value });
+    if (value !== null) points.push({ time: period.range.start, value, totals });
   }
   return {
     domain: [domainStart, getCalendarRange(end - 1, unit).start],

@@ -14,11 +14,7 @@ import { type LoadFailure, loadDatabase } from "./persistence/loadDatabase";
 import type { AppDispatch, Persistence, RootState } from "./types";
 import { undoSlice } from "./undoSlice";
 
-export interface OpenedStore {
-  store: Store<RootState> & { dispatch: AppDispatch };
-  /** Resolves when no change is being written. */
-  waitForWrites(): Promise<void>;
-}
+export type AppStore = Store<RootState> & { dispatch: AppDispatch };
 
 const createTaskQueue = (): Persistence["enqueueTask"] => {
   let lastTask: Promise<unknown> = Promise.resolve();
@@ -29,7 +25,7 @@ const createTaskQueue = (): Persistence["enqueueTask"] => {
   };
 };
 
-const createStore = async (database: Database, engine: StorageEngine): Promise<OpenedStore> => {
+const createStore = async (database: Database, engine: StorageEngine): Promise<AppStore> => {
   let persistor: Persistor;
   let onWriteProgress: ProgressListener | undefined;
   let lastWrite: Promise<void> | undefined;
@@ -92,13 +88,13 @@ const createStore = async (database: Database, engine: StorageEngine): Promise<O
   });
   // Drains the write that redux-persist schedules after rehydration. The engine finds no change.
   await persistence.flushStaged();
-  return { store, waitForWrites: () => persistence.enqueueTask(async () => undefined) };
+  return store;
 };
 
 /** Reads everything before the store exists, so that a failed read can never lead to a write. */
 export const openStore = async (
   deviceStorage: KeyValueStorage,
-): Promise<Result<OpenedStore, LoadFailure>> => {
+): Promise<Result<AppStore, LoadFailure>> => {
   const storage = trackFailedReads(deviceStorage);
   const loaded = await loadDatabase(storage);
   if (!loaded.ok) return loaded;

@@ -16,7 +16,7 @@ export const findPartitionIndex = <Item>(
   return low;
 };
 
-export const createRecord = <Key extends string, Value>(
+export const createRecord = <Key extends string | number, Value>(
   keys: readonly Key[],
   getValue: (key: Key) => Value,
 ): Record<Key, Value> => {

@@ -16,6 +16,7 @@ import {
   type References,
 } from "../../models/entities";
 import { findBrokenField } from "../../models/integrity";
+import { createPlayer } from "../../models/player";
 import { createRecord } from "../../utils/collections";
 import { normalizeName } from "../../utils/text";
 
@@ -40,7 +41,7 @@ const restorePlayers = (stored: Player[], ownerIds: string[], source: Placeholde
     if (players.some((player) => player.slot === slot)) continue;
     const id = missingIds.shift() ?? (slot === 1 ? source.createId() : undefined);
     const name = source.getName("players", slot);
-    if (id) players.push({ id, slot, name, activePresetId: null, createdAt: Date.now() });
+    if (id) players.push(createPlayer(id, slot, name));
   }
   return sortPlayers(players);
 };

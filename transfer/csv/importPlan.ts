@@ -10,18 +10,20 @@ import { type Database, addMatches, countAllMatches } from "../../models/databas
 import {
   type CatalogueItem,
   type Match,
+  type MatchValues,
   type PlayerSlot,
   REFERENCE_FIELDS,
   type ReferenceField,
 } from "../../models/entities";
 import type { FileError } from "../../models/fileErrors";
 import { MAX_IMPORTED_MATCHES, MAX_ITEMS_PER_LIST } from "../../models/limits";
+import { createMatch } from "../../models/matchDraft";
 import { createRecord } from "../../utils/collections";
 import { memoizeByValue } from "../../utils/memoize";
 import { type ProgressListener, processInBatches, scaleProgress } from "../../utils/progress";
 import { type Result, createFailure, createSuccess } from "../../utils/result";
 import { normalizeName } from "../../utils/text";
-import { type MatchCandidate, dropKnownMatches } from "./knownMatches";
+import { dropKnownMatches } from "./knownMatches";
 import type { CsvMatch } from "./parseRecord";
 
 export interface ImportChoices {
@@ -31,7 +33,7 @@ export interface ImportChoices {
 }
 
 export interface ImportPlan {
-  newMatches: MatchCandidate[];
+  newMatches: MatchValues[];
   newItems: Catalogue;
   /** The number of rows that are skipped because the database already has them. */
   knownMatchCount: number;
@@ -55,7 +57,7 @@ const createItemResolver = (
     }
     return item.id;
   });
-  const listNewItems = (matches: MatchCandidate[]) => {
+  const listNewItems = (matches: MatchValues[]) => {
     if (createdItems.length === 0) return [];
     const usedIds = new Set(matches.map((match) => match[field]));
     return createdItems.filter((item) => usedIds.has(item.id));
@@ -74,7 +76,7 @@ export const planImport = async (
   const resolvers = createRecord(REFERENCE_FIELDS, (field) =>
     createItemResolver(database, field, createId),
   );
-  const candidates: MatchCandidate[] = [];
+  const candidates: MatchValues[] = [];
   const addCandidate = (row: CsvMatch) => {
     const playerId = choices.playerIdsBySlot.get(row.playerSlot);
     if (!playerId || (row.isRepeat && !choices.keepsRepeats)) return;
@@ -131,10 +133,9 @@ export const applyImportPlan = async (
   onProgress?: ProgressListener,
 ): Promise<Database> => {
   const matches: Match[] = [];
-  const addMatch = (candidate: MatchCandidate, index: number) => {
+  const addMatch = (candidate: MatchValues, index: number) => {
     // An increasing `createdAt` keeps the file's order among matches with the same `playedAt`.
-    const createdAt = now + index;
-    matches.push({ id: createId(), ...candidate, createdAt, updatedAt: createdAt });
+    matches.push(createMatch(createId(), candidate, now + index));
   };
   await processInBatches(plan.newMatches, addMatch, scaleProgress(onProgress, 0, 0.3));
   const histories = await addMatches(

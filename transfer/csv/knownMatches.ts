@@ -1,18 +1,15 @@
 import { type Database, getHistory } from "../../models/database";
-import type { Match } from "../../models/entities";
+import type { Match, MatchValues } from "../../models/entities";
 import { getRowCount, readMatches } from "../../models/matchPage";
 import { DAY_MS, getDayStart } from "../../utils/calendar";
 import { incrementCount } from "../../utils/collections";
 import { type ProgressListener, processInBatches, scaleProgress } from "../../utils/progress";
 
-/** A match that has not been given an id or a creation time. */
-export type MatchCandidate = Omit<Match, "id" | "createdAt" | "updatedAt">;
-
 // The identity holds no catalogue item, so that a rename or merge does not make a match look new.
-const getIdentity = ({ playerId, outcome, dateOnly, playedAt }: MatchCandidate): string =>
+const getIdentity = ({ playerId, outcome, dateOnly, playedAt }: MatchValues): string =>
   `${playerId}:${outcome}:${dateOnly ? `day${getDayStart(playedAt)}` : Math.floor(playedAt / 1000)}`;
 
-const getDetailedIdentity = (identity: string, match: MatchCandidate): string =>
+const getDetailedIdentity = (identity: string, match: MatchValues): string =>
   `${identity}:${match.stageId}:${match.splats}:${match.deaths}`;
 
 const consumeCount = (counts: Map<string, number>, key: string): boolean => {
@@ -22,7 +19,7 @@ const consumeCount = (counts: Map<string, number>, key: string): boolean => {
 };
 
 /** The stored pages that could hold one of `candidates`. */
-const listOverlappingPages = (database: Database, candidates: MatchCandidate[]) => {
+const listOverlappingPages = (database: Database, candidates: MatchValues[]) => {
   const start = candidates.reduce((min, match) => Math.min(min, match.playedAt), Infinity) - DAY_MS;
   const end = candidates.reduce((max, match) => Math.max(max, match.playedAt), -Infinity) + DAY_MS;
   return Array.from(new Set(candidates.map((match) => match.playerId)))
@@ -33,9 +30,9 @@ const listOverlappingPages = (database: Database, candidates: MatchCandidate[]) 
 /** Drops one candidate for each stored match that has the same player, time and outcome. */
 export const dropKnownMatches = async (
   database: Database,
-  candidates: MatchCandidate[],
+  candidates: MatchValues[],
   onProgress?: ProgressListener,
-): Promise<MatchCandidate[]> => {
+): Promise<MatchValues[]> => {
   const counts = new Map<string, number>();
   const countMatch = (match: Match) => {
     const identity = getIdentity(match);
@@ -51,16 +48,16 @@ export const dropKnownMatches = async (
   if (counts.size === 0) return candidates;
 
   // Among candidates with one identity, those that also agree in their details are dropped first.
-  const unmatched: MatchCandidate[] = [];
-  const matchByDetails = (match: MatchCandidate) => {
+  const unmatched: MatchValues[] = [];
+  const matchByDetails = (match: MatchValues) => {
     const identity = getIdentity(match);
     if (consumeCount(counts, getDetailedIdentity(identity, match))) consumeCount(counts, identity);
     else unmatched.push(match);
   };
   await processInBatches(candidates, matchByDetails, scaleProgress(onProgress, 0.5, 0.8));
 
-  const newMatches: MatchCandidate[] = [];
-  const matchByIdentity = (match: MatchCandidate) => {
+  const newMatches: MatchValues[] = [];
+  const matchByIdentity = (match: MatchValues) => {
     if (!consumeCount(counts, getIdentity(match))) newMatches.push(match);
   };
   await processInBatches(unmatched, matchByIdentity, scaleProgress(onProgress, 0.8, 1));

@@ -1,0 +1,76 @@
+const { version } = require("./package.json");
+
+// The Expo template and expo-file-system declare these, though the app uses none of them.
+const UNUSED_PERMISSIONS = [
+  "android.permission.READ_EXTERNAL_STORAGE",
+  "android.permission.WRITE_EXTERNAL_STORAGE",
+  "android.permission.SYSTEM_ALERT_WINDOW",
+  "android.permission.VIBRATE",
+];
+
+const RELEASE = {
+  name: "Blotbook",
+  id: "app.blotbook",
+  scheme: "blotbook",
+  icon: "./assets/icon.png",
+  iconBackground: "#5b3df5",
+  blockedPermissions: [...UNUSED_PERMISSIONS, "android.permission.INTERNET"],
+};
+
+const DEVELOPMENT = {
+  name: "Blotbook Dev",
+  id: "app.blotbook.dev",
+  scheme: "blotbook-dev",
+  icon: "./assets/icon-development.png",
+  iconBackground: "#b8410a",
+  // A development build needs INTERNET to reach Metro.
+  blockedPermissions: UNUSED_PERMISSIONS,
+};
+
+const variant = process.env.APP_VARIANT === "development" ? DEVELOPMENT : RELEASE;
+
+/** @type {import("expo/config").ExpoConfig} */
+module.exports = {
+  name: variant.name,
+  slug: "blotbook",
+  version,
+  scheme: variant.scheme,
+  icon: variant.icon,
+  orientation: "portrait",
+  userInterfaceStyle: "automatic",
+  updates: { enabled: false },
+  ios: {
+    bundleIdentifier: variant.id,
+    buildNumber: "1",
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+    // AsyncStorage excludes its data from the device's backup by default.
+    infoPlist: { RCTAsyncStorageExcludeFromBackup: false },
+  },
+  android: {
+    package: variant.id,
+    versionCode: 1,
+    allowBackup: true,
+    blockedPermissions: variant.blockedPermissions,
+    adaptiveIcon: {
+      foregroundImage: "./assets/icon-adaptive.png",
+      monochromeImage: "./assets/icon-adaptive.png",
+      backgroundColor: variant.iconBackground,
+    },
+  },
+  plugins: [
+    ["expo-router", { sitemap: false }],
+    ["expo-dev-client", { addGeneratedScheme: variant === DEVELOPMENT }],
+    ["expo-localization", { supportedLocales: ["en", "ja"] }],
+    [
+      "expo-splash-screen",
+      {
+        image: "./assets/splash-light.png",
+        imageWidth: 140,
+        backgroundColor: "#fafafa",
+        dark: { image: "./assets/splash-dark.png", backgroundColor: "#18181b" },
+      },
+    ],
+    ["./plugins/withDatabaseSizeLimit", { megabytes: 256 }],
+  ],
+};

@@ -1,0 +1,1 @@
+export { PasteItemsScreen as default } from "../../views/catalogue/PasteItemsScreen";

@@ -1,0 +1,1 @@
+export { RenameItemScreen as default } from "../../views/catalogue/RenameItemScreen";

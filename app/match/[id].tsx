@@ -1,0 +1,1 @@
+export { MatchEditScreen as default } from "../../views/match/MatchEditScreen";

@@ -1,0 +1,1 @@
+export { QuickEntryScreen as default } from "../../views/match/QuickEntryScreen";

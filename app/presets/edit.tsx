@@ -1,0 +1,1 @@
+export { PresetEditScreen as default } from "../../views/presets/PresetEditScreen";

@@ -1,0 +1,1 @@
+export { PlayerSetupScreen as default } from "../views/PlayerSetupScreen";

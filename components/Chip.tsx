@@ -1,0 +1,44 @@
+import { StyleSheet } from "react-native";
+import { AppText } from "./AppText";
+import { Dot } from "./Dot";
+import { Touchable, type TouchableProps } from "./Touchable";
+import { MIN_TARGET_SIZE, layout, usePalette } from "./theme";
+
+interface ChipProps extends TouchableProps {
+  label: string;
+  isOn: boolean;
+}
+
+export const Chip = ({ label, isOn, role, style, ...props }: ChipProps) => {
+  const palette = usePalette();
+  return (
+    <Touchable
+      role={role}
+      aria-checked={role === "radio" ? isOn : undefined}
+      style={[styles.chip, { backgroundColor: isOn ? palette.accentTint : palette.card }, style]}
+      {...props}
+    >
+      <Dot color={isOn ? palette.accent : palette.muted} />
+      <AppText
+        variant={isOn ? "label" : "detail"}
+        tone={isOn ? "accent" : "text"}
+        maxLines={1}
+        style={layout.shrink}
+      >
+        {label}
+      </AppText>
+    </Touchable>
+  );
+};
+
+const styles = StyleSheet.create({
+  chip: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: 5,
+    maxWidth: 264,
+    paddingHorizontal: 10,
+    borderRadius: MIN_TARGET_SIZE / 2,
+  },
+});

@@ -1,0 +1,36 @@
+import { StyleSheet } from "react-native";
+import { Touchable, type TouchableProps } from "./Touchable";
+import type { IconComponent } from "./icons";
+import type { Tone } from "./palettes";
+import { RADIUS, usePalette } from "./theme";
+
+interface IconActionProps extends TouchableProps {
+  icon: IconComponent;
+  label: string;
+  tone?: Tone;
+  fill?: Tone;
+}
+
+export const IconAction = ({
+  icon: Icon,
+  label,
+  tone = "text",
+  fill,
+  style,
+  ...props
+}: IconActionProps) => {
+  const palette = usePalette();
+  return (
+    <Touchable
+      aria-label={label}
+      style={[styles.action, fill && { backgroundColor: palette[fill] }, style]}
+      {...props}
+    >
+      <Icon size={22} color={palette[tone]} />
+    </Touchable>
+  );
+};
+
+const styles = StyleSheet.create({
+  action: { alignItems: "center", justifyContent: "center", borderRadius: RADIUS },
+});

@@ -1,0 +1,132 @@
+import dayjs from "dayjs";
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { addDays, getCalendarRange, getWeekdayIndex } from "../utils/calendar";
+import { AppText } from "./AppText";
+import { IconAction } from "./IconAction";
+import { Touchable } from "./Touchable";
+import {
+  ChevronLeftIcon,
+  ChevronRightIcon,
+  ChevronsLeftIcon,
+  ChevronsRightIcon,
+  type IconComponent,
+} from "./icons";
+import { LARGE_FONT_SCALE, RADIUS, SPACING, layout, usePalette } from "./theme";
+
+export interface MonthCalendarProps {
+  /** Days are given as their local start times. */
+  selectedDays: { first: number; last: number } | undefined;
+  maxDay: number;
+  onSelect: (day: number) => void;
+  /** From Monday to Sunday. */
+  weekdayLabels: string[];
+  stepLabels: Record<"previousYear" | "previousMonth" | "nextMonth" | "nextYear", string>;
+  formatMonth: (time: number) => string;
+  formatDay: (time: number) => string;
+}
+
+const MIN_YEAR = 2000;
+// Six weeks fit every month, and a constant height keeps the month buttons in place.
+const CELL_COUNT = 6 * 7;
+
+export const MonthCalendar = ({
+  selectedDays,
+  maxDay,
+  onSelect,
+  weekdayLabels,
+  stepLabels,
+  formatMonth,
+  formatDay,
+}: MonthCalendarProps) => {
+  const palette = usePalette();
+  const [visibleDay, setVisibleDay] = useState(selectedDays?.last ?? maxDay);
+  const month = getCalendarRange(visibleDay, "month");
+  const minDay = new Date(MIN_YEAR, 0).getTime();
+
+  const renderStep = (icon: IconComponent, label: string, monthCount: number) => {
+    const targetDay = dayjs(month.start).add(monthCount, "month").valueOf();
+    return (
+      <IconAction
+        icon={icon}
+        label={label}
+        disabled={monthCount > 0 ? month.end > maxDay : month.start <= minDay}
+        onPress={() => setVisibleDay(Math.max(Math.min(targetDay, maxDay), minDay))}
+      />
+    );
+  };
+
+  const renderCell = (cellIndex: number) => {
+    const day = addDays(month.start, cellIndex - getWeekdayIndex(month.start));
+    if (day < month.start || day >= month.end) return <View key={cellIndex} style={styles.cell} />;
+    const isEndpoint = day === selectedDays?.first || day === selectedDays?.last;
+    const isSelected =
+      selectedDays !== undefined && day >= selectedDays.first && day <= selectedDays.last;
+    return (
+      <Touchable
+        key={cellIndex}
+        role="checkbox"
+        aria-label={formatDay(day)}
+        aria-checked={isSelected}
+        disabled={day > maxDay}
+        onPress={() => onSelect(day)}
+        style={[
+          styles.cell,
+          isSelected && { backgroundColor: palette.accentTint },
+          isEndpoint && { backgroundColor: palette.accent, borderRadius: RADIUS },
+        ]}
+      >
+        <AppText
+          variant={isSelected ? "strong" : "body"}
+          tone={isEndpoint ? "onFill" : "text"}
+          maxFontSizeMultiplier={LARGE_FONT_SCALE}
+        >
+          {dayjs(day).date()}
+        </AppText>
+      </Touchable>
+    );
+  };
+
+  return (
+    <View style={styles.calendar}>
+      <View style={styles.header}>
+        {renderStep(ChevronsLeftIcon, stepLabels.previousYear, -12)}
+        {renderStep(ChevronLeftIcon, stepLabels.previousMonth, -1)}
+        <AppText
+          aria-live="polite"
+          variant="strong"
+          maxFontSizeMultiplier={LARGE_FONT_SCALE}
+          style={[layout.fill, layout.centredText]}
+        >
+          {formatMonth(month.start)}
+        </AppText>
+        {renderStep(ChevronRightIcon, stepLabels.nextMonth, 1)}
+        {renderStep(ChevronsRightIcon, stepLabels.nextYear, 12)}
+      </View>
+      <View aria-hidden style={styles.header}>
+        {weekdayLabels.map((label) => (
+          <AppText
+            key={label}
+            variant="caption"
+            tone="secondary"
+            maxFontSizeMultiplier={LARGE_FONT_SCALE}
+            style={[layout.fill, layout.centredText]}
+          >
+            {label}
+          </AppText>
+        ))}
+      </View>
+      <View style={styles.grid}>
+        {Array.from({ length: CELL_COUNT }, (_, index) => renderCell(index))}
+      </View>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  // Seven touch targets need more than the content width of a 320-wide screen.
+  calendar: { marginHorizontal: -SPACING.row, gap: SPACING.tight },
+  header: { flexDirection: "row", alignItems: "center" },
+  grid: { flexDirection: "row", flexWrap: "wrap" },
+  cell: { width: "14.28%", height: 44, alignItems: "center", justifyContent: "center" },
+});

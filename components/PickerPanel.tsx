@@ -1,0 +1,149 @@
+import { type ReactElement, useEffect, useMemo, useRef, useState } from "react";
+import {
+  AccessibilityInfo,
+  FlatList,
+  Keyboard,
+  Modal,
+  Platform,
+  StyleSheet,
+  View,
+  useWindowDimensions,
+} from "react-native";
+import { Dropdown, type IDropdownRef } from "react-native-element-dropdown";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { createDialogLabeller } from "./browserAccessibility";
+import { SPACING, useGutter, usePalette } from "./theme";
+
+interface PickerPanelProps<Option> {
+  label: string;
+  /** Pinned above the options. */
+  header: ReactElement;
+  options: Option[];
+  renderOption: (option: Option) => ReactElement;
+  onClose: () => void;
+}
+
+const useKeyboardHeight = () => {
+  const [height, setHeight] = useState(0);
+  useEffect(() => {
+    const subscriptions = [
+      Keyboard.addListener("keyboardDidShow", (event) => setHeight(event.endCoordinates.height)),
+      Keyboard.addListener("keyboardDidHide", () => setHeight(0)),
+    ];
+    return () => subscriptions.forEach((subscription) => subscription.remove());
+  }, []);
+  return height;
+};
+
+/** Undefined until iOS has answered. */
+const useIsVoiceOverOn = () => {
+  const [isOn, setIsOn] = useState(Platform.OS === "ios" ? undefined : false);
+  useEffect(() => {
+    if (Platform.OS === "ios")
+      AccessibilityInfo.isScreenReaderEnabled().then(setIsOn, () => setIsOn(false));
+  }, []);
+  return isOn;
+};
+
+/** The open state of a picker: a full-height list that is shown while this is mounted. */
+export const PickerPanel = <Option,>({
+  label,
+  header,
+  options,
+  renderOption,
+  onClose,
+}: PickerPanelProps<Option>) => {
+  const palette = usePalette();
+  const insets = useSafeAreaInsets();
+  const window = useWindowDimensions();
+  const width = window.width - 2 * (useGutter() - SPACING.section);
+  const keyboardHeight = useKeyboardHeight();
+  const isVoiceOverOn = useIsVoiceOverOn();
+  const dropdownRef = useRef<IDropdownRef>(null);
+  useEffect(() => dropdownRef.current?.open(), [isVoiceOverOn]);
+
+  // The dropdown writes `_index` onto its items, so it gets wrappers.
+  const items = useMemo(
+    () => options.map((option) => ({ option, value: "unselected" })),
+    [options],
+  );
+  const renderHeader = () => (
+    <View ref={createDialogLabeller(label)} style={styles.header}>
+      {header}
+    </View>
+  );
+  const panelStyle = [
+    styles.panel,
+    {
+      top: insets.top + SPACING.section,
+      width,
+      marginLeft: -width / 2,
+      backgroundColor: palette.page,
+    },
+  ];
+  const listProps = {
+    accessibilityLabel: undefined,
+    windowSize: 3,
+    contentContainerStyle: {
+      paddingHorizontal: SPACING.tight,
+      paddingBottom: insets.bottom + keyboardHeight + SPACING.section,
+    },
+  };
+
+  if (isVoiceOverOn === undefined) return null;
+  if (isVoiceOverOn) {
+    // The dropdown wraps its list in a touchable, which VoiceOver treats as a single element.
+    return (
+      <Modal transparent onRequestClose={onClose}>
+        <View onAccessibilityEscape={onClose} style={panelStyle}>
+          {renderHeader()}
+          <FlatList
+            {...listProps}
+            data={options}
+            keyboardShouldPersistTaps="handled"
+            renderItem={({ item }) => renderOption(item)}
+          />
+        </View>
+      </Modal>
+    );
+  }
+
+  // The dropdown's own field and rows have no roles, so `SelectRow` and `renderOption` replace them.
+  return (
+    <Dropdown
+      ref={dropdownRef}
+      mode="modal"
+      dropdownPosition="bottom"
+      autoScroll={false}
+      search
+      data={items}
+      labelField="label"
+      valueField="value"
+      placeholder=""
+      renderInputSearch={renderHeader}
+      renderItem={(item: (typeof items)[number]) => renderOption(item.option)}
+      renderRightIcon={() => null}
+      onChange={onClose}
+      onBlur={onClose}
+      flatListProps={listProps}
+      backgroundColor={palette.scrim}
+      containerStyle={panelStyle}
+      style={styles.anchor}
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  anchor: { position: "absolute", width: "100%", height: 0, overflow: "hidden" },
+  header: { padding: SPACING.section, paddingVertical: SPACING.small, gap: SPACING.small },
+  panel: {
+    position: "absolute",
+    left: "50%",
+    bottom: 0,
+    maxHeight: "100%",
+    alignSelf: "stretch",
+    borderWidth: 0,
+    borderTopLeftRadius: SPACING.section,
+    borderTopRightRadius: SPACING.section,
+  },
+});

@@ -1,0 +1,94 @@
+import SegmentedControl from "@react-native-segmented-control/segmented-control";
+import { useEffect, useRef } from "react";
+import {
+  Platform,
+  ScrollView,
+  type StyleProp,
+  StyleSheet,
+  View,
+  type ViewStyle,
+  useWindowDimensions,
+} from "react-native";
+import { usePressedSegment } from "./browserAccessibility";
+import { LARGE_FONT_SCALE, MIN_TARGET_SIZE, RADIUS, SPACING, usePalette } from "./theme";
+
+export interface SegmentsProps<Value> {
+  values: readonly Value[];
+  /** No segment is selected if this is not among `values`. */
+  selectedValue: Value;
+  getLabel: (value: Value) => string;
+  onSelect: (value: Value) => void;
+  style?: StyleProp<ViewStyle>;
+}
+
+const getBaseFontSize = (segmentCount: number) => (segmentCount > 4 ? 12 : 13);
+
+/** Estimated from the font size, because the native control does not report its text's width. */
+const estimateLabelWidth = (label: string, fontSize: number) =>
+  Array.from(label).reduce((ems, character) => ems + (character > "\u2fff" ? 1 : 0.58), 0) *
+  fontSize;
+
+/** A segmented control that scrolls sideways where its labels do not fit. */
+export const Segments = <Value,>({
+  values,
+  selectedValue,
+  getLabel,
+  onSelect,
+  style,
+}: SegmentsProps<Value>) => {
+  const palette = usePalette();
+  const { fontScale } = useWindowDimensions();
+  const scrollRef = useRef<ScrollView>(null);
+  const containerRef = useRef<View>(null);
+  const labels = values.map(getLabel);
+  const selectedIndex = values.indexOf(selectedValue);
+
+  const displayedFontSize = getBaseFontSize(values.length) * Math.min(fontScale, LARGE_FONT_SCALE);
+  // The native iOS control ignores the font scale. Elsewhere the library applies it without a cap.
+  const fontSize = Platform.OS === "ios" ? displayedFontSize : displayedFontSize / fontScale;
+  const segmentWidth =
+    Math.max(...labels.map((label) => estimateLabelWidth(label, displayedFontSize))) +
+    SPACING.small;
+
+  usePressedSegment(containerRef, selectedIndex);
+  useEffect(() => {
+    scrollRef.current?.scrollTo({
+      x: Math.max(selectedIndex - 1, 0) * segmentWidth,
+      animated: false,
+    });
+  }, [selectedIndex, segmentWidth]);
+
+  return (
+    <ScrollView
+      ref={scrollRef}
+      horizontal
+      alwaysBounceHorizontal={false}
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={[styles.scroller, style]}
+      contentContainerStyle={styles.grow}
+    >
+      <View ref={containerRef} style={[styles.grow, { minWidth: segmentWidth * labels.length }]}>
+        <SegmentedControl
+          values={labels}
+          // On Android the library uses `testIDS`, which its types omit, as the accessible names.
+          {...{ testIDS: labels }}
+          selectedIndex={selectedIndex}
+          apportionsSegmentWidthsByContent
+          onChange={(event) => onSelect(values[event.nativeEvent.selectedSegmentIndex])}
+          backgroundColor={palette.card}
+          tintColor={palette.raised}
+          fontStyle={{ color: palette.secondary, fontSize }}
+          activeFontStyle={{ color: palette.text, fontSize }}
+          style={styles.control}
+        />
+      </View>
+    </ScrollView>
+  );
+};
+
+const styles = StyleSheet.create({
+  scroller: { flexGrow: 0, flexShrink: 0, borderRadius: RADIUS },
+  grow: { flexGrow: 1 },
+  control: { height: MIN_TARGET_SIZE },
+});

@@ -1,0 +1,58 @@
+import { StyleSheet, View } from "react-native";
+import { AppText } from "./AppText";
+import { Touchable, type TouchableProps } from "./Touchable";
+import { ChevronDownIcon, ChevronUpIcon } from "./icons";
+import { SPACING, layout, useIsLargeText, usePalette } from "./theme";
+
+interface SelectRowProps extends TouchableProps {
+  label: string;
+  value: string | undefined;
+  placeholder?: string;
+  isRequired?: boolean;
+  isOpen: boolean;
+}
+
+/** The closed state of a picker. */
+export const SelectRow = ({
+  label,
+  value,
+  placeholder,
+  isRequired,
+  isOpen,
+  style,
+  ...props
+}: SelectRowProps) => {
+  const palette = usePalette();
+  const isLargeText = useIsLargeText();
+  const Chevron = isOpen ? ChevronUpIcon : ChevronDownIcon;
+  const placeholderTone = isRequired ? "accent" : "secondary";
+  return (
+    <Touchable
+      role="combobox"
+      aria-label={label}
+      aria-expanded={isOpen}
+      accessibilityValue={{ text: value ?? placeholder }}
+      style={[layout.row, styles.row, style]}
+      {...props}
+    >
+      <View style={[layout.fill, !isLargeText && layout.row]}>
+        <AppText variant="detail" tone="secondary" style={!isLargeText && styles.label}>
+          {label}
+        </AppText>
+        <AppText
+          variant={value === undefined ? "body" : "strong"}
+          tone={value === undefined ? placeholderTone : "text"}
+          style={!isLargeText && layout.fill}
+        >
+          {value ?? placeholder}
+        </AppText>
+      </View>
+      <Chevron size={18} color={palette.secondary} />
+    </Touchable>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: { minHeight: 48, paddingHorizontal: SPACING.row, paddingVertical: SPACING.small },
+  label: { width: 72 },
+});

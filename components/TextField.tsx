@@ -1,0 +1,80 @@
+import { type Ref, useState } from "react";
+import {
+  type StyleProp,
+  StyleSheet,
+  TextInput,
+  type TextInputProps,
+  View,
+  type ViewStyle,
+} from "react-native";
+import { AppText } from "./AppText";
+import { ErrorMessage } from "./ErrorMessage";
+import type { IconComponent } from "./icons";
+import { MIN_TARGET_SIZE, RADIUS, SPACING, usePalette } from "./theme";
+
+export interface TextFieldProps extends Omit<TextInputProps, "style"> {
+  label: string;
+  /** Shown inside the field, with `label` as the placeholder. */
+  icon?: IconComponent;
+  error?: string;
+  /** Marks the field when its error is shown elsewhere. */
+  isInvalid?: boolean;
+  ref?: Ref<TextInput>;
+  style?: StyleProp<ViewStyle>;
+}
+
+// There is no `maxLength`: cutting text while it is typed breaks Japanese input.
+export const TextField = ({
+  label,
+  icon: Icon,
+  error,
+  isInvalid = error !== undefined,
+  style,
+  ...props
+}: TextFieldProps) => {
+  const palette = usePalette();
+  const [isFocused, setIsFocused] = useState(false);
+  const validBorderColor = isFocused ? palette.accent : palette.card;
+  const borderColor = isInvalid ? palette.danger : validBorderColor;
+  return (
+    <View style={[styles.field, style]}>
+      {!Icon && (
+        <AppText aria-hidden variant="detail" tone="secondary">
+          {label}
+        </AppText>
+      )}
+      <View style={[styles.frame, { backgroundColor: palette.card, borderColor }]}>
+        {Icon && <Icon size={18} color={palette.secondary} style={styles.icon} />}
+        <TextInput
+          aria-label={label}
+          placeholder={Icon && label}
+          placeholderTextColor={palette.secondary}
+          autoCorrect={false}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
+          style={[styles.input, props.multiline && styles.multiline, { color: palette.text }]}
+          {...props}
+        />
+      </View>
+      {error !== undefined && <ErrorMessage message={error} />}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  field: { gap: SPACING.tight },
+  frame: { flexDirection: "row", alignItems: "center", borderRadius: RADIUS, borderWidth: 2 },
+  icon: { marginLeft: 10 },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: MIN_TARGET_SIZE,
+    paddingHorizontal: 10,
+    paddingVertical: SPACING.small,
+    fontSize: 16,
+    // The frame's border shows the focus.
+    outlineStyle: "solid",
+    outlineWidth: 0,
+  },
+  multiline: { minHeight: 88, maxHeight: 180, textAlignVertical: "top" },
+});

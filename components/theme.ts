@@ -1,0 +1,43 @@
+import { StyleSheet, useColorScheme, useWindowDimensions } from "react-native";
+import { PALETTES, type Palette } from "./palettes";
+
+export const SPACING = { tight: 4, small: 8, row: 12, section: 16, loose: 24 } as const;
+export const RADIUS = 8;
+export const MIN_TARGET_SIZE = 44;
+export const MAX_CONTENT_WIDTH = 648;
+export const DISPLAY_FONT_FAMILY = "MPLUSRounded1c_800ExtraBold";
+
+/** Above this font scale, rows stack and wrap, and labels that cannot wrap stop growing. */
+export const LARGE_FONT_SCALE = 1.3;
+
+export const typography = StyleSheet.create({
+  figure: { fontFamily: DISPLAY_FONT_FAMILY, fontSize: 32, lineHeight: 40 },
+  title: { fontFamily: DISPLAY_FONT_FAMILY, fontSize: 24, lineHeight: 32 },
+  heading: { fontFamily: DISPLAY_FONT_FAMILY, fontSize: 17, lineHeight: 24 },
+  strong: { fontSize: 16, lineHeight: 21, fontWeight: "600" },
+  body: { fontSize: 16, lineHeight: 22 },
+  label: { fontSize: 14, lineHeight: 19, fontWeight: "600" },
+  detail: { fontSize: 14, lineHeight: 19 },
+  caption: { fontSize: 12, lineHeight: 16 },
+});
+
+export const layout = StyleSheet.create({
+  fill: { flex: 1 },
+  shrink: { flexShrink: 1 },
+  row: { flexDirection: "row", alignItems: "center", gap: SPACING.small },
+  wrappingRow: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: SPACING.small },
+  fieldRow: { flexDirection: "row", flexWrap: "wrap", alignItems: "flex-end", gap: SPACING.small },
+  spaceBetween: { justifyContent: "space-between" },
+  stack: { gap: SPACING.small },
+  sections: { gap: SPACING.section },
+  centredText: { textAlign: "center" },
+  tabularFigures: { fontVariant: ["tabular-nums"] },
+});
+
+export const usePalette = (): Palette => PALETTES[useColorScheme() === "dark" ? "dark" : "light"];
+
+export const useIsLargeText = (): boolean => useWindowDimensions().fontScale > LARGE_FONT_SCALE;
+
+/** The horizontal padding that centres the content column. */
+export const useGutter = (): number =>
+  SPACING.section + Math.max(useWindowDimensions().width - MAX_CONTENT_WIDTH, 0) / 2;

@@ -1,0 +1,13 @@
+const { name, slug, version, scheme, userInterfaceStyle } = require("../app.config");
+
+// This project root is only served and exported. Native builds use the parent's configuration.
+module.exports = {
+  name,
+  slug,
+  version,
+  scheme,
+  userInterfaceStyle,
+  platforms: ["ios", "android", "web"],
+  web: { output: "single", favicon: require.resolve("../assets/favicon.png") },
+  plugins: [["expo-router", { sitemap: false }]],
+};

@@ -1,0 +1,16 @@
+import { existsSync } from "node:fs";
+import path from "node:path";
+
+const EXECUTABLE_NAMES = ["chromium", "chromium-browser", "google-chrome", "chrome", "chrome.exe"];
+
+const findChromium = (): string => {
+  const directories = (process.env.PATH ?? "").split(path.delimiter);
+  const candidates = EXECUTABLE_NAMES.flatMap((name) =>
+    directories.map((directory) => path.join(directory, name)),
+  );
+  const executablePath = process.env.CHROMIUM_PATH ?? candidates.find(existsSync);
+  if (!executablePath) throw new Error("No Chromium on PATH. Set CHROMIUM_PATH to its executable.");
+  return executablePath;
+};
+
+export const getLaunchOptions = () => ({ executablePath: findChromium() });

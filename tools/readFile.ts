@@ -1,0 +1,101 @@
+// Runs the app's own readers on a CSV file or a backup, and prints one JSON line per match.
+import { readFile, stat } from "node:fs/promises";
+import { parseArgs } from "node:util";
+import { findFieldItem } from "../models/catalogue";
+import { getAllPages } from "../models/database";
+import { METRICS, REFERENCE_FIELDS } from "../models/entities";
+import type { FileError } from "../models/fileErrors";
+import { readMatches } from "../models/matchPage";
+import { DATE_ORDERS } from "../transfer/csv/dateCells";
+import { openCsv } from "../transfer/csv/openCsv";
+import type { CsvMatch } from "../transfer/csv/parseRecord";
+import { readCsv } from "../transfer/csv/readCsv";
+import { readFileText } from "../transfer/fileText";
+import { readBackup } from "../transfer/readBackup";
+import { formatIsoDate } from "../utils/calendar";
+import { createRecord } from "../utils/collections";
+import type { Result } from "../utils/result";
+import {
+  describeCsvQuestion,
+  describeFileError,
+  describeRejectedRow,
+} from "../views/transfer/fileMessages";
+
+type PrintedMatch = Omit<CsvMatch, "playerSlot" | "isRepeat">;
+
+const USAGE = `Usage: npm run -s read-file -- FILE [--date-order ${DATE_ORDERS.join("|")}]`;
+
+const unwrapResult = <Value>(result: Result<Value, FileError>): Value => {
+  if (!result.ok) throw new Error(describeFileError(result.error));
+  return result.value;
+};
+
+const readBackupMatches = async (text: string): Promise<PrintedMatch[]> => {
+  const database = unwrapResult(await readBackup(text));
+  return getAllPages(database)
+    .flatMap(readMatches)
+    .map((match) => ({
+      ...match,
+      names: createRecord(
+        REFERENCE_FIELDS,
+        (field) => findFieldItem(database, field, match[field])?.name ?? null,
+      ),
+      metrics: createRecord(METRICS, (metric) => match[metric]),
+    }));
+};
+
+const readCsvMatches = async (text: string, dateOrderName?: string): Promise<PrintedMatch[]> => {
+  const source = unwrapResult(openCsv(text));
+  const dateOrder = DATE_ORDERS.find((order) => order === dateOrderName);
+  const options = { columns: source.detectedColumns, dateOrder };
+  const { question, matches, rejectedRows } = unwrapResult(
+    await readCsv(source, options, Date.now()),
+  );
+  if (question?.code === "ambiguousDates")
+    throw new Error(`${describeCsvQuestion(question)}\n${USAGE}`);
+  if (question) throw new Error(describeCsvQuestion(question));
+  for (const row of rejectedRows) console.error(describeRejectedRow(row));
+  if (matches.length === 0) throw new Error("Every row was left out.");
+  return matches;
+};
+
+const serializeMatch = ({ playedAt, dateOnly, outcome, names, metrics, note }: PrintedMatch) =>
+  JSON.stringify({
+    playedAt: dateOnly ? formatIsoDate(playedAt) : new Date(playedAt).toISOString(),
+    outcome,
+    stage: names.stageId,
+    rule: names.ruleId,
+    weapon: names.weaponId,
+    head: names.headId,
+    clothing: names.clothingId,
+    shoes: names.shoesId,
+    ...metrics,
+    note,
+  });
+
+const printFile = async () => {
+  const { positionals, values } = parseArgs({
+    allowPositionals: true,
+    options: { "date-order": { type: "string" } },
+  });
+  if (positionals.length !== 1) throw new Error(USAGE);
+  const [path] = positionals;
+  const text = unwrapResult(
+    await readFileText({
+      name: path,
+      byteCount: (await stat(path)).size,
+      readBytes: () => readFile(path),
+      dispose: () => undefined,
+    }),
+  );
+  const isBackup = /\.json$/i.test(path) || /^\s*\{/.test(text);
+  const matches = await (isBackup
+    ? readBackupMatches(text)
+    : readCsvMatches(text, values["date-order"]));
+  for (const match of matches) console.log(serializeMatch(match));
+};
+
+printFile().catch((error: Error) => {
+  console.error(error.message);
+  process.exitCode = 1;
+});

@@ -1,0 +1,115 @@
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+import {
+  AppText,
+  Button,
+  ErrorMessage,
+  InkBlot,
+  SPACING,
+  ScrollBody,
+  TextField,
+  layout,
+  usePalette,
+} from "../components";
+import { translate } from "../i18n";
+import { PLAYER_SLOTS } from "../models/entities";
+import { createPlayer, parsePlayerName } from "../models/player";
+import { changes } from "../store/changes";
+import { createRecord } from "../utils/collections";
+import { Screen } from "./shared/Screen";
+import { getFieldError } from "./shared/labels";
+import { useCommitChange } from "./shared/storeHooks";
+import { useServices } from "./shell/services";
+import { useSaveAction } from "./shell/useSaveAction";
+import { useBackupImport } from "./transfer/useBackupImport";
+
+export const PlayerSetupScreen = () => {
+  const palette = usePalette();
+  const { createId } = useServices();
+  const commitChange = useCommitChange();
+  const { runSave, hasFailed } = useSaveAction();
+  const { importBackup, importSheet } = useBackupImport(null, (database, onProgress) =>
+    commitChange(changes.databaseReplaced(database), onProgress),
+  );
+  const [texts, setTexts] = useState(createRecord(PLAYER_SLOTS, () => ""));
+  const names = createRecord(PLAYER_SLOTS, (slot) => parsePlayerName(texts[slot]));
+  const canSave = names[1].ok && !PLAYER_SLOTS.some((slot) => getFieldError(names[slot]));
+
+  const savePlayers = () => {
+    const players = PLAYER_SLOTS.flatMap((slot) => {
+      const name = names[slot];
+      return name.ok ? createPlayer(createId(), slot, name.value) : [];
+    });
+    runSave(() => commitChange(changes.playersAdded(players)));
+  };
+
+  return (
+    <Screen
+      kind="initial"
+      footer={
+        <>
+          {hasFailed && <ErrorMessage message={translate("common.saveFailed")} />}
+          <Button
+            variant="primary"
+            label={translate("common.save")}
+            disabled={!canSave}
+            onPress={savePlayers}
+          />
+        </>
+      }
+    >
+      <ScrollBody contentContainerStyle={styles.content}>
+        <View style={styles.brand}>
+          <View style={layout.row}>
+            <InkBlot size={64} color={palette.accent} />
+            <AppText variant="figure">{translate("common.appName")}</AppText>
+          </View>
+          <AppText tone="secondary" style={layout.centredText}>
+            {translate("setup.tagline")}
+          </AppText>
+        </View>
+        <AppText role="heading" variant="heading">
+          {translate("setup.title")}
+        </AppText>
+        {PLAYER_SLOTS.map((slot) => (
+          <TextField
+            key={slot}
+            label={translate("setup.player", { slot })}
+            placeholder={translate(slot === 1 ? "setup.required" : "setup.optional")}
+            returnKeyType="done"
+            value={texts[slot]}
+            error={getFieldError(names[slot])}
+            onChangeText={(text) => setTexts((current) => ({ ...current, [slot]: text }))}
+          />
+        ))}
+        <View style={styles.backup}>
+          <AppText variant="detail" tone="secondary" style={layout.centredText}>
+            {translate("setup.backupHint")}
+          </AppText>
+          <Button
+            variant="plain"
+            label={translate("transfer.importBackup")}
+            onPress={importBackup}
+          />
+        </View>
+      </ScrollBody>
+      {importSheet}
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, justifyContent: "center", gap: SPACING.small, paddingBottom: 0 },
+  brand: {
+    flexGrow: 0.25,
+    alignItems: "center",
+    justifyContent: "center",
+    paddingVertical: SPACING.small,
+  },
+  backup: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "center",
+  },
+});

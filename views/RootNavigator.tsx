@@ -1,0 +1,55 @@
+import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from "expo-router";
+import { useMemo } from "react";
+import { PALETTES, usePalette } from "../components";
+import { useAppSelector } from "./shared/storeHooks";
+
+const PUSHED_ROUTES = ["presets/index", "breakdown", "licences"];
+const MODAL_ROUTES = [
+  "match/new",
+  "match/[id]",
+  "rotation",
+  "presets/edit",
+  "items/new",
+  "items/paste",
+  "items/rename",
+  "player",
+  "import-csv",
+];
+
+// Modal routes slide up within the stack. As native iOS modals they would cover the sheets and the
+// progress overlay, and a picker could not open while one was still being presented.
+const MODAL_OPTIONS = {
+  animation: "slide_from_bottom",
+  animationDuration: 200,
+  gestureEnabled: false,
+} as const;
+
+export const RootNavigator = () => {
+  const palette = usePalette();
+  const hasPlayers = useAppSelector((state) => state.database.players.length > 0);
+  const theme = useMemo(() => {
+    const baseTheme = palette === PALETTES.dark ? DarkTheme : DefaultTheme;
+    const { page, accent, text, separator } = palette;
+    const colors = { background: page, card: page, primary: accent, text, border: separator };
+    return { ...baseTheme, colors: { ...baseTheme.colors, ...colors } };
+  }, [palette]);
+
+  return (
+    <ThemeProvider value={theme}>
+      <Stack screenOptions={{ headerShown: false }}>
+        <Stack.Protected guard={hasPlayers}>
+          <Stack.Screen name="(tabs)" />
+          {PUSHED_ROUTES.map((name) => (
+            <Stack.Screen key={name} name={name} />
+          ))}
+          {MODAL_ROUTES.map((name) => (
+            <Stack.Screen key={name} name={name} options={MODAL_OPTIONS} />
+          ))}
+        </Stack.Protected>
+        <Stack.Protected guard={!hasPlayers}>
+          <Stack.Screen name="setup" />
+        </Stack.Protected>
+      </Stack>
+    </ThemeProvider>
+  );
+};

@@ -1,0 +1,56 @@
+import { useState } from "react";
+import { ArchiveRestoreIcon, Button, TextField } from "../../components";
+import { translate } from "../../i18n";
+import { createItem, findItemByName, parseNewItemName } from "../../models/catalogue";
+import { type Change, changes } from "../../store/changes";
+import { FormScreen } from "../shared/FormScreen";
+import { getFieldError } from "../shared/labels";
+import { useCommitChange, useInitialDatabase } from "../shared/storeHooks";
+import { useFormRoute } from "../shared/useFormRoute";
+import { useServices } from "../shell/services";
+import { useTargetField } from "./useTargetField";
+
+export const AddItemScreen = () => {
+  const { createId } = useServices();
+  const database = useInitialDatabase();
+  const commitChange = useCommitChange();
+  const { field, listName, slotChooser } = useTargetField();
+  const [text, setText] = useState("");
+  const form = useFormRoute(text !== "");
+  const name = parseNewItemName(database, field, text);
+  const namedItem = findItemByName(database, field, text);
+
+  const submitChange = (change: Change) => form.submitForm(() => commitChange(change));
+  const addItem = name.ok
+    ? () =>
+        submitChange(
+          changes.itemsAdded({ field, items: [createItem(field, createId(), name.value)] }),
+        )
+    : undefined;
+
+  return (
+    <FormScreen form={form} title={translate("catalogue.add")} subtitle={listName} onSave={addItem}>
+      {slotChooser}
+      <TextField
+        label={translate("field.name")}
+        autoFocus
+        returnKeyType="done"
+        value={text}
+        error={
+          namedItem?.archived
+            ? translate("picker.archivedHint", { name: namedItem.name })
+            : getFieldError(name)
+        }
+        onChangeText={setText}
+        onSubmitEditing={addItem}
+      />
+      {namedItem?.archived && (
+        <Button
+          icon={ArchiveRestoreIcon}
+          label={translate("picker.restore")}
+          onPress={() => submitChange(changes.itemRestored({ field, id: namedItem.id }))}
+        />
+      )}
+    </FormScreen>
+  );
+};

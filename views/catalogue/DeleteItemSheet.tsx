@@ -1,0 +1,35 @@
+import { TrashIcon } from "../../components";
+import { joinList, joinSentences, translate } from "../../i18n";
+import type { CatalogueItem, ReferenceField } from "../../models/entities";
+import { findItemDefaults } from "../../stats/itemUsage";
+import { changes } from "../../store/changes";
+import { useCommitChange, useDatabase } from "../shared/storeHooks";
+import { ConfirmationSheet } from "../shell/ConfirmationSheet";
+
+interface DeleteItemSheetProps {
+  field: ReferenceField;
+  item: CatalogueItem;
+  onClose: () => void;
+}
+
+const joinNames = (entities: { name: string }[]) => joinList(entities.map((entity) => entity.name));
+
+export const DeleteItemSheet = ({ field, item, onClose }: DeleteItemSheetProps) => {
+  const { presets, rotationPlayers } = findItemDefaults(useDatabase(), item.id);
+  const commitChange = useCommitChange();
+  return (
+    <ConfirmationSheet
+      icon={TrashIcon}
+      title={translate("catalogue.deleteTitle", { name: item.name })}
+      message={joinSentences([
+        translate("catalogue.unused"),
+        presets.length > 0 && translate("catalogue.losingPresets", { names: joinNames(presets) }),
+        rotationPlayers.length > 0 &&
+          translate("catalogue.losingRotations", { names: joinNames(rotationPlayers) }),
+      ])}
+      confirmLabel={translate("common.delete")}
+      onConfirm={() => commitChange(changes.itemDeleted({ field, id: item.id }))}
+      onClose={onClose}
+    />
+  );
+};

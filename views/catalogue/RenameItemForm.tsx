@@ -1,0 +1,94 @@
+import { useMemo, useState } from "react";
+import { View } from "react-native";
+import { AppText, Button, MergeIcon, TextField, layout } from "../../components";
+import { translate } from "../../i18n";
+import { findItemByName, getSortedFieldItems, parseItemName } from "../../models/catalogue";
+import type { CatalogueItem, ReferenceField } from "../../models/entities";
+import { changes } from "../../store/changes";
+import { FormScreen } from "../shared/FormScreen";
+import { SearchPicker } from "../shared/SearchPicker";
+import { formatItemName, getFieldError } from "../shared/labels";
+import { useCommitChange, useInitialDatabase } from "../shared/storeHooks";
+import { useFormRoute } from "../shared/useFormRoute";
+import { MergeSheet } from "./MergeSheet";
+
+export const RenameItemForm = ({ field, item }: { field: ReferenceField; item: CatalogueItem }) => {
+  const database = useInitialDatabase();
+  const commitChange = useCommitChange();
+  const [text, setText] = useState(item.name);
+  const [isPickingTarget, setIsPickingTarget] = useState(false);
+  const [mergeTarget, setMergeTarget] = useState<CatalogueItem>();
+  const form = useFormRoute(text !== item.name);
+  const name = parseItemName(field, text);
+  const namedItem = findItemByName(database, field, text);
+  const collidingItem = namedItem === item ? undefined : namedItem;
+
+  const targetOptions = useMemo(
+    () =>
+      getSortedFieldItems(database, field)
+        .filter((other) => other !== item)
+        .map((other) => ({ value: other, title: formatItemName(other) })),
+    [database, field, item],
+  );
+
+  const renameItem =
+    name.ok && !collidingItem
+      ? () =>
+          form.submitForm(() =>
+            commitChange(changes.itemRenamed({ field, id: item.id, name: name.value })),
+          )
+      : undefined;
+
+  return (
+    <FormScreen
+      form={form}
+      title={translate("catalogue.rename")}
+      subtitle={translate(`field.${field}`)}
+      onSave={renameItem}
+    >
+      <TextField
+        label={translate("field.name")}
+        returnKeyType="done"
+        value={text}
+        error={collidingItem ? translate("inputError.duplicateName") : getFieldError(name)}
+        onChangeText={setText}
+        onSubmitEditing={renameItem}
+      />
+      {targetOptions.length > 0 && (
+        <View style={layout.stack}>
+          <AppText variant="detail" tone="secondary">
+            {translate("catalogue.mergeHint")}
+          </AppText>
+          <Button
+            icon={MergeIcon}
+            label={
+              collidingItem
+                ? translate("catalogue.mergeIntoNamed", { name: collidingItem.name })
+                : translate("catalogue.mergeInto")
+            }
+            onPress={() =>
+              collidingItem ? setMergeTarget(collidingItem) : setIsPickingTarget(true)
+            }
+          />
+          {isPickingTarget && (
+            <SearchPicker
+              label={translate("catalogue.mergeInto")}
+              options={targetOptions}
+              onSelect={setMergeTarget}
+              onClose={() => setIsPickingTarget(false)}
+            />
+          )}
+        </View>
+      )}
+      {mergeTarget && (
+        <MergeSheet
+          field={field}
+          item={item}
+          target={mergeTarget}
+          onSuccess={form.closeForm}
+          onClose={() => setMergeTarget(undefined)}
+        />
+      )}
+    </FormScreen>
+  );
+};

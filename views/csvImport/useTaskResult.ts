@@ -1,0 +1,38 @@
+import { useEffect, useState } from "react";
+import type { FileError } from "../../models/fileErrors";
+import type { ProgressListener } from "../../utils/progress";
+import { type Result, createFailure } from "../../utils/result";
+
+type Task<Value> = (onProgress: ProgressListener) => Promise<Result<Value, FileError>>;
+
+/** Runs `task` whenever it changes. While it runs, `result` is still the previous task's. */
+export const useTaskResult = <Value>(task: Task<Value>) => {
+  const [finished, setFinished] = useState<{
+    task: Task<Value>;
+    result: Result<Value, FileError>;
+  }>();
+  const [progress, setProgress] = useState<{ task: Task<Value>; fraction: number }>();
+
+  useEffect(() => {
+    let isCancelled = false;
+    const reportProgress = (fraction: number) => {
+      // Throwing stops the task at its next checkpoint.
+      if (isCancelled) throw new Error("Task was cancelled");
+      setProgress({ task, fraction });
+    };
+    task(reportProgress)
+      .catch(() => createFailure({ code: "unreadable" }))
+      .then((result) => isCancelled || setFinished({ task, result }));
+    return () => {
+      isCancelled = true;
+    };
+  }, [task]);
+
+  const result = finished?.result;
+  return {
+    value: result?.ok ? result.value : undefined,
+    error: result?.ok === false ? result.error : undefined,
+    isRunning: finished?.task !== task,
+    fraction: progress?.task === task ? progress.fraction : 0,
+  };
+};

@@ -1,0 +1,24 @@
+import { formatDateRange, translate } from "../../i18n";
+import {
+  CATALOGUE_LISTS,
+  type Catalogue,
+  type CatalogueList,
+  findItem,
+} from "../../models/catalogue";
+import type { ItemIds, MatchFilter } from "../../stats/filter";
+import type { Period } from "../../stats/period";
+
+export const formatPeriod = (period: Period): string =>
+  typeof period === "string"
+    ? translate(`filter.${period}`)
+    : formatDateRange(period.firstDay, period.lastDay);
+
+export const listItemNames = (catalogue: Catalogue, list: CatalogueList, ids: ItemIds): string[] =>
+  ids.map((id) => findItem(catalogue[list], id)?.name ?? translate("common.notSet"));
+
+/** The name of every value that `filter` selects. */
+export const listFilterValues = (catalogue: Catalogue, filter: MatchFilter): string[] => [
+  ...CATALOGUE_LISTS.flatMap((list) => listItemNames(catalogue, list, filter[list])),
+  ...listItemNames(catalogue, "gear", filter.requiredGear),
+  ...(filter.period === "all" ? [] : [formatPeriod(filter.period)]),
+];

@@ -1,0 +1,120 @@
+import { router } from "expo-router";
+import { useMemo } from "react";
+import { StyleSheet, View } from "react-native";
+import {
+  AppText,
+  Button,
+  IconAction,
+  LARGE_FONT_SCALE,
+  ListIcon,
+  PlusIcon,
+  SPACING,
+  ScrollBody,
+  ShareIcon,
+  layout,
+  useGutter,
+} from "../../components";
+import { formatMatchCount, joinDetails, translate } from "../../i18n";
+import { EMPTY_FILTER, type MatchFilter, isFilterActive } from "../../stats/filter";
+import { getWinRecord } from "../../stats/winRecord";
+import { browsingChanged } from "../../store/browsingSlice";
+import { writeCsv } from "../../transfer/csv/writeCsv";
+import { FilterStrip } from "../filters/FilterStrip";
+import { useFilteredMatches } from "../filters/useFilteredMatches";
+import { NoMatches } from "../shared/NoMatches";
+import { Screen } from "../shared/Screen";
+import { formatShortRecord, formatWinRate } from "../shared/figures";
+import { useAppDispatch, useFocusedSelector } from "../shared/storeHooks";
+import { useFileExport } from "../transfer/useFileExport";
+import { MatchList } from "./MatchList";
+
+export const HistoryScreen = () => {
+  const gutter = useGutter();
+  const dispatch = useAppDispatch();
+  const filter = useFocusedSelector((state) => state.browsing.historyFilter);
+  const { database, player, history, selection, today } = useFilteredMatches(filter);
+  const record = useMemo(() => getWinRecord(selection), [selection]);
+  const { exportFile, exportSheet } = useFileExport();
+  const hasMatches = record.matchCount > 0;
+  const setFilter = (historyFilter: MatchFilter) => dispatch(browsingChanged({ historyFilter }));
+  const clearFilter = () => setFilter(EMPTY_FILTER);
+
+  const actions = (
+    <>
+      <IconAction
+        icon={ShareIcon}
+        label={translate("transfer.exportCsv")}
+        disabled={!hasMatches}
+        onPress={() =>
+          exportFile((onProgress) => writeCsv(database, selection, Date.now(), onProgress))
+        }
+      />
+      <IconAction
+        icon={PlusIcon}
+        label={translate("match.addPast")}
+        onPress={() => router.navigate("/match/new")}
+      />
+    </>
+  );
+
+  return (
+    <Screen
+      kind="tab"
+      title={translate("tabs.history")}
+      subtitle={database.players.length > 1 ? player.name : undefined}
+      actions={actions}
+    >
+      <View style={{ paddingHorizontal: gutter }}>
+        <FilterStrip filter={filter} hasPeriodChip onChange={setFilter} />
+        {hasMatches && (
+          <View style={styles.summary}>
+            <AppText
+              variant="label"
+              maxFontSizeMultiplier={LARGE_FONT_SCALE}
+              style={[layout.fill, layout.tabularFigures]}
+            >
+              {joinDetails([
+                formatMatchCount(record.matchCount),
+                formatShortRecord(record),
+                formatWinRate(record),
+              ])}
+            </AppText>
+            {isFilterActive(filter) && (
+              <Button
+                variant="plain"
+                label={translate("common.clear")}
+                aria-label={translate("filter.clear")}
+                onPress={clearFilter}
+                style={styles.clear}
+              />
+            )}
+          </View>
+        )}
+      </View>
+      {hasMatches ? (
+        <MatchList
+          catalogue={database}
+          selection={selection}
+          matchCount={record.matchCount}
+          today={today}
+          resetKey={JSON.stringify([player.id, filter])}
+        />
+      ) : (
+        <ScrollBody>
+          <NoMatches icon={ListIcon} hasHistory={history.length > 0} onClearFilter={clearFilter} />
+        </ScrollBody>
+      )}
+      {exportSheet}
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  summary: {
+    flexDirection: "row",
+    alignItems: "center",
+    minHeight: 44,
+    paddingLeft: SPACING.tight,
+  },
+  clear: { marginRight: -SPACING.small },
+});

@@ -1,0 +1,86 @@
+import { router } from "expo-router";
+import { useMemo } from "react";
+import { AppText, ErrorMessage, ScrollBody, layout, useIsLargeText } from "../../components";
+import { translate } from "../../i18n";
+import { findItem } from "../../models/catalogue";
+import { findActivePreset, getRotation } from "../../models/database";
+import type { CatalogueItem, Outcome } from "../../models/entities";
+import { createDefaultDraft, createMatch, parseMatchDraft } from "../../models/matchDraft";
+import { getRotationStageIds } from "../../models/rotation";
+import { getHomeSummary } from "../../stats/homeSummary";
+import { changes } from "../../store/changes";
+import { logMatch } from "../../store/matchThunks";
+import { Screen } from "../shared/Screen";
+import { useCurrentMinute } from "../shared/clock";
+import { useActivePlayer, useAppDispatch, useCommitChange } from "../shared/storeHooks";
+import { useServices } from "../shell/services";
+import { useSaveAction } from "../shell/useSaveAction";
+import { LoadoutCard } from "./LoadoutCard";
+import { NowPlayingCard } from "./NowPlayingCard";
+import { OutcomePair } from "./OutcomePair";
+import { PlayerSwitcher } from "./PlayerSwitcher";
+import { RecentActivity } from "./RecentActivity";
+
+const openQuickEntry = (outcome: Outcome, stageId: string | undefined) =>
+  router.navigate({ pathname: "/match/new", params: { outcome, ...(stageId && { stageId }) } });
+
+export const HomeScreen = () => {
+  const { createId } = useServices();
+  const { database, player, history } = useActivePlayer();
+  const dispatch = useAppDispatch();
+  const commitChange = useCommitChange();
+  const { runSave, hasFailed } = useSaveAction();
+  const isLargeText = useIsLargeText();
+  const now = useCurrentMinute();
+  const rotation = useMemo(() => getRotation(database, player.id), [database, player]);
+  const stages = getRotationStageIds(rotation).flatMap((id) => findItem(database.stages, id) ?? []);
+  const summary = useMemo(() => getHomeSummary(history, rotation, now), [history, rotation, now]);
+
+  const saveAtOnce = (outcome: Outcome, stageId: string | undefined) => {
+    const { values } = parseMatchDraft(createDefaultDraft(database, player, outcome, stageId));
+    if (values) runSave(() => dispatch(logMatch(createMatch(createId(), values))));
+    else openQuickEntry(outcome, stageId);
+  };
+
+  const renderPair = (stage: CatalogueItem | undefined) => (
+    <OutcomePair
+      key={stage?.id}
+      stageName={stages.length > 1 ? stage?.name : undefined}
+      onOpen={(outcome) => openQuickEntry(outcome, stage?.id)}
+      onSaveAtOnce={(outcome) => saveAtOnce(outcome, stage?.id)}
+    />
+  );
+  const pairs = stages.length > 0 ? stages.map(renderPair) : renderPair(undefined);
+
+  // Large text makes the cards taller than the screen, so the buttons are pinned below them.
+  const footer = (hasFailed || isLargeText) && (
+    <>
+      {hasFailed && <ErrorMessage message={translate("common.saveFailed")} />}
+      {isLargeText && pairs}
+    </>
+  );
+
+  return (
+    <Screen kind="tab" footer={footer}>
+      <PlayerSwitcher
+        players={database.players}
+        activePlayerId={player.id}
+        onSelect={(playerId) => runSave(() => commitChange(changes.playerActivated(playerId)))}
+      />
+      <ScrollBody contentContainerStyle={layout.stack}>
+        <NowPlayingCard
+          catalogue={database}
+          ruleId={rotation.ruleId}
+          stages={stages}
+          records={summary.stageRecords}
+        />
+        <LoadoutCard catalogue={database} preset={findActivePreset(database, player)} />
+        {!isLargeText && pairs}
+        <AppText variant="caption" tone="secondary" style={layout.centredText}>
+          {translate("home.holdHint")}
+        </AppText>
+        <RecentActivity catalogue={database} summary={summary} now={now} />
+      </ScrollBody>
+    </Screen>
+  );
+};

@@ -1,0 +1,95 @@
+import { router } from "expo-router";
+import { StyleSheet, View } from "react-native";
+import {
+  AppText,
+  ChevronRightIcon,
+  Touchable,
+  layout,
+  useIsLargeText,
+  usePalette,
+} from "../../components";
+import { formatLabelled, joinDetails, joinList, translate } from "../../i18n";
+import { type Catalogue, findItem } from "../../models/catalogue";
+import type { CatalogueItem } from "../../models/entities";
+import { EMPTY_FILTER } from "../../stats/filter";
+import type { WinRecord } from "../../stats/winRecord";
+import { browsingChanged } from "../../store/browsingSlice";
+import { describeRecord, formatShortRecord, formatWinRate } from "../shared/figures";
+import { formatItemName, getRuleColor } from "../shared/labels";
+import { useAppDispatch } from "../shared/storeHooks";
+import { SetupCard } from "./SetupCard";
+
+interface NowPlayingCardProps {
+  catalogue: Catalogue;
+  ruleId: string | null;
+  stages: CatalogueItem[];
+  /** One per stage. */
+  records: WinRecord[];
+}
+
+export const NowPlayingCard = ({ catalogue, ruleId, stages, records }: NowPlayingCardProps) => {
+  const palette = usePalette();
+  const isLargeText = useIsLargeText();
+  const dispatch = useAppDispatch();
+  const rule = findItem(catalogue.rules, ruleId);
+
+  const openWeaponStats = () => {
+    const statsFilter = {
+      ...EMPTY_FILTER,
+      rules: rule ? [rule.id] : [],
+      stages: stages.map((stage) => stage.id),
+    };
+    dispatch(browsingChanged({ statsFilter, statsTab: "weapons" }));
+    router.navigate("/stats");
+  };
+
+  const spokenRecords = stages.map((stage, index) =>
+    formatLabelled(stage.name, describeRecord(records[index])),
+  );
+
+  return (
+    <SetupCard
+      caption={translate("home.nowPlaying")}
+      title={rule ? formatItemName(rule) : translate("home.noRule")}
+      dotColor={getRuleColor(catalogue, ruleId)}
+      changeLabel={translate("home.changeRotation")}
+      onChange={() => router.navigate("/rotation")}
+    >
+      {stages.length === 0 ? (
+        <AppText variant="detail" tone="secondary" style={styles.hint}>
+          {translate("home.noStage")}
+        </AppText>
+      ) : (
+        <Touchable
+          aria-label={joinList([translate("home.whatToBring"), ...spokenRecords])}
+          onPress={openWeaponStats}
+        >
+          {stages.map((stage, index) => (
+            <View key={stage.id} style={!isLargeText && layout.row}>
+              <AppText variant="detail" maxLines={1} style={!isLargeText && layout.fill}>
+                {formatItemName(stage)}
+              </AppText>
+              <AppText variant="caption" tone="secondary" style={layout.tabularFigures}>
+                {joinDetails([
+                  formatShortRecord(records[index]),
+                  records[index].matchCount > 0 && formatWinRate(records[index]),
+                ])}
+              </AppText>
+            </View>
+          ))}
+          <View style={styles.link}>
+            <AppText variant="label" tone="accent" style={layout.shrink}>
+              {translate("home.whatToBring")}
+            </AppText>
+            <ChevronRightIcon size={16} color={palette.accent} />
+          </View>
+        </Touchable>
+      )}
+    </SetupCard>
+  );
+};
+
+const styles = StyleSheet.create({
+  hint: { paddingBottom: 4 },
+  link: { flexDirection: "row", alignItems: "center", paddingVertical: 2 },
+});

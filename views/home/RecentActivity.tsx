@@ -1,0 +1,65 @@
+import { StyleSheet, View } from "react-native";
+import { EmptyState, ListIcon, RowGroup, SPACING, SectionHeading } from "../../components";
+import { formatDate, translate } from "../../i18n";
+import type { Catalogue } from "../../models/catalogue";
+import type { Match } from "../../models/entities";
+import type { getHomeSummary } from "../../stats/homeSummary";
+import type { CurrentSession } from "../../stats/sequence";
+import { getDayStart } from "../../utils/calendar";
+import { MatchRow } from "../shared/MatchRow";
+import { RecordCard } from "./RecordCard";
+
+interface RecentActivityProps {
+  catalogue: Catalogue;
+  summary: ReturnType<typeof getHomeSummary>;
+  now: number;
+}
+
+const formatStreak = ({ outcome, length }: CurrentSession["streak"]) =>
+  length < 2
+    ? undefined
+    : translate(outcome === "win" ? "home.winStreak" : "home.lossStreak", { count: length });
+
+const formatRecentTime = ({ playedAt, dateOnly }: Match, now: number) => {
+  if (!dateOnly && getDayStart(playedAt) === getDayStart(now)) return formatDate(playedAt, "time");
+  const isThisYear = new Date(playedAt).getFullYear() === new Date(now).getFullYear();
+  return formatDate(playedAt, isThisYear ? "monthAndDay" : "date");
+};
+
+export const RecentActivity = ({
+  catalogue,
+  summary: { today, session, recentMatches },
+  now,
+}: RecentActivityProps) => (
+  <View>
+    <View style={styles.records}>
+      <RecordCard title={translate("common.today")} record={today} />
+      {session && (
+        <RecordCard
+          title={translate("home.session")}
+          record={session.record}
+          remark={formatStreak(session.streak)}
+        />
+      )}
+    </View>
+    {recentMatches.length === 0 ? (
+      <EmptyState icon={ListIcon} message={translate("common.noMatches")} />
+    ) : (
+      <SectionHeading title={translate("home.recentMatches")} />
+    )}
+    <RowGroup>
+      {recentMatches.map((match) => (
+        <MatchRow
+          key={match.id}
+          catalogue={catalogue}
+          match={match}
+          time={formatRecentTime(match, now)}
+        />
+      ))}
+    </RowGroup>
+  </View>
+);
+
+const styles = StyleSheet.create({
+  records: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.small },
+});

@@ -1,0 +1,55 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { AppText, Button, Card, Dot, SPACING, layout, useIsLargeText } from "../../components";
+import { translate } from "../../i18n";
+
+interface SetupCardProps {
+  caption: string;
+  title: string;
+  dotColor?: string;
+  changeLabel: string;
+  onChange: () => void;
+  children?: ReactNode;
+}
+
+/** The frame of the "Now playing" and "Loadout" cards. */
+export const SetupCard = ({
+  caption,
+  title,
+  dotColor,
+  changeLabel,
+  onChange,
+  children,
+}: SetupCardProps) => {
+  const isLargeText = useIsLargeText();
+  return (
+    <Card style={styles.card}>
+      <View style={!isLargeText && layout.row}>
+        <View style={!isLargeText && layout.fill}>
+          <AppText role="heading" variant="caption" tone="secondary">
+            {caption}
+          </AppText>
+          <View style={layout.row}>
+            {dotColor && <Dot color={dotColor} />}
+            <AppText variant="strong" maxLines={1} style={layout.fill}>
+              {title}
+            </AppText>
+          </View>
+        </View>
+        <Button
+          variant="plain"
+          label={translate("common.change")}
+          aria-label={changeLabel}
+          onPress={onChange}
+          style={styles.change}
+        />
+      </View>
+      {children}
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: { gap: 0, paddingVertical: 6 },
+  change: { alignSelf: "flex-start", marginHorizontal: -SPACING.row },
+});

@@ -1,0 +1,33 @@
+import { TrashIcon } from "../../components";
+import { translate } from "../../i18n";
+import type { Match } from "../../models/entities";
+import { changes } from "../../store/changes";
+import { formatPlayedTime } from "../shared/labels";
+import { getReferenceName } from "../shared/matchText";
+import { useCommitChange, useDatabase } from "../shared/storeHooks";
+import { ConfirmationSheet } from "../shell/ConfirmationSheet";
+
+interface DeleteMatchSheetProps {
+  match: Match;
+  onSuccess?: () => void;
+  onClose: () => void;
+}
+
+export const DeleteMatchSheet = ({ match, ...callbacks }: DeleteMatchSheetProps) => {
+  const database = useDatabase();
+  const commitChange = useCommitChange();
+  return (
+    <ConfirmationSheet
+      icon={TrashIcon}
+      title={translate("match.deleteTitle")}
+      message={translate("match.deleteMessage", {
+        outcome: translate(`outcome.${match.outcome}`),
+        stage: getReferenceName(database, match, "stageId"),
+        time: formatPlayedTime(match),
+      })}
+      confirmLabel={translate("common.delete")}
+      onConfirm={() => commitChange(changes.matchDeleted(match))}
+      {...callbacks}
+    />
+  );
+};

@@ -1,0 +1,22 @@
+import { useLocalSearchParams } from "expo-router";
+import { useMemo } from "react";
+import { translate } from "../../i18n";
+import { getAllPages } from "../../models/database";
+import { findMatch } from "../../models/matchHistory";
+import { NotFoundScreen } from "../NotFoundScreen";
+import { useInitialDatabase } from "../shared/storeHooks";
+import { MatchEditForm } from "./MatchEditForm";
+
+export const MatchEditScreen = () => {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const database = useInitialDatabase();
+  const match = useMemo(() => findMatch(getAllPages(database), id), [database, id]);
+
+  if (match) return <MatchEditForm key={id} match={match} />;
+  return (
+    <NotFoundScreen
+      title={translate("match.missingTitle")}
+      message={translate("match.missingMessage")}
+    />
+  );
+};

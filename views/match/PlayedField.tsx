@@ -1,0 +1,99 @@
+import { useState } from "react";
+import { View } from "react-native";
+import { AppText, ErrorMessage, RowGroup, SelectRow, TextField, layout } from "../../components";
+import { formatDate, formatLabelled, translate } from "../../i18n";
+import {
+  type PlayedDraft,
+  type PlayedError,
+  changePlayedDay,
+  parsePlayedDraft,
+} from "../../models/playedDraft";
+import { addDays, getDayStart } from "../../utils/calendar";
+import { DateSegments } from "../shared/DateSegments";
+import { DaySheet } from "../shared/DaySheet";
+import { useToday } from "../shared/clock";
+import { describeInputError, formatPlayedTime } from "../shared/labels";
+
+interface PlayedFieldProps {
+  draft: PlayedDraft | null;
+  isInitiallyOpen: boolean;
+  onChange: (draft: PlayedDraft | null) => void;
+}
+
+const TIME_PARTS = ["hour", "minute"] as const;
+
+const describePlayedError = ({ part, error }: PlayedError) =>
+  part === "whole"
+    ? describeInputError(error)
+    : formatLabelled(translate(`match.${part}`), describeInputError(error));
+
+export const PlayedField = ({ draft, isInitiallyOpen, onChange }: PlayedFieldProps) => {
+  const [isOpen, setIsOpen] = useState(isInitiallyOpen);
+  const [isCalendarOpen, setIsCalendarOpen] = useState(false);
+  const today = useToday();
+  const dayLabels = new Map([
+    [undefined, translate("match.now")],
+    [today, translate("common.today")],
+    [addDays(today, -1), translate("common.yesterday")],
+  ]);
+  const day = draft ? getDayStart(draft.base.playedAt) : undefined;
+  const played = parsePlayedDraft(draft);
+  const selectDay = (selectedDay: number) =>
+    selectedDay !== day && onChange(changePlayedDay(draft, selectedDay));
+
+  const formatValue = () => {
+    if (day === undefined) return translate("match.now");
+    return played.ok ? formatPlayedTime(played.value) : formatDate(day, "date");
+  };
+
+  return (
+    <View style={layout.stack}>
+      <RowGroup>
+        <SelectRow
+          role="button"
+          label={translate("match.played")}
+          value={formatValue()}
+          isOpen={isOpen}
+          onPress={() => setIsOpen(!isOpen)}
+        />
+      </RowGroup>
+      {isOpen && (
+        <DateSegments
+          values={Array.from(dayLabels.keys())}
+          selectedValue={day}
+          getLabel={(option) => dayLabels.get(option) ?? ""}
+          onSelect={(option) => (option === undefined ? onChange(null) : selectDay(option))}
+          calendarLabel={translate("match.otherDay")}
+          onOpenCalendar={() => setIsCalendarOpen(true)}
+        />
+      )}
+      {isOpen && draft && (
+        <>
+          <View style={layout.fieldRow}>
+            {TIME_PARTS.map((part) => (
+              <TextField
+                key={part}
+                label={translate(`match.${part}`)}
+                inputMode="numeric"
+                selectTextOnFocus
+                value={draft[part]}
+                isInvalid={
+                  !played.ok && (played.error.part === part || played.error.part === "whole")
+                }
+                onChangeText={(text) => onChange({ ...draft, [part]: text })}
+                style={layout.fill}
+              />
+            ))}
+          </View>
+          <AppText variant="caption" tone="secondary">
+            {translate("match.timeHint")}
+          </AppText>
+        </>
+      )}
+      {!played.ok && <ErrorMessage message={describePlayedError(played.error)} />}
+      {isCalendarOpen && (
+        <DaySheet day={day} onSelect={selectDay} onClose={() => setIsCalendarOpen(false)} />
+      )}
+    </View>
+  );
+};

@@ -1,0 +1,108 @@
+import { useLocalSearchParams } from "expo-router";
+import { useState } from "react";
+import { Button, ChoiceRow, RowGroup } from "../../components";
+import { translate } from "../../i18n";
+import { findItem } from "../../models/catalogue";
+import { type Match, OUTCOMES, type Preset } from "../../models/entities";
+import { getLoadout, suggestPresetName } from "../../models/loadout";
+import {
+  areDraftsEqual,
+  createDefaultDraft,
+  createFollowingDraft,
+  createMatch,
+  parseMatchDraft,
+} from "../../models/matchDraft";
+import { logMatch } from "../../store/matchThunks";
+import { FormScreen } from "../shared/FormScreen";
+import { useCurrentMinute } from "../shared/clock";
+import { useActivePlayer, useAppDispatch } from "../shared/storeHooks";
+import { useFormRoute } from "../shared/useFormRoute";
+import { useServices } from "../shell/services";
+import { MatchFields } from "./MatchFields";
+
+/** Without an `outcome` parameter, this is "Add a past match". */
+export const QuickEntryScreen = () => {
+  const params = useLocalSearchParams<{ outcome?: string; stageId?: string }>();
+  const { createId } = useServices();
+  const { database, player } = useActivePlayer();
+  const dispatch = useAppDispatch();
+  const outcome = OUTCOMES.find((candidate) => candidate === params.outcome) ?? null;
+  const isPastMatch = outcome === null;
+
+  const [initialDraft, setInitialDraft] = useState(() =>
+    createDefaultDraft(
+      database,
+      player,
+      outcome,
+      findItem(database.stages, params.stageId ?? null)?.id,
+    ),
+  );
+  const [draft, setDraft] = useState(initialDraft);
+  const [keepsPreset, setKeepsPreset] = useState(false);
+  const form = useFormRoute(!areDraftsEqual(draft, initialDraft));
+  // A time that is in the future becomes valid as the clock moves on.
+  useCurrentMinute();
+  const { errors, values: currentValues } = parseMatchDraft(draft);
+  const presetName = suggestPresetName(database, player.id, draft.references);
+
+  const createPreset = (match: Match): Preset | undefined => {
+    if (!keepsPreset || presetName === undefined) return undefined;
+    return {
+      id: createId(),
+      playerId: player.id,
+      name: presetName,
+      ...getLoadout(match),
+      updatedAt: match.createdAt,
+    };
+  };
+
+  const writeMatch = async (onSaved?: (match: Match) => void) => {
+    // Parsed again, so that "Now" is the moment of the tap.
+    const { values } = parseMatchDraft(draft);
+    if (!values) return false;
+    const match = createMatch(createId(), values);
+    const isSaved = await dispatch(logMatch(match, createPreset(match)));
+    if (isSaved) onSaved?.(match);
+    return isSaved;
+  };
+
+  const startFollowingDraft = (saved: Match) => {
+    const followingDraft = createFollowingDraft(saved);
+    setInitialDraft(followingDraft);
+    setDraft(followingDraft);
+    setKeepsPreset(false);
+  };
+
+  return (
+    <FormScreen
+      form={form}
+      title={translate(isPastMatch ? "match.addPast" : "match.quickEntry")}
+      subtitle={translate("match.owner", { name: player.name })}
+      scrollResetKey={initialDraft}
+      onSave={currentValues && (() => form.submitForm(writeMatch))}
+      secondaryButton={
+        isPastMatch && (
+          <Button
+            label={translate("match.saveAndAdd")}
+            disabled={!currentValues}
+            onPress={() => form.saveForm(() => writeMatch(startFollowingDraft))}
+          />
+        )
+      }
+    >
+      <MatchFields draft={draft} errors={errors} setDraft={setDraft} isPastMatch={isPastMatch}>
+        {presetName !== undefined && (
+          <RowGroup>
+            <ChoiceRow
+              role="checkbox"
+              title={translate("match.keepPreset")}
+              subtitle={translate("match.keepPresetName", { name: presetName })}
+              isChecked={keepsPreset}
+              onPress={() => setKeepsPreset(!keepsPreset)}
+            />
+          </RowGroup>
+        )}
+      </MatchFields>
+    </FormScreen>
+  );
+};

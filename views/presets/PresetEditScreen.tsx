@@ -1,0 +1,89 @@
+import { useLocalSearchParams } from "expo-router";
+import { useState } from "react";
+import { shallowEqual } from "react-redux";
+import { IconAction, TextField, TrashIcon } from "../../components";
+import { translate } from "../../i18n";
+import { getPlayerPresets } from "../../models/database";
+import { MAX_TEXT_LENGTHS } from "../../models/limits";
+import { getLoadout } from "../../models/loadout";
+import { parseName } from "../../models/validation";
+import { changes } from "../../store/changes";
+import { FormScreen } from "../shared/FormScreen";
+import { LoadoutFields } from "../shared/LoadoutFields";
+import { getFieldError } from "../shared/labels";
+import { useActivePlayer, useCommitChange } from "../shared/storeHooks";
+import { useFormRoute } from "../shared/useFormRoute";
+import { ConfirmationSheet } from "../shell/ConfirmationSheet";
+import { useServices } from "../shell/services";
+
+/** Without an `id` parameter, this adds a preset. */
+export const PresetEditScreen = () => {
+  const { id } = useLocalSearchParams<{ id?: string }>();
+  const { createId } = useServices();
+  const { database, player } = useActivePlayer();
+  const commitChange = useCommitChange();
+  const [preset] = useState(() =>
+    getPlayerPresets(database, player.id).find((other) => other.id === id),
+  );
+  const [text, setText] = useState(preset?.name ?? "");
+  const [loadout, setLoadout] = useState(getLoadout(preset));
+  const [isDeleting, setIsDeleting] = useState(false);
+  const form = useFormRoute(
+    text !== (preset?.name ?? "") || !shallowEqual(loadout, getLoadout(preset)),
+  );
+  const name = parseName(text, MAX_TEXT_LENGTHS.preset);
+
+  const savePreset = (presetName: string) =>
+    form.submitForm(() =>
+      commitChange(
+        changes.presetSaved({
+          id: preset?.id ?? createId(),
+          playerId: player.id,
+          name: presetName,
+          ...loadout,
+          updatedAt: Date.now(),
+        }),
+      ),
+    );
+
+  return (
+    <FormScreen
+      form={form}
+      title={translate(preset ? "presets.edit" : "presets.add")}
+      subtitle={player.name}
+      actions={
+        preset && (
+          <IconAction
+            icon={TrashIcon}
+            tone="danger"
+            label={translate("common.delete")}
+            onPress={() => setIsDeleting(true)}
+          />
+        )
+      }
+      onSave={name.ok ? () => savePreset(name.value) : undefined}
+    >
+      <TextField
+        label={translate("field.name")}
+        value={text}
+        error={getFieldError(name)}
+        onChangeText={setText}
+      />
+      <LoadoutFields
+        loadout={loadout}
+        onChange={(field, itemId) => setLoadout((current) => ({ ...current, [field]: itemId }))}
+      />
+      {preset && isDeleting && (
+        <ConfirmationSheet
+          icon={TrashIcon}
+          title={translate("presets.deleteTitle", { name: preset.name })}
+          message={translate("presets.deleteMessage")}
+          confirmLabel={translate("common.delete")}
+          onConfirm={() => commitChange(changes.presetDeleted(preset.id))}
+          onSuccess={form.closeForm}
+          onClose={() => setIsDeleting(false)}
+        />
+      )}
+    </FormScreen>
+  );
+};

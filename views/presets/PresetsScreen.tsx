@@ -1,0 +1,63 @@
+import { router } from "expo-router";
+import {
+  Button,
+  EmptyState,
+  ErrorMessage,
+  LibraryIcon,
+  PlusIcon,
+  ScrollBody,
+  layout,
+} from "../../components";
+import { translate } from "../../i18n";
+import { getPlayerPresets } from "../../models/database";
+import type { Preset } from "../../models/entities";
+import { changes } from "../../store/changes";
+import { Screen } from "../shared/Screen";
+import { useActivePlayer, useCommitChange } from "../shared/storeHooks";
+import { useSaveAction } from "../shell/useSaveAction";
+import { PresetCard } from "./PresetCard";
+
+export const PresetsScreen = () => {
+  const { database, player } = useActivePlayer();
+  const commitChange = useCommitChange();
+  const { runSave, hasFailed } = useSaveAction();
+  const presets = getPlayerPresets(database, player.id);
+
+  const activatePreset = async (preset: Preset) => {
+    if (await runSave(() => commitChange(changes.presetActivated(preset)))) router.dismissTo("/");
+  };
+
+  return (
+    <Screen
+      kind="pushed"
+      title={translate("presets.title")}
+      subtitle={player.name}
+      footer={
+        <>
+          {hasFailed && <ErrorMessage message={translate("common.saveFailed")} />}
+          <Button
+            variant="primary"
+            icon={PlusIcon}
+            label={translate("presets.add")}
+            onPress={() => router.navigate("/presets/edit")}
+          />
+        </>
+      }
+    >
+      <ScrollBody contentContainerStyle={layout.stack}>
+        {presets.length === 0 && (
+          <EmptyState icon={LibraryIcon} message={translate("presets.empty")} />
+        )}
+        {presets.map((preset) => (
+          <PresetCard
+            key={preset.id}
+            catalogue={database}
+            preset={preset}
+            isActive={preset.id === player.activePresetId}
+            onActivate={() => activatePreset(preset)}
+          />
+        ))}
+      </ScrollBody>
+    </Screen>
+  );
+};

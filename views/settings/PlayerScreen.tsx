@@ -1,0 +1,72 @@
+import { useLocalSearchParams } from "expo-router";
+import { useState } from "react";
+import { Button, TextField, UserMinusIcon } from "../../components";
+import { formatMatchCount, translate } from "../../i18n";
+import { getHistory } from "../../models/database";
+import { PLAYER_SLOTS } from "../../models/entities";
+import { countMatches } from "../../models/matchHistory";
+import { createPlayer, parsePlayerName } from "../../models/player";
+import { changes } from "../../store/changes";
+import { FormScreen } from "../shared/FormScreen";
+import { getFieldError } from "../shared/labels";
+import { useCommitChange, useInitialDatabase } from "../shared/storeHooks";
+import { useFormRoute } from "../shared/useFormRoute";
+import { ConfirmationSheet } from "../shell/ConfirmationSheet";
+import { useServices } from "../shell/services";
+
+/** Renames or removes the player in the `slot` parameter, or adds one if that slot is empty. */
+export const PlayerScreen = () => {
+  const params = useLocalSearchParams<{ slot?: string }>();
+  const { createId } = useServices();
+  const database = useInitialDatabase();
+  const commitChange = useCommitChange();
+  const slot = PLAYER_SLOTS.find((candidate) => String(candidate) === params.slot) ?? 1;
+  const player = database.players.find((candidate) => candidate.slot === slot);
+  const [text, setText] = useState(player?.name ?? "");
+  const [isRemoving, setIsRemoving] = useState(false);
+  const form = useFormRoute(text !== (player?.name ?? ""));
+  const name = parsePlayerName(text);
+
+  const createChange = (playerName: string) =>
+    player
+      ? changes.playerRenamed({ id: player.id, name: playerName })
+      : changes.playersAdded([createPlayer(createId(), slot, playerName)]);
+  const savePlayer = name.ok
+    ? () => form.submitForm(() => commitChange(createChange(name.value)))
+    : undefined;
+
+  return (
+    <FormScreen form={form} title={translate("setup.player", { slot })} onSave={savePlayer}>
+      <TextField
+        label={translate("field.name")}
+        autoFocus={!player}
+        returnKeyType="done"
+        value={text}
+        error={getFieldError(name)}
+        onChangeText={setText}
+        onSubmitEditing={savePlayer}
+      />
+      {player && slot !== 1 && (
+        <Button
+          variant="secondaryDanger"
+          icon={UserMinusIcon}
+          label={translate("settings.removePlayer")}
+          onPress={() => setIsRemoving(true)}
+        />
+      )}
+      {player && isRemoving && (
+        <ConfirmationSheet
+          icon={UserMinusIcon}
+          title={translate("settings.removeTitle", { name: player.name })}
+          message={translate("settings.removeMessage", {
+            matches: formatMatchCount(countMatches(getHistory(database, player.id))),
+          })}
+          confirmLabel={translate("settings.remove")}
+          onConfirm={() => commitChange(changes.playerRemoved(player.id))}
+          onSuccess={form.closeForm}
+          onClose={() => setIsRemoving(false)}
+        />
+      )}
+    </FormScreen>
+  );
+};

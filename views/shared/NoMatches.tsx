@@ -1,0 +1,21 @@
+import { router } from "expo-router";
+import { Button, EmptyState, type IconComponent, SearchIcon } from "../../components";
+import { translate } from "../../i18n";
+
+interface NoMatchesProps {
+  icon: IconComponent;
+  /** True if the player has matches, so that the filter is the reason why none is shown. */
+  hasHistory: boolean;
+  onClearFilter: () => void;
+}
+
+export const NoMatches = ({ icon, hasHistory, onClearFilter }: NoMatchesProps) =>
+  hasHistory ? (
+    <EmptyState icon={SearchIcon} message={translate("filter.noResults")}>
+      <Button label={translate("filter.clear")} onPress={onClearFilter} />
+    </EmptyState>
+  ) : (
+    <EmptyState icon={icon} message={translate("common.noMatches")}>
+      <Button label={translate("common.goHome")} onPress={() => router.navigate("/")} />
+    </EmptyState>
+  );

@@ -1,0 +1,41 @@
+import { assignRuleColors } from "../../components";
+import { formatDate, translate } from "../../i18n";
+import { type Catalogue, findFieldItem } from "../../models/catalogue";
+import { type CatalogueItem, LOADOUT_FIELDS, type Loadout } from "../../models/entities";
+import type { PlayedTime } from "../../models/playedDraft";
+import type { InputError } from "../../models/validation";
+import type { Result } from "../../utils/result";
+
+/** The name of `item`, marked if it is archived. */
+export const formatItemName = (item: CatalogueItem): string =>
+  item.archived
+    ? translate("common.annotated", {
+        name: item.name,
+        annotation: translate("catalogue.archived"),
+      })
+    : item.name;
+
+export const formatGearSlot = (item: CatalogueItem): string | undefined =>
+  item.slot && translate(`field.${item.slot}Id`);
+
+/** The names of the weapon and gear that `loadout` has, weapon first. */
+export const listLoadoutNames = (catalogue: Catalogue, loadout: Loadout): string[] =>
+  LOADOUT_FIELDS.flatMap((field) => findFieldItem(catalogue, field, loadout[field]) ?? []).map(
+    formatItemName,
+  );
+
+/** Returns undefined unless `id` is a rule's. */
+export const getRuleColor = (catalogue: Catalogue, id: string | null | undefined) =>
+  id ? assignRuleColors(catalogue.rules).get(id) : undefined;
+
+export const formatPlayedTime = ({ playedAt, dateOnly }: PlayedTime): string =>
+  formatDate(playedAt, dateOnly ? "date" : "dateAndTime");
+
+export const describeInputError = (error: InputError): string =>
+  "max" in error
+    ? translate(`inputError.${error.code}`, error)
+    : translate(`inputError.${error.code}`);
+
+/** The message to show beside a field. An empty required field has none: it only disables Save. */
+export const getFieldError = (result: Result<unknown, InputError>): string | undefined =>
+  result.ok || result.error.code === "required" ? undefined : describeInputError(result.error);

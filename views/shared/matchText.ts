@@ -1,0 +1,48 @@
+import type { MatchSummaryProps } from "../../components";
+import { formatLabelled, joinDetails, joinList, translate } from "../../i18n";
+import { type Catalogue, findFieldItem } from "../../models/catalogue";
+import { METRICS, type MatchValues, type ReferenceField } from "../../models/entities";
+import { NO_VALUE } from "./figures";
+import { formatPlayedTime, getRuleColor } from "./labels";
+
+export const getReferenceName = (catalogue: Catalogue, match: MatchValues, field: ReferenceField) =>
+  findFieldItem(catalogue, field, match[field])?.name ?? "";
+
+const listCounts = ({ splats, assists, deaths, specials }: MatchValues) => {
+  const counts: MatchSummaryProps["counts"] = [];
+  if (assists !== null)
+    counts.push({ metric: "splats", text: `${splats ?? NO_VALUE} (${assists})` });
+  else if (splats !== null) counts.push({ metric: "splats", text: String(splats) });
+  if (deaths !== null) counts.push({ metric: "deaths", text: String(deaths) });
+  if (specials !== null) counts.push({ metric: "specials", text: String(specials) });
+  return counts;
+};
+
+export const getMatchSummary = (
+  catalogue: Catalogue,
+  match: MatchValues,
+): Omit<MatchSummaryProps, "time"> => ({
+  isWin: match.outcome === "win",
+  stage: getReferenceName(catalogue, match, "stageId"),
+  ruleAndWeapon: joinDetails([
+    getReferenceName(catalogue, match, "ruleId"),
+    getReferenceName(catalogue, match, "weaponId"),
+  ]),
+  ruleColor: getRuleColor(catalogue, match.ruleId),
+  counts: listCounts(match),
+});
+
+/** The match as one sentence, for a screen reader. */
+export const describeMatch = (catalogue: Catalogue, match: MatchValues): string =>
+  formatLabelled(
+    translate(`outcome.${match.outcome}`),
+    joinList([
+      getReferenceName(catalogue, match, "stageId"),
+      getReferenceName(catalogue, match, "ruleId"),
+      getReferenceName(catalogue, match, "weaponId"),
+      formatPlayedTime(match),
+      ...METRICS.map(
+        (metric) => match[metric] !== null && `${translate(`field.${metric}`)} ${match[metric]}`,
+      ),
+    ]),
+  );

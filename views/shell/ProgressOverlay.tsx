@@ -1,0 +1,46 @@
+import { StyleSheet } from "react-native";
+import Animated from "react-native-reanimated";
+import {
+  Card,
+  ProgressBar,
+  SPACING,
+  useAnnouncement,
+  useDismissRequest,
+  useGutter,
+  usePalette,
+} from "../../components";
+
+// The delay keeps a quick task from flashing the overlay.
+const DELAYED_FADE_IN = {
+  animationName: { from: { opacity: 0 }, to: { opacity: 1 } },
+  animationDelay: "150ms",
+  animationDuration: "100ms",
+  animationFillMode: "backwards",
+} as const;
+
+const ignoreDismissRequest = () => undefined;
+
+export const ProgressOverlay = ({ label, fraction }: { label: string; fraction: number }) => {
+  const palette = usePalette();
+  const gutter = useGutter();
+  useAnnouncement(label);
+  useDismissRequest(ignoreDismissRequest);
+  return (
+    <Animated.View
+      style={[
+        styles.overlay,
+        DELAYED_FADE_IN,
+        { backgroundColor: palette.scrim, paddingHorizontal: gutter },
+      ]}
+    >
+      <Card style={styles.card}>
+        <ProgressBar label={label} fraction={fraction} />
+      </Card>
+    </Animated.View>
+  );
+};
+
+const styles = StyleSheet.create({
+  overlay: { position: "absolute", inset: 0, justifyContent: "center" },
+  card: { padding: SPACING.loose },
+});

@@ -1,0 +1,89 @@
+import { useMemo, useReducer } from "react";
+import { StyleSheet, View } from "react-native";
+import { ChartColumnIcon, RowList, SPACING, Segments } from "../../components";
+import { translate } from "../../i18n";
+import { EMPTY_FILTER, type MatchFilter } from "../../stats/filter";
+import { TABLE_METRICS, getTableAverage, getTotals } from "../../stats/totals";
+import { STATS_TABS, type StatsTab, browsingChanged } from "../../store/browsingSlice";
+import { FilterStrip } from "../filters/FilterStrip";
+import { PeriodSelector } from "../filters/PeriodSelector";
+import { useFilteredMatches } from "../filters/useFilteredMatches";
+import { NoMatches } from "../shared/NoMatches";
+import { Screen } from "../shared/Screen";
+import { formatAverage } from "../shared/figures";
+import { useAppDispatch, useFocusedSelector } from "../shared/storeHooks";
+import { SummaryCard } from "./SummaryCard";
+import { createItemTabRows } from "./itemTabRows";
+import { createPeriodTabRows } from "./periodTabRows";
+import { COLLAPSED_LISTS, DEFAULT_TAB_OPTIONS, type TabOptions } from "./tabOptions";
+
+const mergeOptions = (options: TabOptions, update: Partial<TabOptions>) => ({
+  ...options,
+  ...update,
+});
+
+export const StatsScreen = () => {
+  const dispatch = useAppDispatch();
+  const tab = useFocusedSelector((state) => state.browsing.statsTab);
+  const filter = useFocusedSelector((state) => state.browsing.statsFilter);
+  const matches = useFilteredMatches(filter);
+  const [options, updateOptions] = useReducer(mergeOptions, DEFAULT_TAB_OPTIONS);
+  const totals = useMemo(() => getTotals(matches.selection), [matches.selection]);
+
+  const rows = useMemo(() => {
+    if (matches.selection.length === 0) return [];
+    return tab === "periods"
+      ? createPeriodTabRows(matches, options, updateOptions)
+      : createItemTabRows(matches, tab, options, updateOptions);
+  }, [matches, tab, options]);
+
+  const setFilter = (statsFilter: MatchFilter) => dispatch(browsingChanged({ statsFilter }));
+  const selectTab = (statsTab: StatsTab) => {
+    updateOptions(COLLAPSED_LISTS);
+    dispatch(browsingChanged({ statsTab }));
+  };
+
+  const header = (
+    <View style={styles.header}>
+      <Segments
+        values={STATS_TABS}
+        selectedValue={tab}
+        getLabel={(option) => translate(`stats.${option}`)}
+        onSelect={selectTab}
+      />
+      <PeriodSelector
+        period={filter.period}
+        onChange={(period) => setFilter({ ...filter, period })}
+      />
+      <FilterStrip filter={filter} hasPeriodChip={false} onChange={setFilter} />
+      <SummaryCard
+        record={totals}
+        figures={TABLE_METRICS.map((metric) => ({
+          label: translate(`field.${metric}`),
+          value: formatAverage(getTableAverage(totals, metric)),
+        }))}
+      />
+      {totals.matchCount === 0 && (
+        <NoMatches
+          icon={ChartColumnIcon}
+          hasHistory={matches.history.length > 0}
+          onClearFilter={() => setFilter(EMPTY_FILTER)}
+        />
+      )}
+    </View>
+  );
+
+  return (
+    <Screen
+      kind="tab"
+      title={translate("tabs.stats")}
+      subtitle={matches.database.players.length > 1 ? matches.player.name : undefined}
+    >
+      <RowList header={header} rows={rows} scrollResetKey={filter} />
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  header: { gap: SPACING.small, paddingBottom: SPACING.small },
+});

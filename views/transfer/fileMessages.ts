@@ -1,0 +1,53 @@
+import { formatLabelled, getLanguageTag, translate } from "../../i18n";
+import { type FileError, formatPath } from "../../models/fileErrors";
+import { MAX_FILE_MEGABYTES, MAX_IMPORTED_MATCHES, MAX_ITEMS_PER_LIST } from "../../models/limits";
+import type { RejectedRow } from "../../transfer/csv/parseRecord";
+import type { CsvQuestion } from "../../transfer/csv/readCsv";
+
+const LIMITS = {
+  tooLarge: MAX_FILE_MEGABYTES,
+  tooManyMatches: MAX_IMPORTED_MATCHES,
+  tooManyItems: MAX_ITEMS_PER_LIST,
+};
+
+export const describeFileError = (error: FileError): string => {
+  switch (error.code) {
+    case "tooLarge":
+    case "tooManyMatches":
+    case "tooManyItems":
+      return translate(`fileError.${error.code}`, {
+        max: LIMITS[error.code].toLocaleString(getLanguageTag()),
+      });
+    case "malformedJson":
+      return translate("fileError.malformedJson", error);
+    case "newerVersion":
+      return translate("fileError.newerVersion", error);
+    case "unbalancedQuote":
+      return translate("fileError.unbalancedQuote", error);
+    case "invalidValue":
+    case "invalidTime":
+      return translate(`fileError.${error.code}`, {
+        path: formatPath(error.path),
+        value: error.value,
+      });
+    case "missingValue":
+    case "duplicateValue":
+    case "brokenReference":
+    case "missingFirstPlayer":
+      return translate(`fileError.${error.code}`, { path: formatPath(error.path) });
+    default:
+      return translate(`fileError.${error.code}`);
+  }
+};
+
+export const describeCsvQuestion = (question: CsvQuestion): string =>
+  question.code === "missingColumn"
+    ? translate("csv.missingColumn", { field: translate(`field.${question.field}`) })
+    : translate(`csv.${question.code}`);
+
+export const describeRejectedRow = ({ line, reason, cell }: RejectedRow): string => {
+  const summary = formatLabelled(translate("csv.line", { line }), translate(`rejection.${reason}`));
+  if (!cell?.value || reason === "draw" || reason === "exemptedLoss") return summary;
+  const annotation = formatLabelled(translate(`field.${cell.field}`), cell.value);
+  return translate("common.annotated", { name: summary, annotation });
+};

@@ -1,0 +1,42 @@
+import { DownloadIcon } from "../../components";
+import { formatMatchCount, joinList, joinSentences, translate } from "../../i18n";
+import { type Database, countAllMatches } from "../../models/database";
+import type { ProgressListener } from "../../utils/progress";
+import { ConfirmationSheet } from "../shell/ConfirmationSheet";
+import { useProgressRunner } from "../shell/ProgressHost";
+import { useServices } from "../shell/services";
+import { useFileReader } from "./useFileReader";
+
+export const describeContents = (database: Database) => ({
+  matches: formatMatchCount(countAllMatches(database)),
+  names: joinList(database.players.map((player) => player.name)),
+});
+
+/** `replacementWarning` says what the import will replace. It is null if there is nothing. */
+export const useBackupImport = (
+  replacementWarning: string | null,
+  replaceDatabase: (database: Database, onProgress: ProgressListener) => Promise<boolean>,
+) => {
+  const runWithProgress = useProgressRunner();
+  const { file, chooseFile, clearFile, errorSheet } = useFileReader(useServices().readBackup);
+
+  const confirmationSheet = file && (
+    <ConfirmationSheet
+      icon={DownloadIcon}
+      title={translate("transfer.importTitle")}
+      message={joinSentences([
+        translate("transfer.importContents", describeContents(file.content)),
+        replacementWarning,
+      ])}
+      confirmLabel={translate("transfer.import")}
+      confirmVariant={replacementWarning === null ? "primary" : "danger"}
+      onConfirm={() =>
+        runWithProgress(translate("transfer.saving"), (onProgress) =>
+          replaceDatabase(file.content, onProgress),
+        )
+      }
+      onClose={clearFile}
+    />
+  );
+  return { importBackup: chooseFile, importSheet: confirmationSheet ?? errorSheet };
+};
