@@ -1,5 +1,5 @@
 import SegmentedControl from "@react-native-segmented-control/segmented-control";
-import { useEffect, useRef } from "react";
+import { useEffect, useRef, useState } from "react";
 import {
   Platform,
   ScrollView,
@@ -28,6 +28,13 @@ const estimateLabelWidth = (label: string, fontSize: number) =>
   Array.from(label).reduce((ems, character) => ems + (character > "\u2fff" ? 1 : 0.58), 0) *
   fontSize;
 
+/** If the segments overflow, widens them so that the edge cuts through one, as a cue to scroll. */
+const getSegmentWidth = (minWidth: number, segmentCount: number, visibleWidth: number) => {
+  if (minWidth * segmentCount <= visibleWidth) return minWidth;
+  const visibleCount = Math.max(Math.floor(visibleWidth / minWidth - 0.5), 1) + 0.5;
+  return Math.max(visibleWidth / visibleCount, minWidth);
+};
+
 /** A segmented control that scrolls sideways where its labels do not fit. */
 export const Segments = <Value,>({
   values,
@@ -40,15 +47,18 @@ export const Segments = <Value,>({
   const { fontScale } = useWindowDimensions();
   const scrollRef = useRef<ScrollView>(null);
   const containerRef = useRef<View>(null);
+  const [visibleWidth, setVisibleWidth] = useState(Infinity);
   const labels = values.map(getLabel);
   const selectedIndex = values.indexOf(selectedValue);
 
   const displayedFontSize = getBaseFontSize(values.length) * Math.min(fontScale, LARGE_FONT_SCALE);
   // The native iOS control ignores the font scale. Elsewhere the library applies it without a cap.
   const fontSize = Platform.OS === "ios" ? displayedFontSize : displayedFontSize / fontScale;
-  const segmentWidth =
+  const minSegmentWidth =
     Math.max(...labels.map((label) => estimateLabelWidth(label, displayedFontSize))) +
     SPACING.small;
+
+  const segmentWidth = getSegmentWidth(minSegmentWidth, labels.length, visibleWidth);
 
   usePressedSegment(containerRef, selectedIndex);
   useEffect(() => {
@@ -62,6 +72,7 @@ export const Segments = <Value,>({
     <ScrollView
       ref={scrollRef}
       horizontal
+      onLayout={(event) => setVisibleWidth(event.nativeEvent.layout.width || Infinity)}
       alwaysBounceHorizontal={false}
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
@@ -74,7 +85,7 @@ export const Segments = <Value,>({
           // On Android the library uses `testIDS`, which its types omit, as the accessible names.
           {...{ testIDS: labels }}
           selectedIndex={selectedIndex}
-          apportionsSegmentWidthsByContent
+
           onChange={(event) => onSelect(values[event.nativeEvent.selectedSegmentIndex])}
           backgroundColor={palette.card}
           tintColor={palette.raised}

@@ -40,7 +40,7 @@ export const TableColumns = ({ children, headings, values }: TableColumnsProps) 
   };
 
   return (
-    <View style={isInline && styles.inline}>
+    <View style={isInline ? styles.inline : styles.stacked}>
       <View style={isInline && layout.fill}>{children}</View>
       {(values || !isLargeText) && (
         <View
@@ -59,6 +59,7 @@ export const TableColumns = ({ children, headings, values }: TableColumnsProps) 
 
 const styles = StyleSheet.create({
   inline: { flexDirection: "row", alignItems: "center" },
+  stacked: { gap: SPACING.tight, paddingBottom: 2 },
   cells: { flexDirection: "row" },
   inlineCells: { width: 206 },
   wrappingCells: { flexWrap: "wrap", columnGap: SPACING.section },

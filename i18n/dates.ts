@@ -17,8 +17,12 @@ const DATE_STYLES = {
 // Creating a formatter is slow. Each one keeps the time zone in which it was created.
 const formatters = new Map<string, Intl.DateTimeFormat>();
 
+/** The UTC offsets of January and July, which change if the device's time zone does. */
+const getTimeZoneKey = () =>
+  [0, 6].map((month) => new Date(2025, month).getTimezoneOffset()).join();
+
 export const formatDate = (time: number, style: keyof typeof DATE_STYLES): string => {
-  const key = `${getLanguageTag()}:${style}:${new Date(time).getTimezoneOffset()}`;
+  const key = `${getLanguageTag()}:${style}:${getTimeZoneKey()}`;
   const formatter =
     formatters.get(key) ?? new Intl.DateTimeFormat(getLanguageTag(), DATE_STYLES[style]);
   formatters.set(key, formatter);

@@ -82,7 +82,7 @@ export const ja: Translations = {
   toast: { saved: "保存しました", undo: "元に戻す" },
   setup: {
     title: "プレイヤー登録",
-    tagline: "2タップで記録して、得意と苦手を見つけよう。",
+    tagline: "2タップで記録して、\n得意と苦手を見つけよう。",
     player: "プレイヤー%{slot}",
     required: "あなたの名前",
     optional: "任意",

@@ -84,7 +84,8 @@ const listCurrentSessionWins = (history: MatchHistory, now: number): number[] =>
     const { playedAt, wins, dateOnly } = history[pageIndex];
     for (let row = playedAt.length - 1; row >= 0; row--) {
       if (laterTime - playedAt[row] > MAX_SESSION_GAP_MS) return sessionWins;
-      if (dateOnly[row] === 1 || playedAt[row] > now) continue;
+      // `now` may lag behind a match that was just saved, so only the far future is skipped.
+      if (dateOnly[row] === 1 || playedAt[row] > now + MAX_SESSION_GAP_MS) continue;
       sessionWins.push(wins[row]);
       laterTime = playedAt[row];
     }

@@ -57,7 +57,8 @@ const createStore = async (database: Database, engine: StorageEngine): Promise<A
       storage: {
         getItem: getStoredState,
         setItem: async (_key: string, staged: Database) => {
-          lastWrite = engine.write(staged, onWriteProgress);
+          // redux-persist mutates `staged` for its next write, and the engine keeps what it is given.
+          lastWrite = engine.write({ ...staged }, onWriteProgress);
           await lastWrite.catch(() => undefined);
         },
         removeItem: () => Promise.reject(new Error("Commit EMPTY_DATABASE instead of purging")),

@@ -72,9 +72,12 @@ const hasValidTimes = ({ playedAt, createdOffsets, updatedOffsets }: StoredPage)
   return isValidTimestamp(playedAt[0]) && isValidTimestamp(previousTime);
 };
 
+const MATCH_IDS_PATTERN = /^(?:[\da-fA-F]{8}(?:-[\da-fA-F]{4}){3}-[\da-fA-F]{12})+$/;
+
 const hasValidRows = (stored: StoredPage): boolean =>
   stored.playedAt.length <= MAX_PAGE_ROWS &&
   stored.matchIds.length === stored.playedAt.length * ID_LENGTH &&
+  MATCH_IDS_PATTERN.test(stored.matchIds) &&
   !stored.references.stageId.ids.includes(null) &&
   hasValidTimes(stored);
 

@@ -1,0 +1,272 @@
+import { createRandom } from "../../dev/random";
+import { translate } from "../../i18n";
+import { DAY_MS, MINUTE_MS } from "../../utils/calendar";
+import { buildBackup } from "../support/backupBuilder";
+
+const LONG_STAGE = "Saltmarsh Observatory and Ferry Terminal";
+const JAPANESE_STAGE = "うみねこ展望台と連絡船ターミナルの北側にある倉庫街";
+const LONG_WEAPON = "Anniversary Custom Longshot Sprayer Deco";
+const STAGES = [
+  LONG_STAGE,
+  JAPANESE_STAGE,
+  "Harbor Deck",
+  "Kelp Market",
+  "Dry Dock",
+  "Pier 9",
+  "Tide Mill",
+];
+const RULES = ["Zone Control (Weekend Series)", "ガチエリア", "Paint Rush", "Relic Run", undefined];
+const WEAPONS = [LONG_WEAPON, "Roller X", "わかばローラー"];
+const GEAR = {
+  head: "Limited Edition Reflective Night Goggles",
+  clothing: "Reef Parka",
+  shoes: "しおかぜサンダル",
+};
+
+const buildFullBackup = () => {
+  const random = createRandom(7);
+  return buildBackup({
+    players: ["Aoi", "Maximiliana-Josefine", "ひなた（おとうと）"],
+    rotation: { rule: RULES[0], stage: LONG_STAGE, secondStage: JAPANESE_STAGE },
+    presets: [
+      { name: "Weekend ranked build", weapon: LONG_WEAPON, ...GEAR },
+      { name: "ローラー", weapon: "わかばローラー" },
+    ],
+    items: [{ rule: "Shell Toss" }],
+    archived: ["Relic Run"],
+    matches: Array.from({ length: 240 }, (_, index) => ({
+      playedAt: Date.now() - Math.floor(index / 12) * 1.3 * DAY_MS - (index % 12) * 6 * MINUTE_MS,
+      outcome: random.pickItem(["win", "lose"]),
+      stage: random.pickItem(STAGES),
+      rule: random.pickItem(RULES),
+      weapon: random.pickItem(WEAPONS),
+      ...GEAR,
+      ...(index % 5 > 0 && {
+        splats: random.nextInteger(20),
+        assists: 3,
+        deaths: random.nextInteger(12),
+        specials: 2,
+        points: 1234,
+      }),
+    })),
+  });
+};
+
+const CSV_TEXT = `result,map,mode,kills,date
+win,${LONG_STAGE},Paint Rush,5,2026-03-14 20:00
+win,${LONG_STAGE},Paint Rush,5,2026-03-14 20:00
+lose,New Quay,Shell Game,2,2026-03-14 20:06
+draw,New Quay,Paint Rush,,2026-03-14 20:12
+win,New Quay,Paint Rush,250,2026-03-14 20:18`;
+
+const tapKey = (app, key, role = "button") => app.tap(translate(key), role);
+const tapFirst = (app, prefix) =>
+  app
+    .locate("button", new RegExp(`^${prefix}`))
+    .first()
+    .click();
+const pressEscape = async (app) => {
+  await app.page.keyboard.press("Escape");
+  await app.locate("dialog").waitFor({ state: "detached" });
+};
+
+/** Walks through every screen and sheet, and awaits `inspect(sceneName)` at each. */
+export const TOURS = {
+  "empty screens": async (app, inspect, path) => {
+    await app.launch(undefined, path);
+    await app.locate("button", translate("common.save")).waitFor();
+    await inspect("setup");
+    await app.type(translate("setup.player", { slot: 1 }), "Aoi");
+    await tapKey(app, "common.save");
+    for (const tab of ["history", "stats", "catalogue", "settings", "home"]) {
+      await tapKey(app, `tabs.${tab}`, "tab");
+      await inspect(tab);
+    }
+    await tapKey(app, "home.changeLoadout");
+    await inspect("presets");
+    await tapKey(app, "common.back");
+    await tapKey(app, "outcome.win");
+    await inspect("first stage picker");
+    await app.type(translate("picker.searchOrName"), "Harbor Deck");
+    await tapKey(app, "picker.addNew");
+    await inspect("quick entry");
+    await tapKey(app, "common.save");
+    await inspect("toast");
+  },
+
+  "logging screens": async (app, inspect, path) => {
+    await app.launch(buildFullBackup(), path);
+    await tapKey(app, "home.changeRotation");
+    await inspect("rotation");
+    await tapKey(app, "field.stageId", "combobox");
+    await inspect("picker");
+    await pressEscape(app);
+    await tapKey(app, "common.close");
+    await tapKey(app, "home.changeLoadout");
+    await inspect("presets");
+    await app.tap(translate("presets.editNamed", { name: "Weekend ranked build" }));
+    await inspect("preset form");
+    await tapKey(app, "common.delete");
+    await inspect("delete preset");
+    await pressEscape(app);
+    await tapKey(app, "common.close");
+    await tapKey(app, "common.back");
+    await tapFirst(app, translate("outcome.lose"));
+    await inspect("quick entry");
+    await tapKey(app, "match.more");
+    await app.type(translate("field.splats"), "100");
+    await app.scrollDown(2000);
+    await inspect("more");
+    await tapKey(app, "common.close");
+    await inspect("discard");
+    await pressEscape(app);
+    await app.type(translate("field.splats"), "10");
+    await tapKey(app, "common.save");
+    await inspect("home");
+    await app.scrollDown(2000);
+    await inspect("recent matches");
+  },
+
+  "history screens": async (app, inspect, path) => {
+    await app.launch(buildFullBackup(), path);
+    await tapKey(app, "tabs.history", "tab");
+    await inspect("history");
+    await tapFirst(app, translate("outcome.win"));
+    await inspect("match edit");
+    await tapKey(app, "common.delete");
+    await inspect("delete match");
+    await pressEscape(app);
+    await tapKey(app, "common.close");
+    await tapKey(app, "match.addPast");
+    await tapKey(app, "common.yesterday");
+    await inspect("past match");
+    await tapKey(app, "match.otherDay");
+    await inspect("day calendar");
+    await pressEscape(app);
+    await tapKey(app, "common.close");
+    await tapKey(app, "form.discard");
+    await tapKey(app, "listItem.stages");
+    await inspect("stage filter");
+    await app.locate("checkbox").first().click();
+    await pressEscape(app);
+    await tapKey(app, "filter.period");
+    await inspect("period filter");
+    await tapKey(app, "filter.custom", "radio");
+    await inspect("custom range");
+    await pressEscape(app);
+    await inspect("filtered history");
+  },
+
+  "stats screens": async (app, inspect, path) => {
+    await app.launch(buildFullBackup(), path);
+    await tapKey(app, "tabs.stats", "tab");
+    await tapKey(app, "stats.stages");
+    await inspect("by stage");
+    await app.scrollDown(700);
+    await inspect("stage table");
+    await app.scrollDown(9000);
+    await inspect("grid");
+    await app.scrollDown(-9000);
+    await tapKey(app, "stats.periods");
+    await app.scrollDown(270);
+    await inspect("by period");
+    await app.scrollDown(900);
+    await inspect("period table");
+    await tapKey(app, "insights.title");
+    await inspect("insights");
+    await app.scrollDown(9000);
+    await inspect("streaks");
+    await app.scrollDown(-30000);
+    await tapKey(app, "stats.gear");
+    await app.scrollDown(9000);
+    await inspect("by gear");
+    await tapFirst(app, GEAR.head);
+    await inspect("breakdown");
+  },
+
+  "catalogue screens": async (app, inspect, path) => {
+    await app.launch(buildFullBackup(), path);
+    await tapKey(app, "tabs.catalogue", "tab");
+    await inspect("rules");
+    await app.tap("Shell Toss");
+    await inspect("item actions");
+    await tapKey(app, "common.delete");
+    await inspect("delete item");
+    await pressEscape(app);
+    await tapKey(app, "list.gear");
+    await tapKey(app, "catalogue.add");
+    await inspect("add item");
+    await tapKey(app, "common.close");
+    await tapKey(app, "catalogue.paste");
+    await app.type(translate("catalogue.names"), "Cap\nBeret\ncap");
+    await inspect("paste list");
+    await tapKey(app, "common.save");
+    await inspect("paste result");
+    await tapKey(app, "common.ok");
+    await tapKey(app, "list.weapons");
+    await app.tap(LONG_WEAPON);
+    await tapKey(app, "catalogue.rename");
+    await inspect("rename");
+    await tapKey(app, "catalogue.mergeInto");
+    await inspect("merge picker");
+    await app.tap("Roller X", "radio");
+    await inspect("merge");
+  },
+
+  "settings screens": async (app, inspect, path) => {
+    await app.launch(buildFullBackup(), path);
+    await tapKey(app, "tabs.settings", "tab");
+    await inspect("settings");
+    await app.tap("Maximiliana-Josefine");
+    await inspect("player");
+    await tapKey(app, "settings.removePlayer");
+    await inspect("remove player");
+    await pressEscape(app);
+    await tapKey(app, "common.close");
+    await app.chooseFile(translate("transfer.importBackup"), JSON.stringify(buildBackup()));
+    await inspect("import backup");
+    await pressEscape(app);
+    await tapKey(app, "settings.deleteAll");
+    await inspect("delete all");
+    await pressEscape(app);
+    await app.scrollDown(9000);
+    await inspect("about");
+    await tapKey(app, "settings.licences");
+    await app.page.getByRole("button", { expanded: false }).first().click();
+    await inspect("licences");
+    await tapKey(app, "common.back");
+    await tapKey(app, "csv.title");
+    await inspect("csv start");
+    await app.chooseFile(translate("csv.chooseFile"), CSV_TEXT, "season 3.csv");
+    await inspect("csv preview");
+    await app.scrollDown(9000);
+    await inspect("csv details");
+  },
+
+  "failure screens": async (app, inspect, path) => {
+    await app.launch(buildFullBackup(), `/nowhere${path}`);
+    await app.locate("button", translate("common.goHome")).waitFor();
+    await inspect("unknown route");
+    await app.page.evaluate(() => localStorage.setItem("blotbook:stages:a", "{"));
+    await app.page.goto(path);
+    await tapKey(app, "recovery.keep");
+    await inspect("keep readable data");
+    await pressEscape(app);
+    await inspect("recovery");
+    await app.chooseFile(translate("transfer.importBackup"), "{");
+    await inspect("file not recognised");
+    await app.page.evaluate(() => localStorage.setItem("blotbook:root", '{"schemaVersion":2}'));
+    await app.page.goto(path);
+    await app.locate("button", translate("common.retry")).waitFor();
+    await inspect("newer version");
+
+    await app.launch(buildFullBackup(), path);
+    await app.locate("tab", translate("tabs.history")).waitFor();
+    await app.page.evaluate(() => {
+      Object.defineProperty(Intl.DateTimeFormat.prototype, "format", { value: undefined });
+    });
+    await tapKey(app, "tabs.history", "tab");
+    await app.locate("button", translate("recovery.export")).waitFor();
+    await inspect("crash");
+  },
+};

@@ -1,0 +1,56 @@
+import { expect } from "@playwright/test";
+import { ROTATION, addItem, addPickerName, logMatch, pickItem } from "../scenarios/steps";
+import { buildBackup } from "../support/backupBuilder";
+import { test } from "./fixtures";
+
+const TWO_STAGES = { ...ROTATION, secondStage: "Kelp Market" };
+
+for (const stage of ["Harbor Deck", "Kelp Market"]) {
+  test(`${stage} takes 2 taps`, async ({ app }) => {
+    await app.launch(buildBackup({ rotation: TWO_STAGES }));
+    await logMatch(app, `Win, ${stage}`);
+    await app.expectStoredMatches([{ stage }]);
+    expect(app.tapCount).toBe(2);
+  });
+
+  test(`${stage} takes 1 hold`, async ({ app }) => {
+    await app.launch(buildBackup({ rotation: TWO_STAGES }));
+    await app.hold(`Lose, ${stage}`);
+    await app.expectStoredMatches([{ stage }]);
+    expect(app.tapCount).toBe(1);
+  });
+}
+
+test("a first match with a full loadout, kept as a preset, takes 15 taps", async ({ app }) => {
+  await app.launch();
+  await app.type("Player 1", "Aoi");
+  await app.tap("Save");
+  await app.tap("Win");
+  await addPickerName(app, "Harbor Deck");
+  for (const field of ["Weapon", "Head", "Clothing", "Shoes"])
+    await addItem(app, field, `My ${field}`);
+  await app.tap("Keep as my active preset", "checkbox");
+  await app.tap("Save");
+  await app.expectText("My Head · My Clothing · My Shoes");
+  await app.expectStoredMatches([{ stage: "Harbor Deck", weapon: "My Weapon", shoes: "My Shoes" }]);
+  expect(app.tapCount).toBe(15);
+});
+
+test("five matches from yesterday take at most 22 taps, even if the stage always changes", async ({
+  app,
+}) => {
+  const stages = ["Harbor Deck", "Kelp Market", "Harbor Deck", "Kelp Market", "Harbor Deck"];
+  await app.launch(buildBackup({ rotation: ROTATION, items: [{ stage: "Kelp Market" }] }));
+  await app.openTab("History");
+  await app.tap("Add a past match");
+  await app.selectSegment("Yesterday");
+  await app.type("Hour (0–23)", "20");
+  for (const [index, stage] of stages.entries()) {
+    if (index > 0) await pickItem(app, "Stage", stage);
+    await app.tap("Win", "radio");
+    await app.tap(index < 4 ? "Save and add another" : "Save");
+  }
+  await app.expectText("5W–0L");
+  await app.expectControl("Yesterday", "heading");
+  expect(app.tapCount).toBeLessThanOrEqual(22);
+});

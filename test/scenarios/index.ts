@@ -1,0 +1,22 @@
+import { acceptanceScenarios } from "./acceptance";
+import { browsingScenarios } from "./browsing";
+import { catalogueScenarios } from "./catalogue";
+import { csvScenarios } from "./csv";
+import { loggingScenarios } from "./logging";
+import { matchFormScenarios } from "./matchForm";
+import { presetScenarios } from "./presets";
+import { settingsScenarios } from "./settings";
+import { writeFailureScenarios } from "./writeFailures";
+
+/** Each scenario runs through the screens on the iOS preset, the Android preset and in Chromium. */
+export const SCENARIO_GROUPS = {
+  "acceptance checks": acceptanceScenarios,
+  logging: loggingScenarios,
+  "match form": matchFormScenarios,
+  presets: presetScenarios,
+  catalogue: catalogueScenarios,
+  "history and stats": browsingScenarios,
+  settings: settingsScenarios,
+  spreadsheets: csvScenarios,
+  "failed writes": writeFailureScenarios,
+};

@@ -1,0 +1,58 @@
+import { buildBackup } from "../support/backupBuilder";
+import { ROTATION, addItem } from "./steps";
+
+const PRESETS = [
+  { name: "Main", weapon: "Roller X" },
+  { name: "Backline", weapon: "Longshot" },
+];
+
+export const presetScenarios = {
+  "Set active returns to Home with that loadout": async (app) => {
+    await app.launch(buildBackup({ presets: PRESETS }));
+    await app.tap("Change loadout");
+    await app.tap("Set active");
+    await app.expectControl("Win");
+    await app.expectText("Longshot");
+  },
+
+  "deleting the active preset leaves No preset": async (app) => {
+    await app.launch(buildBackup({ presets: PRESETS }));
+    await app.tap("Change loadout");
+    await app.tap("Edit Main");
+    await app.tap("Delete");
+    await app.closeSheet("Delete");
+    await app.tap("Back");
+    await app.expectText("No preset");
+  },
+
+  "editing a preset leaves past matches unchanged": async (app) => {
+    await app.launch(buildBackup({ presets: PRESETS, matches: [{ weapon: "Roller X" }] }));
+    await app.tap("Change loadout");
+    await app.tap("Edit Main");
+    await addItem(app, "Weapon", "Brush");
+    await app.tap("Save");
+    await app.expectControl("Edit Main");
+    await app.expectText("Brush");
+    await app.expectStoredMatches([{ weapon: "Roller X" }]);
+  },
+
+  "a new loadout is kept as the active preset, under a shortened name": async (app) => {
+    await app.launch(buildBackup({ rotation: ROTATION, presets: PRESETS }));
+    await app.tap("Win");
+    await addItem(app, "Weapon", "Anniversary Custom Longshot");
+    await app.tap("Keep as my active preset", "checkbox");
+    await app.tap("Save");
+    await app.tap("Change loadout");
+    await app.expectText("Anniversary Custom…");
+    await app.tap("Back");
+    await app.tap("Win");
+    await app.expectSelection("Weapon", "Anniversary Custom Longshot");
+  },
+
+  "a loadout that is already a preset is not offered again": async (app) => {
+    await app.launch(buildBackup({ rotation: ROTATION, presets: PRESETS }));
+    await app.tap("Win");
+    await app.expectSelection("Weapon", "Roller X");
+    await app.expectNoControl("Keep as my active preset", "checkbox");
+  },
+};

@@ -1,0 +1,162 @@
+// Behaviour that only a phone has, or that needs exact control of time and storage.
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { AccessibilityInfo, AppState, BackHandler, Platform } from "react-native";
+import { Dropdown } from "react-native-element-dropdown";
+import * as filter from "../../stats/filter";
+import * as itemUsage from "../../stats/itemUsage";
+import { DAY_MS } from "../../utils/calendar";
+import { ROTATION, SAVE_FAILED, logMatch } from "../scenarios/steps";
+import { buildBackup } from "../support/backupBuilder";
+import { NativeApp } from "./NativeApp";
+
+const launchApp = async (matches = []) => {
+  const app = new NativeApp();
+  await app.launch(buildBackup({ rotation: ROTATION, matches }));
+  return app;
+};
+
+const performAction = (app, name, actionName) =>
+  app.fire(screen.getByRole("button", { name }), "accessibilityAction", {
+    nativeEvent: { actionName },
+  });
+
+describe("saving", () => {
+  test("a double tap on Save makes one match", async () => {
+    const app = await launchApp();
+    await app.tap("Win");
+    const saveButton = screen.getByRole("button", { name: "Save" });
+    fireEvent.press(saveButton);
+    await app.fire(saveButton, "press");
+    await app.expectStoredMatches([{}]);
+  });
+
+  test("neither the match nor the toast shows before the write has finished", async () => {
+    const app = await launchApp();
+    const delay = new Promise((resolve) => setTimeout(resolve, 3000));
+    app.services.storage.getFault = () => delay;
+    await app.hold("Win");
+    expect(screen.queryByText(/^(Saved|1 win.*)$/)).toBeNull();
+    await app.advanceClock(3000);
+    await app.expectText("Saved");
+  });
+
+  test("the toast lasts 5 seconds", async () => {
+    const app = await launchApp();
+    await app.hold("Win");
+    await app.advanceClock(4900);
+    expect(screen.queryByText("Undo")).not.toBeNull();
+    await app.advanceClock(100);
+    expect(screen.queryByText("Undo")).toBeNull();
+  });
+
+  test("tabs that are out of sight compute nothing", async () => {
+    const app = await launchApp([{}]);
+    const spies = [jest.spyOn(filter, "applyFilter"), jest.spyOn(itemUsage, "createUsageCounter")];
+    for (const tab of ["History", "Stats", "Catalogue", "Home"]) await app.openTab(tab);
+    const countCalls = () => spies.map((spy) => spy.mock.calls.length);
+    const callCountsBefore = countCalls();
+    expect(callCountsBefore).not.toContain(0);
+    await logMatch(app, "Win");
+    expect(countCalls()).toEqual(callCountsBefore);
+  });
+});
+
+describe("screen readers", () => {
+  test("saving at once is an accessibility action", async () => {
+    const app = await launchApp();
+    await performAction(app, "Lose", "saveAtOnce");
+    await app.expectStoredMatches([{ outcome: "lose" }]);
+  });
+
+  test("deleting a row is an accessibility action", async () => {
+    const app = await launchApp([{}]);
+    await app.openTab("History");
+    await performAction(app, /^Win: Harbor Deck/, "delete");
+    await app.expectText("Delete this match?");
+  });
+
+  test.each([
+    ["Saved", false],
+    [SAVE_FAILED, true],
+  ])("%s is announced", async (expected, areWritesFailing) => {
+    const app = await launchApp();
+    await app.setWritesFailing(areWritesFailing);
+    AccessibilityInfo.announceForAccessibility.mockClear();
+    await logMatch(app, "Win");
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(expected);
+  });
+
+  if (Platform.OS === "ios") {
+    test("with VoiceOver, a picker's options are outside the dropdown's touchable", async () => {
+      const app = await launchApp();
+      await app.tap("Win");
+      AccessibilityInfo.isScreenReaderEnabled.mockResolvedValueOnce(true);
+      await app.tap("Stage", "combobox");
+      await app.expectChecked("Harbor Deck");
+      expect(screen.UNSAFE_queryByType(Dropdown)).toBeNull();
+    });
+  }
+});
+
+if (Platform.OS === "android") {
+  test("Back closes the top sheet and leaves the form open", async () => {
+    const app = await launchApp([{}]);
+    await app.tap(/^Win: Harbor Deck/);
+    const listenerSpy = jest.spyOn(BackHandler, "addEventListener");
+    await app.tap("Delete");
+    const [, handleBack] = listenerSpy.mock.calls.at(-1);
+    expect(await act(async () => handleBack())).toBe(true);
+    await app.expectNoText("Delete this match?");
+    await app.expectText("Match Edit");
+  });
+}
+
+test("the day rolls over on return to the app", async () => {
+  AppState.addEventListener.mockClear();
+  const app = await launchApp([{}]);
+  await app.setClock(Date.now() + 2 * DAY_MS);
+  act(() => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener("active")));
+  expect(screen.getByText("0 wins · 0 losses")).toBeOnTheScreen();
+});
+
+describe("files", () => {
+  let app;
+
+  beforeEach(async () => {
+    app = await launchApp([{}]);
+    await app.openTab("Settings");
+  });
+
+  test("cancelling the picker leaves Settings as it was", async () => {
+    await app.chooseFile("Import backup", null);
+    await app.expectControl("Export backup");
+    expect(app.services.storage.listWrites()).toEqual([]);
+  });
+
+  test("unavailable sharing is reported, and no file is made", async () => {
+    app.services.files.canShare = false;
+    await app.tap("Export backup");
+    await app.expectText("Sharing is unavailable");
+    expect(app.services.files.cachedFiles).toEqual([]);
+  });
+
+  test("a second tap on Export does not open the share sheet again", async () => {
+    app.services.files.shareSheetClosed = new Promise(() => undefined);
+    await app.tap("Export backup");
+    await app.tap("Export backup");
+    expect(app.services.files.sharedFiles).toHaveLength(1);
+  });
+
+  test("a failed export is reported", async () => {
+    app.services.files.shareFile = () => Promise.reject(new Error("No space"));
+    await app.tap("Export backup");
+    await app.expectText("Couldn't export");
+  });
+
+  test("Delete all data deletes cached exports", async () => {
+    await app.tap("Export backup");
+    await app.tap("Delete all data");
+    await app.tap("Delete all data");
+    expect(app.services.files.cachedFiles).toEqual([]);
+  });
+});

@@ -1,0 +1,44 @@
+import "expo-router/testing-library";
+import { Dimensions, View } from "react-native";
+
+jest.mock("react-native-worklets", () => jest.requireActual("react-native-worklets/src/mock"));
+jest.mock(
+  "react-native-safe-area-context",
+  () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
+);
+
+// expo-router's testing library installs this mock, which lacks one hook.
+jest.mock("react-native-reanimated/mock", () => ({
+  ...jest.requireActual("react-native-reanimated/mock"),
+  useReducedMotion: () => false,
+}));
+jest.mock("react-native-reanimated", () => jest.requireMock("react-native-reanimated/mock"));
+
+// The library's own mock renders a sheet in place, not through a portal as the real one does.
+jest.mock("@gorhom/bottom-sheet", () => {
+  const { Portal, PortalProvider } = jest.requireActual("@gorhom/portal");
+  return {
+    ...jest.requireActual("@gorhom/bottom-sheet/mock"),
+    BottomSheetModal: Portal,
+    BottomSheetModalProvider: PortalProvider,
+    useBottomSheetScrollableCreator: () => undefined,
+  };
+});
+
+// Nothing has a layout in Jest, and FlashList renders no rows without sizes.
+jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
+  const measureViewport = () => ({ x: 0, y: 0, width: 390, height: 1600 });
+  return {
+    ...jest.requireActual("@shopify/flash-list/dist/recyclerview/utils/measureLayout"),
+    measureParentSize: measureViewport,
+    measureFirstChildLayout: measureViewport,
+    measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 64 }),
+  };
+});
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
+  // The dropdown opens only after it has measured itself.
+  View.prototype.measureInWindow = (callback) => callback(0, 0, 390, 48);
+});

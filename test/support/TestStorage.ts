@@ -1,0 +1,103 @@
+const ANDROID_READ_LIMIT_BYTES = 2 * 1024 * 1024;
+
+/**
+ * An in-memory store with the faults of real devices. `getFault` decides what happens to each call:
+ * - "reject": the call fails and has no effect.
+ * - "rejectAfterEffect": the call takes effect, but reports a failure.
+ * - "throw": the call throws synchronously.
+ * - "crash": the process stops. This call and all later ones never settle.
+ * - a promise: the call answers slowly, once the promise resolves.
+ */
+export class TestStorage {
+  values;
+  calls = [];
+  capacityBytes = Infinity;
+  /** Like iOS, reports a key as absent after a read of it has failed. */
+  hidesFailedReads = false;
+  getFault = (_call) => undefined;
+  crashed;
+
+  private hiddenKeys = new Set();
+  private hasCrashed = false;
+  private resolveCrashed;
+
+  constructor(entries = []) {
+    this.values = new Map(entries);
+    this.crashed = new Promise((resolve) => (this.resolveCrashed = resolve));
+  }
+
+  /** The same values without faults, as the app finds them after a restart. */
+  clone() {
+    return new TestStorage(this.values);
+  }
+
+  getUsedBytes() {
+    return Array.from(this.values.values()).reduce(
+      (sum, value) => sum + Buffer.byteLength(value),
+      0,
+    );
+  }
+
+  listWrites() {
+    return this.calls.filter((call) => call.method !== "getItem");
+  }
+
+  setWritesFailing(isFailing) {
+    this.getFault = ({ method }) => (isFailing && method !== "getItem" ? "reject" : undefined);
+  }
+
+  /** Applies `fault` to the call that is `offset` calls from now. */
+  scheduleFault(offset, fault) {
+    const faultIndex = this.calls.length + offset;
+    this.getFault = ({ index }) => (index === faultIndex ? fault : undefined);
+  }
+
+  getItem(key) {
+    return this.runCall("getItem", key, () => {
+      const value = this.hiddenKeys.has(key) ? null : (this.values.get(key) ?? null);
+      if (value && Buffer.byteLength(value) > ANDROID_READ_LIMIT_BYTES) {
+        throw new Error(`Value of ${key} exceeds the read limit`);
+      }
+      return value;
+    });
+  }
+
+  setItem(key, value) {
+    return this.runCall("setItem", key, () => {
+      // Like a journalled write, an overwrite needs room for both the old and the new value.
+      if (
+        this.capacityBytes < Infinity &&
+        this.getUsedBytes() + Buffer.byteLength(value) > this.capacityBytes
+      ) {
+        throw new Error(`No space for ${key}`);
+      }
+      this.values.set(key, value);
+      this.hiddenKeys.delete(key);
+    });
+  }
+
+  removeItem(key) {
+    return this.runCall("removeItem", key, () => {
+      this.values.delete(key);
+    });
+  }
+
+  private runCall(method, key, applyEffect) {
+    const call = { method, key, index: this.calls.length };
+    this.calls.push(call);
+    const fault = this.getFault(call);
+    if (fault === "crash" || this.hasCrashed) {
+      this.hasCrashed = true;
+      this.resolveCrashed("crashed");
+      return new Promise(() => undefined);
+    }
+    if (fault === "throw") throw new Error(`${method} of ${key} threw`);
+    return Promise.resolve(fault).then(() => {
+      const isRejected = fault === "reject" || fault === "rejectAfterEffect";
+      const result = fault === "reject" ? undefined : applyEffect();
+      if (!isRejected) return result;
+      if (method === "getItem" && this.hidesFailedReads) this.hiddenKeys.add(key);
+      throw new Error(`${method} of ${key} failed`);
+    });
+  }
+}

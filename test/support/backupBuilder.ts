@@ -1,0 +1,89 @@
+import { createRandom } from "../../dev/random";
+import { LIST_BY_FIELD, createItem } from "../../models/catalogue";
+
+export const createTestId = createRandom(2027).nextId;
+
+const NAME_KEYS = ["rule", "stage", "weapon", "head", "clothing", "shoes"];
+
+/**
+ * Builds the JSON of a backup from a short description that uses names in place of ids. The key
+ * `player` is an index into `players`, and defaults to 0. Matches default to the last few seconds.
+ */
+export const buildBackup = ({
+  players = ["Aoi"],
+  matches = [],
+  presets = [],
+  rotation = undefined,
+  items = [],
+  archived = [],
+} = {}) => {
+  const now = Date.now();
+  const formatTime = (time = now) => new Date(time).toISOString();
+  const catalogue = { rules: [], stages: [], weapons: [], gear: [] };
+  const itemsByKey = new Map();
+
+  const resolveName = (field, name) => {
+    if (!name) return null;
+    const key = `${field}:${name}`;
+    if (!itemsByKey.has(key)) {
+      itemsByKey.set(key, {
+        ...createItem(field, createTestId(), name),
+        archived: archived.includes(name),
+      });
+      catalogue[LIST_BY_FIELD[field]].push(itemsByKey.get(key));
+    }
+    return itemsByKey.get(key).id;
+  };
+
+  const playerEntities = players.map((name, index) => ({
+    id: createTestId(),
+    slot: index + 1,
+    name,
+    activePresetId: null,
+    createdAt: formatTime(),
+  }));
+
+  const resolveEntity = ({ player = 0, ...description }) => {
+    const entity = {
+      id: createTestId(),
+      playerId: playerEntities[player].id,
+      updatedAt: formatTime(),
+    };
+    for (const [key, value] of Object.entries(description)) {
+      if (NAME_KEYS.includes(key)) entity[`${key}Id`] = resolveName(`${key}Id`, value);
+      else if (key === "secondStage") entity.secondStageId = resolveName("stageId", value);
+      else entity[key] = value;
+    }
+    return entity;
+  };
+
+  items.forEach(resolveEntity);
+  const presetEntities = presets.map(resolveEntity);
+  for (const player of playerEntities) {
+    player.activePresetId =
+      presetEntities.find((preset) => preset.playerId === player.id)?.id ?? null;
+  }
+
+  return {
+    schemaVersion: 1,
+    appState: { activePlayerId: playerEntities[0].id },
+    players: playerEntities,
+    ...catalogue,
+    currentSetups: rotation ? [resolveEntity(rotation)] : [],
+    presets: presetEntities,
+    matches: matches.map((match, index) => {
+      const playedAt = formatTime(match.playedAt ?? now - matches.length + index);
+      return resolveEntity({
+        outcome: "win",
+        stage: "Harbor Deck",
+        ...match,
+        playedAt,
+        createdAt: playedAt,
+      });
+    }),
+  };
+};
+
+/** One match description per letter of `outcomes`, such as "WWL". */
+export const describeMatches = (outcomes, shared = {}) =>
+  Array.from(outcomes, (letter) => ({ outcome: letter === "W" ? "win" : "lose", ...shared }));

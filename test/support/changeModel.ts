@@ -1,0 +1,312 @@
+// A plain reference for every kind of change. Each generator takes flattened content and returns a
+// random change with the content that it must produce, or undefined if none is possible.
+import { CATALOGUE_LISTS, LIST_BY_FIELD, createItem, getFieldItems } from "../../models/catalogue";
+import { EMPTY_DATABASE } from "../../models/database";
+import { LOADOUT_FIELDS, METRICS, REFERENCE_FIELDS } from "../../models/entities";
+import { changes } from "../../store/changes";
+import { applyImportPlan } from "../../transfer/csv/importPlan";
+import { createRecord } from "../../utils/collections";
+import { describeMatches } from "./backupBuilder";
+import { buildDatabase, flattenDatabase } from "./databases";
+
+const replaceEntity = (entities, id, update) =>
+  entities.map((entity) => (entity.id === id ? { ...entity, ...update } : entity));
+const removeEntity = (entities, id, key = "id") => entities.filter((entity) => entity[key] !== id);
+
+const pickId = (content, random, field) =>
+  random.pickItem(getFieldItems(content, field))?.id ?? null;
+
+const pickItemKey = (content, random) => {
+  const field = random.pickItem(REFERENCE_FIELDS);
+  const id = pickId(content, random, field);
+  return id && { field, id };
+};
+
+const generateMatch = (content, random) => {
+  const playedAt = (random.pickItem(content.matches)?.playedAt ?? 1.7e12) + random.nextInteger(3);
+  const match = {
+    id: random.nextId(),
+    playerId: random.pickItem(content.players).id,
+    playedAt,
+    dateOnly: random.nextFraction() < 0.2,
+    outcome: random.pickItem(["win", "lose"]),
+    ...createRecord(REFERENCE_FIELDS, (field) => pickId(content, random, field)),
+    ...createRecord(METRICS, () => random.pickItem([null, 0, 44, 99])),
+    note: random.pickItem([null, '惜しい "\\" 🦑']),
+    createdAt: playedAt + random.nextInteger(2),
+    updatedAt: 1.8e12,
+  };
+  return match.stageId && match;
+};
+
+const redirectReferences = (content, sourceId, targetId) => {
+  const redirect = (entity) =>
+    Object.fromEntries(
+      Object.entries(entity).map(([key, value]) => [key, value === sourceId ? targetId : value]),
+    );
+  const normalizeStages = (setup) => {
+    const [stageId = null, secondStageId = null] = new Set(
+      [setup.stageId, setup.secondStageId].filter(Boolean),
+    );
+    return { ...setup, stageId, secondStageId };
+  };
+  return {
+    matches: content.matches.map(redirect),
+    presets: content.presets.map(redirect),
+    currentSetups: content.currentSetups.map(redirect).map(normalizeStages),
+  };
+};
+
+const createItemUpdater = (createChange, getUpdate) => (content, random) => {
+  const key = pickItemKey(content, random);
+  if (!key) return undefined;
+  const list = LIST_BY_FIELD[key.field];
+  const update = getUpdate(random);
+  return [
+    createChange({ ...key, ...update }),
+    { [list]: replaceEntity(content[list], key.id, update) },
+  ];
+};
+
+const GENERATORS = {
+  matchAdded: (content, random) => {
+    const match = generateMatch(content, random);
+    return match && [changes.matchAdded({ match }), { matches: [...content.matches, match] }];
+  },
+  matchAddedWithPreset: (content, random) => {
+    const match = generateMatch(content, random);
+    if (!match) return undefined;
+    const { playerId } = match;
+    const preset = {
+      id: random.nextId(),
+      playerId,
+      name: "Kept",
+      ...createRecord(LOADOUT_FIELDS, (field) => match[field]),
+      updatedAt: 1,
+    };
+    const players = replaceEntity(content.players, playerId, { activePresetId: preset.id });
+    return [
+      changes.matchAdded({ match, preset }),
+      { matches: [...content.matches, match], presets: [...content.presets, preset], players },
+    ];
+  },
+  matchEdited: (content, random) => {
+    const previous = random.pickItem(content.matches);
+    if (!previous) return undefined;
+    const match = { ...generateMatch(content, random), id: previous.id };
+    return [
+      changes.matchEdited({ match, previousPlayerId: previous.playerId }),
+      { matches: replaceEntity(content.matches, match.id, match) },
+    ];
+  },
+  matchDeleted: (content, random) => {
+    const match = random.pickItem(content.matches);
+    return (
+      match && [changes.matchDeleted(match), { matches: removeEntity(content.matches, match.id) }]
+    );
+  },
+
+  itemsAdded: (content, random) => {
+    const field = random.pickItem(REFERENCE_FIELDS);
+    const items = [random.nextId(), random.nextId()].map((id) =>
+      createItem(field, id, id.slice(0, 13)),
+    );
+    const list = LIST_BY_FIELD[field];
+    return [changes.itemsAdded({ field, items }), { [list]: [...content[list], ...items] }];
+  },
+  itemRenamed: createItemUpdater(changes.itemRenamed, (random) => ({
+    name: random.nextId().slice(0, 13),
+  })),
+  itemArchived: createItemUpdater(changes.itemArchived, () => ({ archived: true })),
+  itemRestored: createItemUpdater(changes.itemRestored, () => ({ archived: false })),
+  itemDeleted: (content, random) => {
+    const key = pickItemKey(content, random);
+    if (!key || content.matches.some((match) => match[key.field] === key.id)) return undefined;
+    const list = LIST_BY_FIELD[key.field];
+    return [
+      changes.itemDeleted(key),
+      { ...redirectReferences(content, key.id, null), [list]: removeEntity(content[list], key.id) },
+    ];
+  },
+  itemMerged: (content, random) => {
+    const field = random.pickItem(REFERENCE_FIELDS);
+    const [source, target] = [0, 1].map(() => random.pickItem(getFieldItems(content, field)));
+    if (source === target) return undefined;
+    const list = LIST_BY_FIELD[field];
+    const withSource = replaceEntity(content[list], source.id, { archived: true });
+    const items = replaceEntity(withSource, target.id, {
+      archived: source.archived && target.archived,
+    });
+    return [
+      changes.itemMerged({ field, id: source.id, targetId: target.id }),
+      { ...redirectReferences(content, source.id, target.id), [list]: items },
+    ];
+  },
+
+  presetSaved: (content, random) => {
+    const previous = random.pickItem([undefined, ...content.presets]);
+    const playerId = previous?.playerId ?? random.pickItem(content.players).id;
+    const loadout = createRecord(LOADOUT_FIELDS, (field) => pickId(content, random, field));
+    const preset = {
+      id: previous?.id ?? random.nextId(),
+      playerId,
+      name: "Saved",
+      ...loadout,
+      updatedAt: 2,
+    };
+    const isFirst = content.presets.every((other) => other.playerId !== playerId);
+    return [
+      changes.presetSaved(preset),
+      {
+        presets: previous
+          ? replaceEntity(content.presets, preset.id, preset)
+          : [...content.presets, preset],
+        players: replaceEntity(
+          content.players,
+          playerId,
+          isFirst ? { activePresetId: preset.id } : {},
+        ),
+      },
+    ];
+  },
+  presetActivated: (content, random) => {
+    const preset = random.pickItem(content.presets);
+    return (
+      preset && [
+        changes.presetActivated(preset),
+        { players: replaceEntity(content.players, preset.playerId, { activePresetId: preset.id }) },
+      ]
+    );
+  },
+  presetDeleted: (content, random) => {
+    const preset = random.pickItem(content.presets);
+    if (!preset) return undefined;
+    const players = content.players.map((player) =>
+      player.activePresetId === preset.id ? { ...player, activePresetId: null } : player,
+    );
+    return [
+      changes.presetDeleted(preset.id),
+      { presets: removeEntity(content.presets, preset.id), players },
+    ];
+  },
+
+  playersAdded: (content, random) => {
+    const slot = random.pickItem([2, 3]);
+    if (content.players.some((player) => player.slot === slot)) return undefined;
+    const player = { id: random.nextId(), slot, name: "Ren", activePresetId: null, createdAt: 3 };
+    return [
+      changes.playersAdded([player]),
+      { players: [...content.players, player].sort((left, right) => left.slot - right.slot) },
+    ];
+  },
+  playerRenamed: (content, random) => {
+    const update = { id: random.pickItem(content.players).id, name: random.nextId().slice(0, 8) };
+    return [
+      changes.playerRenamed(update),
+      { players: replaceEntity(content.players, update.id, update) },
+    ];
+  },
+  playerActivated: (content, random) => {
+    const { id } = random.pickItem(content.players);
+    return [changes.playerActivated(id), { appState: { activePlayerId: id } }];
+  },
+  playerRemoved: (content, random) => {
+    const { id, slot } = random.pickItem(content.players);
+    if (slot === 1) return undefined;
+    const { activePlayerId } = content.appState;
+    return [
+      changes.playerRemoved(id),
+      {
+        ...createRecord(["matches", "presets", "currentSetups"], (list) =>
+          removeEntity(content[list], id, "playerId"),
+        ),
+        players: removeEntity(content.players, id),
+        appState: {
+          activePlayerId: activePlayerId === id ? content.players[0].id : activePlayerId,
+        },
+        preferences: {
+          expandedFormPlayerIds: content.preferences.expandedFormPlayerIds.filter(
+            (other) => other !== id,
+          ),
+        },
+      },
+    ];
+  },
+  setupSaved: (content, random) => {
+    const playerId = random.pickItem(content.players).id;
+    const setup = {
+      playerId,
+      ruleId: pickId(content, random, "ruleId"),
+      stageId: pickId(content, random, "stageId"),
+      secondStageId: null,
+      updatedAt: 4,
+    };
+    return [
+      changes.setupSaved(setup),
+      { currentSetups: [...removeEntity(content.currentSetups, playerId, "playerId"), setup] },
+    ];
+  },
+  formExpansionChanged: (content, random) => {
+    const playerId = random.pickItem(content.players).id;
+    const ids = content.preferences.expandedFormPlayerIds;
+    const isExpanded = !ids.includes(playerId);
+    const expandedFormPlayerIds = isExpanded
+      ? [...ids, playerId]
+      : ids.filter((id) => id !== playerId);
+    return [
+      changes.formExpansionChanged({ playerId, isExpanded }),
+      { preferences: { expandedFormPlayerIds } },
+    ];
+  },
+
+  csvImported: (content, random) => {
+    const match = generateMatch(content, random);
+    if (!match) return undefined;
+    const stage = createItem("stageId", random.nextId(), match.id.slice(0, 13));
+    const imported = { ...match, stageId: stage.id, createdAt: 5, updatedAt: 5 };
+    const plan = {
+      newMatches: [imported],
+      newItems: { ...createRecord(CATALOGUE_LISTS, () => []), stages: [stage] },
+      knownMatchCount: 0,
+    };
+    return [
+      async (database) =>
+        changes.databaseReplaced(await applyImportPlan(database, plan, () => match.id, 5)),
+      { matches: [...content.matches, imported], stages: [...content.stages, stage] },
+    ];
+  },
+  databaseReplaced: async (_content, random) => {
+    const matches = describeMatches("WL".repeat(random.pickItem([1, 125, 400])));
+    const database = await buildDatabase({ players: ["Mio", "Ren"], matches });
+    return [changes.databaseReplaced(database), flattenDatabase(database)];
+  },
+  allDataDeleted: () => [changes.databaseReplaced(EMPTY_DATABASE), flattenDatabase(EMPTY_DATABASE)],
+};
+
+export const CHANGE_KINDS = Object.keys(GENERATORS);
+
+const generateFirstPlayer = (_content, random) => {
+  const player = { id: random.nextId(), slot: 1, name: "Aoi", activePresetId: null, createdAt: 0 };
+  return [
+    changes.playersAdded([player]),
+    { players: [player], appState: { activePlayerId: player.id } },
+  ];
+};
+
+/** Without a player, the only possible change is Player setup, whatever `kind` is. */
+export const generateChange = async (kind, content, random) => {
+  const generate = content.players.length === 0 ? generateFirstPlayer : GENERATORS[kind];
+  const [change, update] = (await generate(content, random)) ?? [];
+  if (!change) return undefined;
+
+  const expected = { ...content, ...update };
+  const getSlot = (match) => expected.players.find((player) => player.id === match.playerId).slot;
+  expected.matches = expected.matches.toSorted(
+    (left, right) =>
+      getSlot(left) - getSlot(right) ||
+      left.playedAt - right.playedAt ||
+      left.createdAt - right.createdAt ||
+      (left.id < right.id ? -1 : 1),
+  );
+  return { change, expected };
+};

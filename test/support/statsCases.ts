@@ -1,0 +1,110 @@
+import * as fc from "fast-check";
+import { createRandom } from "../../dev/random";
+import { CATALOGUE_LISTS } from "../../models/catalogue";
+import { getHistory } from "../../models/database";
+import { METRICS } from "../../models/entities";
+import { applyFilter } from "../../stats/filter";
+import { DAY_MS, MINUTE_MS } from "../../utils/calendar";
+import { createRecord } from "../../utils/collections";
+import { buildDatabase, listMatches } from "./databases";
+
+const GAPS_IN_MINUTES = [0, 5, 5, 5, 5, 60, 61, 300, 1440];
+
+export const listItemIds = (match, list) =>
+  ({
+    rules: [match.ruleId],
+    stages: [match.stageId],
+    weapons: [match.weaponId],
+    gear: [match.headId, match.clothingId, match.shoesId].filter(Boolean),
+  })[list];
+
+/** The number of local calendar days from 1970 to `time`. */
+export const getDayNumber = (time) => {
+  const date = new Date(time);
+  return Date.UTC(date.getFullYear(), date.getMonth(), date.getDate()) / DAY_MS;
+};
+
+export const countRecord = (matches) => ({
+  matchCount: matches.length,
+  winCount: matches.filter((match) => match.outcome === "win").length,
+});
+
+const isInPeriod = (time, period, now) => {
+  if (period === "all") return true;
+  const day = getDayNumber(time);
+  if (period.firstDay)
+    return day >= getDayNumber(period.firstDay) && day <= getDayNumber(period.lastDay);
+  const age = getDayNumber(now) - day;
+  return age >= 0 && age < { today: 1, last7Days: 7, last30Days: 30 }[period];
+};
+
+const generateCase = async (seed, matchCount) => {
+  const random = createRandom(seed);
+  // Both months lead up to a daylight-saving change.
+  let now = Date.UTC(2026, random.pickItem([2, 9]), 1);
+  const pickName = () => random.pickItem(["A", "B", "C", undefined]);
+  const database = await buildDatabase({
+    matches: Array.from({ length: matchCount }, () => ({
+      playedAt: (now += random.pickItem(GAPS_IN_MINUTES) * MINUTE_MS),
+      dateOnly: random.nextFraction() < 0.1,
+      outcome: random.pickItem(["win", "lose"]),
+      stage: pickName() ?? "D",
+      ...createRecord(["rule", "weapon", "head", "clothing", "shoes"], pickName),
+      ...createRecord(METRICS, () => random.pickItem([null, 0, random.nextInteger(100)])),
+    })),
+  });
+
+  const pickIds = (list, chance) =>
+    random.nextFraction() < chance
+      ? database[list].filter(() => random.nextFraction() < 0.5).map((item) => item.id)
+      : [];
+  const filter = {
+    ...createRecord(CATALOGUE_LISTS, (list) => pickIds(list, 0.3)),
+    requiredGear: pickIds("gear", 0.15).slice(0, 1),
+    period: random.pickItem([
+      "all",
+      "all",
+      "today",
+      "last7Days",
+      "last30Days",
+      { firstDay: now - 40 * DAY_MS, lastDay: now - DAY_MS },
+    ]),
+  };
+
+  const allMatches = listMatches(database);
+  const history = getHistory(database, database.players[0].id);
+  const hasAnyId = (match, list, ids) =>
+    ids.length === 0 || listItemIds(match, list).some((id) => ids.includes(id));
+  const matches = allMatches.filter(
+    (match) =>
+      isInPeriod(match.playedAt, filter.period, now) &&
+      hasAnyId(match, "gear", filter.requiredGear) &&
+      CATALOGUE_LISTS.every((list) => hasAnyId(match, list, filter[list])),
+  );
+  return {
+    database,
+    history,
+    allMatches,
+    filter,
+    now,
+    matches,
+    selection: applyFilter(history, filter, now),
+  };
+};
+
+/**
+ * Runs `check` on random histories, filters and time zones. `matches` is the filter's result by a
+ * plain reference, and `selection` is the app's.
+ */
+export const checkStatsProperty = (check) =>
+  fc.assert(
+    fc.asyncProperty(
+      fc.nat(),
+      fc.constantFrom(0, 1, 30, 260, 520),
+      fc.constantFrom("America/New_York", "Asia/Tokyo", "Europe/Berlin", "Australia/Lord_Howe"),
+      async (seed, matchCount, zone) => {
+        globalThis.setTimeZone(zone);
+        check(await generateCase(seed, matchCount));
+      },
+    ),
+  );

@@ -1,0 +1,12 @@
+const { TestEnvironment } = require("jest-environment-node");
+
+/** Gives tests `setTimeZone`. Inside a test, `process.env` is a copy on which TZ has no effect. */
+module.exports = class TimeZoneEnvironment extends TestEnvironment {
+  async setup() {
+    await super.setup();
+    const defaultZone = process.env.TZ;
+    this.global.setTimeZone = (zone = defaultZone) => {
+      process.env.TZ = zone;
+    };
+  }
+};

@@ -1,0 +1,113 @@
+import * as fc from "fast-check";
+import { getAllPages } from "../../models/database";
+import { selectAllMatches } from "../../stats/selection";
+import { writeCsv } from "../../transfer/csv/writeCsv";
+import { importCsvText, planCsvText } from "../support/csvHarness";
+import { buildDatabase, listNamedMatches } from "../support/databases";
+
+const createCsv = (...rows) => ["result,stage,date", ...rows].join("\n");
+const listStages = (database) => listNamedMatches(database).map((match) => match.stage);
+const exportCsv = async (database) =>
+  (await writeCsv(database, selectAllMatches(getAllPages(database)), 0)).text;
+
+describe("import", () => {
+  test("date-only rows keep the file's order, and identical ones are separate matches", async () => {
+    const text = createCsv(..."CABB".split("").map((stage) => `win,${stage},2026-03-14`));
+    expect(listStages(await importCsvText(await buildDatabase(), text))).toEqual([
+      "C",
+      "A",
+      "B",
+      "B",
+    ]);
+  });
+
+  test("a longer version of a file adds only its new rows, wherever they are", async () => {
+    const database = await importCsvText(await buildDatabase(), createCsv("win,A,2026-03-14"));
+    const extended = await importCsvText(
+      database,
+      createCsv("win,B,2026-03-14", "win,A,2026-03-14"),
+    );
+    expect(listStages(extended).sort()).toEqual(["A", "B"]);
+  });
+
+  test("a rename between two imports doubles neither matches nor names", async () => {
+    const text = createCsv("win,A,2026-03-14 20:00");
+    const database = await importCsvText(await buildDatabase(), text);
+    const renamed = { ...database, stages: [{ ...database.stages[0], name: "Renamed" }] };
+    expect((await planCsvText(renamed, text)).value).toMatchObject({
+      newMatches: [],
+      newItems: { stages: [] },
+    });
+  });
+
+  test("spellings of one name share one catalogue item", async () => {
+    const text = createCsv("win,PIER  9,2026-03-14", "win,ｐｉｅｒ 9,2026-03-14");
+    const database = await importCsvText(
+      await buildDatabase({ items: [{ stage: "Pier 9" }] }),
+      text,
+    );
+    expect(listStages(database)).toEqual(["Pier 9", "Pier 9"]);
+  });
+
+  test("more names than a list can hold are refused", async () => {
+    const text = createCsv(
+      ...Array.from({ length: 3001 }, (_, index) => `win,Stage ${index},2026-03-14`),
+    );
+    expect((await planCsvText(await buildDatabase(), text)).error).toEqual({
+      code: "tooManyItems",
+    });
+  });
+});
+
+describe("export", () => {
+  test("starts with a byte-order mark, so that Excel reads it as UTF-8", async () => {
+    expect(await exportCsv(await buildDatabase({ matches: [{}] }))).toMatch(/^\uFEFFPlayer slot,/);
+  });
+
+  test.each(["=1+1", "+cmd", "-2 splats", "@home", "3-0", "007"])(
+    "%s stays text in a spreadsheet",
+    async (text) => {
+      const csv = await exportCsv(
+        await buildDatabase({ players: [text], matches: [{ stage: text, note: text }] }),
+      );
+      expect(csv.split(/[,\r]/).filter((cell) => cell === `'${text}`)).toHaveLength(3);
+    },
+  );
+
+  test("a date-only match has no time", async () => {
+    const database = await importCsvText(await buildDatabase(), createCsv("win,A,2026-03-14"));
+    expect(await exportCsv(database)).toContain(",2026-03-14,");
+  });
+
+  test("importing an export gives the same matches", () => {
+    const textArbitrary = fc
+      .string({ unit: fc.constantFrom(..."a'=-@,;\"\n 1.あ🦑"), minLength: 1, maxLength: 8 })
+      .map((text) => text.trim().replace(/\s+/g, "\n") || "a");
+    const matchArbitrary = fc.record({
+      player: fc.nat(1),
+      playedAt: fc.integer({ min: 1.5e12, max: 1.79e12 }),
+      outcome: fc.constantFrom("win", "lose"),
+      stage: textArbitrary,
+      shoes: fc.option(textArbitrary),
+      splats: fc.option(fc.nat(99)),
+      points: fc.option(fc.nat(9999)),
+      note: fc.option(textArbitrary),
+    });
+    const matchesArbitrary = fc.uniqueArray(matchArbitrary, {
+      minLength: 1,
+      selector: (match) => match.playedAt,
+    });
+    return fc.assert(
+      fc.asyncProperty(matchesArbitrary, async (matches) => {
+        const players = ["Aoi", "Ren"];
+        const database = await buildDatabase({ players, matches });
+        const imported = await importCsvText(
+          await buildDatabase({ players }),
+          await exportCsv(database),
+        );
+        expect(listNamedMatches(imported)).toEqual(listNamedMatches(database));
+      }),
+      { numRuns: 150 },
+    );
+  });
+});

@@ -1,0 +1,145 @@
+import * as fc from "fast-check";
+import { openCsv } from "../../transfer/csv/openCsv";
+import { readCsvText, tryReadCsvText } from "../support/csvHarness";
+
+const ROWS = [
+  ["result", "stage", "kills", "date", "note"],
+  ["win", "Pier 9", "12", "2026-03-14 20:00", 'a, "b"; c'],
+  ["lose", "うみねこ港", "", "2026-03-14 20:06", "two\nlines"],
+];
+
+const quoteCell = (cell) => `"${cell.replaceAll('"', '""')}"`;
+
+const formatRows = ({
+  delimiter = ",",
+  space = "",
+  lineEnd = "\n",
+  prefix = "",
+  suffix = "",
+  quotesAll = false,
+  rowGap = "",
+  reversesColumns = false,
+}) => {
+  const formatCell = (cell) => (quotesAll || /[",;\n]/.test(cell) ? quoteCell(cell) : cell);
+  const lines = ROWS.map((row) =>
+    (reversesColumns ? row.toReversed() : row).map(formatCell).join(delimiter + space),
+  );
+  return (prefix + lines.join(`\n${rowGap}`) + suffix).replaceAll("\n", lineEnd);
+};
+
+const mapHeadings = (headings) => {
+  const source = openCsv(`${headings}\n`).value;
+  return Object.fromEntries(
+    Object.entries(source.detectedColumns).map(([field, column]) => [
+      field,
+      source.headings[column],
+    ]),
+  );
+};
+
+test("any ordinary way of saving gives the same matches as the clean file", async () => {
+  const expected = await readCsvText(formatRows({}));
+  expect(expected.matches.map((match) => match.note)).toEqual(['a, "b"; c', "two\nlines"]);
+  const layoutArbitrary = fc.record({
+    delimiter: fc.constantFrom(",", ";", "\t"),
+    space: fc.constantFrom("", " "),
+    lineEnd: fc.constantFrom("\n", "\r\n", "\r"),
+    prefix: fc.constantFrom("", "\uFEFF", "My matches, 2026\n\n", "Result, stage\n"),
+    suffix: fc.constantFrom("", "\n", " ", "\n\n \n"),
+    rowGap: fc.constantFrom("", "\n"),
+    quotesAll: fc.boolean(),
+    reversesColumns: fc.boolean(),
+  });
+  await fc.assert(
+    fc.asyncProperty(layoutArbitrary, async (layout) => {
+      expect(await readCsvText(formatRows(layout))).toEqual(expected);
+    }),
+    { numRuns: 200 },
+  );
+});
+
+describe("headings", () => {
+  test.each([
+    [
+      "everyday",
+      " RESULT ,Map,Mode,Kills",
+      { outcome: "RESULT", stageId: "Map", ruleId: "Mode", splats: "Kills" },
+    ],
+    [
+      "Japanese",
+      "勝敗,ｽﾃｰｼﾞ,ブキ,日時",
+      { outcome: "勝敗", stageId: "ｽﾃｰｼﾞ", weaponId: "ブキ", playedAt: "日時" },
+    ],
+    [
+      "stat.ink",
+      "special_weapon,main_weapon,kill_or_assist,kill,death,special,inked,end_at,start_at",
+      {
+        weaponId: "main_weapon",
+        splats: "kill",
+        deaths: "death",
+        specials: "special",
+        points: "inked",
+        playedAt: "start_at",
+      },
+    ],
+    [
+      "SplatNet 2",
+      "other_team_result,my_team_result,kill_count,special,special_count,start_time",
+      {
+        outcome: "my_team_result",
+        splats: "kill_count",
+        specials: "special_count",
+        playedAt: "start_time",
+      },
+    ],
+    [
+      "ikaWidget 2",
+      "win,stage,stageName,gameMode,gameRule,playerWeaponName,playerClothesName,alpha1Kill,playerKill,playerPaintPoint",
+      {
+        outcome: "win",
+        stageId: "stageName",
+        ruleId: "gameRule",
+        weaponId: "playerWeaponName",
+        clothingId: "playerClothesName",
+        splats: "playerKill",
+        points: "playerPaintPoint",
+      },
+    ],
+  ])("%s headings are recognised, and the more exact one wins", (_name, headings, expected) => {
+    expect(mapHeadings(headings)).toEqual(expected);
+  });
+
+  test("a file without headings loses no row", async () => {
+    const options = { columns: { outcome: 0, stageId: 1, playedAt: 2 } };
+    expect(
+      (await readCsvText("win,Pier 9,2026-03-14\nlose,Pier 9,2026-03-14", options)).matches,
+    ).toHaveLength(2);
+  });
+});
+
+test("a file of 650 columns keeps its rows and line numbers across parsing windows", async () => {
+  const filler = ',"x, y"'.repeat(646);
+  const createRow = (index) =>
+    `${index === 59 ? "draw" : "win"},Pier 9,${1.7e9 + index},"a\nb"${filler}`;
+  const { matches, rejectedRows } = await readCsvText(
+    [
+      `result,stage,date,note${filler}`,
+      ...Array.from({ length: 60 }, (_, index) => createRow(index)),
+    ].join("\n"),
+  );
+  expect(matches).toHaveLength(59);
+  expect(rejectedRows).toMatchObject([{ line: 120 }]);
+});
+
+test.each([
+  [{ code: "notSpreadsheet" }, '{"schemaVersion": 1, "players": []}'],
+  [{ code: "notSpreadsheet" }, "Only prose\non two lines"],
+  [{ code: "noRows" }, "result,stage,date\n,,\n"],
+  [{ code: "notUtf8" }, Buffer.from("result,stage\n", "utf16le").toString()],
+  [
+    { code: "unbalancedQuote", line: 3 },
+    'result,stage,date\nwin,A,2026-03-14\nwin,"B,2026-03-14\nwin,C,2026-03-14',
+  ],
+])("refuses with %j", async (expected, text) => {
+  expect((await tryReadCsvText(text)).error).toEqual(expected);
+});

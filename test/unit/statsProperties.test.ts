@@ -1,0 +1,218 @@
+import { CATALOGUE_LISTS } from "../../models/catalogue";
+import { METRICS } from "../../models/entities";
+import { EMPTY_FILTER, applyFilter, narrowFilter } from "../../stats/filter";
+import { getHomeSummary } from "../../stats/homeSummary";
+import { getInsights } from "../../stats/insights";
+import { listMatchDays } from "../../stats/matchDays";
+import { getMetricAverage, getSplatsPerDeath } from "../../stats/metrics";
+import { listNewestMatches } from "../../stats/selection";
+import { getStageRuleGrid } from "../../stats/stageRuleGrid";
+import { getTotals, getTotalsByItem, getTotalsByPeriod } from "../../stats/totals";
+import { getWinRecord } from "../../stats/winRecord";
+import { HOUR_MS } from "../../utils/calendar";
+import { groupItems } from "../../utils/collections";
+import { checkStatsProperty, countRecord, getDayNumber, listItemIds } from "../support/statsCases";
+
+const listValues = (matches, metric) =>
+  matches.map((match) => match[metric]).filter((value) => value !== null);
+const sumValues = (matches, metric) =>
+  listValues(matches, metric).reduce((sum, value) => sum + value, 0);
+
+const roundQuotient = (numerator, denominator, scale) =>
+  denominator === 0 ? null : Math.round((numerator * scale) / denominator) / scale;
+
+const countTotals = (matches) => ({
+  ...countRecord(matches),
+  splatSum: sumValues(matches, "splats"),
+  splatSampleSize: listValues(matches, "splats").length,
+  deathSum: sumValues(matches, "deaths"),
+  deathSampleSize: listValues(matches, "deaths").length,
+});
+
+const splitSessions = (matches) => {
+  const sessions = [];
+  for (const match of matches.filter((other) => !other.dateOnly)) {
+    const previous = sessions.at(-1)?.at(-1);
+    if (previous && match.playedAt - previous.playedAt <= HOUR_MS) sessions.at(-1).push(match);
+    else sessions.push([match]);
+  }
+  return sessions;
+};
+
+test("a filter selects the same matches as the reference", () =>
+  checkStatsProperty(({ selection, matches }) => {
+    expect(
+      listNewestMatches(selection, 1000)
+        .reverse()
+        .map((match) => match.id),
+    ).toEqual(matches.map((match) => match.id));
+  }));
+
+test("overall totals equal the reference", () =>
+  checkStatsProperty(({ selection, matches }) =>
+    expect(getTotals(selection)).toEqual(countTotals(matches)),
+  ));
+
+test.each(CATALOGUE_LISTS)("totals by %s equal the reference", (list) =>
+  checkStatsProperty(({ selection, matches }) => {
+    const ids = new Set(matches.flatMap((match) => listItemIds(match, list)));
+    const expected = Array.from(ids, (id) => [
+      id,
+      countTotals(matches.filter((match) => listItemIds(match, list).includes(id))),
+    ]);
+    expect(getTotalsByItem(selection, list)).toEqual(new Map(expected));
+  }),
+);
+
+test.each([
+  ["day", getDayNumber],
+  // 1 January 1970 was a Thursday.
+  ["week", (time) => Math.floor((getDayNumber(time) + 3) / 7)],
+  ["month", (time) => new Date(time).getMonth()],
+])("totals by %s equal the reference", (unit, getKey) =>
+  checkStatsProperty(({ selection, matches }) => {
+    const expected = Array.from(
+      groupItems(matches, (match) => getKey(match.playedAt)).values(),
+      countTotals,
+    );
+    expect(getTotalsByPeriod(selection, unit).map((period) => period.totals)).toEqual(expected);
+  }),
+);
+
+test("the five averages equal the reference", () =>
+  checkStatsProperty(({ selection, matches }) => {
+    for (const metric of METRICS) {
+      const sampleSize = listValues(matches, metric).length;
+      expect(getMetricAverage(selection, metric)).toEqual({
+        value: roundQuotient(sumValues(matches, metric), sampleSize, 10),
+        sampleSize,
+      });
+    }
+  }));
+
+test("splats per death uses only matches that have both", () =>
+  checkStatsProperty(({ selection, matches }) => {
+    const sample = matches.filter((match) => match.splats !== null && match.deaths !== null);
+    const ratio = roundQuotient(sumValues(sample, "splats"), sumValues(sample, "deaths"), 100);
+    expect(getSplatsPerDeath(selection)).toEqual({ ratio, sampleSize: sample.length });
+  }));
+
+test("the stage by rule grid equals the reference", () =>
+  checkStatsProperty(({ database, selection, matches }) => {
+    const grid = getStageRuleGrid(selection);
+    for (const stage of database.stages) {
+      for (const ruleId of [null, ...database.rules.map((rule) => rule.id)]) {
+        const expected = countRecord(
+          matches.filter((match) => match.stageId === stage.id && match.ruleId === ruleId),
+        );
+        expect(grid.get(stage.id)?.get(ruleId) ?? countRecord([])).toEqual(expected);
+      }
+    }
+  }));
+
+test("records by time of day equal the reference, without date-only matches", () =>
+  checkStatsProperty(({ history, selection, matches }) => {
+    const getPart = (match) =>
+      match.dateOnly ? null : Math.floor(new Date(match.playedAt).getHours() / 6);
+    const expected = [0, 1, 2, 3].map((part) =>
+      countRecord(matches.filter((match) => getPart(match) === part)),
+    );
+    expect(getInsights(history, selection).dayParts).toEqual(expected);
+  }));
+
+test("records by weekday equal the reference", () =>
+  checkStatsProperty(({ history, selection, matches }) => {
+    const expected = [1, 2, 3, 4, 5, 6, 0].map((weekday) =>
+      countRecord(matches.filter((match) => new Date(match.playedAt).getDay() === weekday)),
+    );
+    expect(getInsights(history, selection).weekdays).toEqual(expected);
+  }));
+
+test("the record after two losses follows the unfiltered sessions", () =>
+  checkStatsProperty(({ history, selection, matches, allMatches }) => {
+    const sessions = splitSessions(allMatches);
+    const afterLosses = sessions.flatMap((session) =>
+      session.filter(
+        (_, index) =>
+          session[index - 1]?.outcome === "lose" && session[index - 2]?.outcome === "lose",
+      ),
+    );
+    expect(getInsights(history, selection).sequence).toMatchObject({
+      sessionCount: sessions.filter((session) => session.some((match) => matches.includes(match)))
+        .length,
+      afterTwoLosses: countRecord(matches.filter((match) => afterLosses.includes(match))),
+      otherMatches: countRecord(
+        matches.filter((match) => !match.dateOnly && !afterLosses.includes(match)),
+      ),
+    });
+  }));
+
+test("a filter does not splice streaks", () =>
+  checkStatsProperty(({ history, selection, matches, allMatches }) => {
+    const letters = allMatches
+      .map((match) => (matches.includes(match) ? match.outcome[0] : " "))
+      .join("");
+    const measureLongestRun = (pattern) =>
+      Math.max(0, ...(letters.match(pattern) ?? []).map((run) => run.length));
+    expect(getInsights(history, selection).sequence).toMatchObject({
+      longestWinStreak: measureLongestRun(/w+/g),
+      longestLossStreak: measureLongestRun(/l+/g),
+    });
+  }));
+
+test("the last 100 matches are compared with the 100 before", () =>
+  checkStatsProperty(({ history, selection, matches }) => {
+    const expected = {
+      latest: countRecord(matches.slice(-100)),
+      previous: countRecord(matches.slice(-200, -100)),
+    };
+    expect(getInsights(history, selection).recentWindows).toEqual(
+      matches.length < 200 ? undefined : expected,
+    );
+  }));
+
+test("opening a row shows the same record as the row", () =>
+  checkStatsProperty(({ history, selection, filter, now }) => {
+    for (const list of CATALOGUE_LISTS) {
+      for (const [id, totals] of getTotalsByItem(selection, list)) {
+        expect(getTotals(applyFilter(history, narrowFilter(filter, list, id), now))).toEqual(
+          totals,
+        );
+      }
+    }
+  }));
+
+test("History's day records equal By Period's, even for a partly listed day", () =>
+  checkStatsProperty(({ selection, matches }) => {
+    const days = listMatchDays(selection, 25);
+    const periods = getTotalsByPeriod(selection, "day").reverse().slice(0, days.length);
+    expect(periods).toMatchObject(
+      days.map((day) => ({ range: { start: day.dayStart }, totals: day.record })),
+    );
+    expect(days.flatMap((day) => day.matches)).toEqual(matches.slice(-25).reverse());
+  }));
+
+test("Home agrees with History and Stats", () =>
+  checkStatsProperty(({ history, allMatches, now }) => {
+    const { ruleId = null, stageId = null } = allMatches[0] ?? {};
+    const getFilteredRecord = (filter) =>
+      getWinRecord(applyFilter(history, { ...EMPTY_FILTER, ...filter }, now));
+    expect(getHomeSummary(history, { ruleId, stageId, secondStageId: null }, now)).toMatchObject({
+      recentMatches: allMatches.slice(-5).reverse(),
+      today: getFilteredRecord({ period: "today" }),
+      stageRecords: stageId
+        ? [getFilteredRecord({ stages: [stageId], rules: ruleId ? [ruleId] : [] })]
+        : [],
+    });
+  }));
+
+test("Home's play session is the last one, if it ended within 60 minutes", () =>
+  checkStatsProperty(({ history, allMatches, now }) => {
+    const session = splitSessions(allMatches).at(-1);
+    const expected =
+      session && now - session.at(-1).playedAt <= HOUR_MS ? countRecord(session) : undefined;
+    expect(
+      getHomeSummary(history, { ruleId: null, stageId: null, secondStageId: null }, now).session
+        ?.record,
+    ).toEqual(expected);
+  }));

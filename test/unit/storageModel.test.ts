@@ -1,0 +1,76 @@
+import * as fc from "fast-check";
+import { deepStrictEqual } from "node:assert";
+import { isDeepStrictEqual } from "node:util";
+import { createRandom } from "../../dev/random";
+import { readBackup } from "../../transfer/readBackup";
+import { writeBackup } from "../../transfer/writeBackup";
+import { TestStorage } from "../support/TestStorage";
+import { CHANGE_KINDS, generateChange } from "../support/changeModel";
+import { flattenDatabase, unwrapResult } from "../support/databases";
+import { openTestStore } from "../support/storeHarness";
+
+const stepArbitrary = fc.record({
+  kind: fc.constantFrom(...CHANGE_KINDS, "matchAdded", "matchAdded", "itemsAdded", "itemsAdded"),
+  seed: fc.nat(),
+  fault: fc.constantFrom(
+    undefined,
+    undefined,
+    undefined,
+    "crash",
+    "reject",
+    "rejectAfterEffect",
+    "outage",
+  ),
+  faultOffset: fc.nat(6),
+  restarts: fc.constantFrom(false, false, false, true),
+});
+
+const scheduleFault = (storage, { fault, faultOffset }) => {
+  const firstIndex = storage.calls.length + faultOffset;
+  if (fault === "outage")
+    storage.getFault = ({ index }) => (index >= firstIndex ? "reject" : undefined);
+  else storage.scheduleFault(faultOffset, fault);
+};
+
+/** Runs `steps`, checks the store against the reference after each, and returns the final store. */
+const runSteps = async (steps) => {
+  let storage = new TestStorage();
+  let app = await openTestStore(storage);
+  let reference = app.getContent();
+  for (const step of steps) {
+    const generated = await generateChange(step.kind, reference, createRandom(step.seed));
+    if (!generated) continue;
+    scheduleFault(storage, step);
+    const result = await app.commit(generated.change);
+    if (result === "crashed" || step.restarts) {
+      storage = storage.clone();
+      app = await openTestStore(storage);
+    }
+    const survivedCrash =
+      result === "crashed" && isDeepStrictEqual(app.getContent(), generated.expected);
+    if (result === true || survivedCrash) reference = generated.expected;
+    deepStrictEqual(app.getContent(), reference);
+    deepStrictEqual((await openTestStore(storage.clone())).getContent(), reference);
+  }
+  return app;
+};
+
+const stepsArbitrary = fc.array(stepArbitrary, { minLength: 20, maxLength: 80, size: "max" });
+
+test("random changes, faults and restarts agree with the reference", () =>
+  fc.assert(
+    fc.asyncProperty(stepsArbitrary, async (steps) => {
+      await runSteps(steps);
+    }),
+  ));
+
+test("every reachable state survives an export and import unchanged", () =>
+  fc.assert(
+    fc.asyncProperty(stepsArbitrary, async (steps) => {
+      const app = await runSteps(steps.map((step) => ({ ...step, fault: undefined })));
+      fc.pre(app.getContent().players.length > 0);
+      const { text } = await writeBackup(app.getDatabase(), 0);
+      const imported = flattenDatabase(unwrapResult(await readBackup(text)));
+      deepStrictEqual(imported, { ...app.getContent(), preferences: imported.preferences });
+    }),
+  ));
