@@ -91,6 +91,7 @@ export const Segments = <Value,>({
           tintColor={palette.raised}
           fontStyle={{ color: palette.secondary, fontSize }}
           activeFontStyle={{ color: palette.text, fontSize }}
+          tabStyle={styles.control}
           style={styles.control}
         />
       </View>

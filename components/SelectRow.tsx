@@ -1,6 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import { AppText } from "./AppText";
 import { Touchable, type TouchableProps } from "./Touchable";
+import { getComboboxProps } from "./browserAccessibility";
 import { ChevronDownIcon, ChevronUpIcon } from "./icons";
 import { SPACING, layout, useIsLargeText, usePalette } from "./theme";
 
@@ -19,6 +20,7 @@ export const SelectRow = ({
   placeholder,
   isRequired,
   isOpen,
+  role = "combobox",
   style,
   ...props
 }: SelectRowProps) => {
@@ -28,7 +30,8 @@ export const SelectRow = ({
   const placeholderTone = isRequired ? "accent" : "secondary";
   return (
     <Touchable
-      role="combobox"
+      role={role}
+      {...getComboboxProps(role === "combobox" && isOpen)}
       aria-label={label}
       aria-expanded={isOpen}
       accessibilityValue={{ text: value ?? placeholder }}

@@ -29,8 +29,16 @@ export const usePressedSegment = (containerRef: RefObject<View | null>, selected
     });
   }, [containerRef, selectedIndex]);
 
-/** Returns a ref callback that names the enclosing dialog, which the dropdown leaves unnamed. */
+const PICKER_DIALOG_ID = "picker";
+
+/** Props that link an open combobox to its picker. */
+export const getComboboxProps = (isOpen: boolean) =>
+  IS_BROWSER && isOpen ? { "aria-controls": PICKER_DIALOG_ID } : {};
+
+/** Returns a ref callback that identifies the enclosing dialog, which the dropdown leaves unnamed. */
 export const createDialogLabeller = (label: string) => (view: unknown) => {
   if (!IS_BROWSER || !(view instanceof HTMLElement)) return;
-  view.closest("[aria-modal]")?.setAttribute("aria-label", label);
+  const dialog = view.closest("[aria-modal]");
+  dialog?.setAttribute("id", PICKER_DIALOG_ID);
+  dialog?.setAttribute("aria-label", label);
 };

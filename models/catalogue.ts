@@ -1,4 +1,4 @@
-import { memoizeByReference } from "../utils/memoize";
+import { memoizeByReference, memoizeByValue } from "../utils/memoize";
 import { type Result, createFailure } from "../utils/result";
 import { compareText, normalizeName, normalizeSearchText } from "../utils/text";
 import { type CatalogueItem, GEAR_FIELDS, type GearSlot, type ReferenceField } from "./entities";
@@ -46,6 +46,15 @@ const filterByField = (items: CatalogueItem[], field: ReferenceField) =>
 /** The items that `field` may refer to, archived ones included. */
 export const getFieldItems = (catalogue: Catalogue, field: ReferenceField): CatalogueItem[] =>
   filterByField(catalogue[LIST_BY_FIELD[field]], field);
+
+const indexIdsByField = memoizeByReference((items: CatalogueItem[]) =>
+  memoizeByValue(
+    (field: ReferenceField) => new Set(filterByField(items, field).map((item) => item.id)),
+  ),
+);
+
+export const getFieldIds = (catalogue: Catalogue, field: ReferenceField): ReadonlySet<string> =>
+  indexIdsByField(catalogue[LIST_BY_FIELD[field]])(field);
 
 const indexItemsById = memoizeByReference(
   (items: CatalogueItem[]) => new Map(items.map((item) => [item.id, item])),

@@ -1,4 +1,5 @@
-import { CATALOGUE_LISTS, findFieldItem, getNameKey } from "./catalogue";
+import { createRecord } from "../utils/collections";
+import { CATALOGUE_LISTS, getFieldIds, getNameKey } from "./catalogue";
 import { type Documents, findActivePreset, findPlayer } from "./database";
 import { REFERENCE_FIELDS, type References } from "./entities";
 
@@ -15,16 +16,19 @@ interface OwnedEntity extends Partial<References> {
   secondStageId?: string | null;
 }
 
-/** The name of the first field of `entity` that refers to no entity of the right kind. */
-export const findBrokenField = (documents: Documents, entity: OwnedEntity): string | undefined => {
-  if (!findPlayer(documents, entity.playerId)) return "playerId";
-  if (entity.secondStageId && !findFieldItem(documents, "stageId", entity.secondStageId)) {
-    return "secondStageId";
-  }
-  return REFERENCE_FIELDS.find((field) => {
-    const id = entity[field];
-    return id && !findFieldItem(documents, field, id);
-  });
+/** Returns a function that names the first field of an entity that is a broken reference. */
+export const createReferenceChecker = (documents: Documents) => {
+  const idsByField = createRecord(REFERENCE_FIELDS, (field) => getFieldIds(documents, field));
+  return (entity: OwnedEntity): string | undefined => {
+    if (!findPlayer(documents, entity.playerId)) return "playerId";
+    if (entity.secondStageId && !idsByField.stageId.has(entity.secondStageId))
+      return "secondStageId";
+    for (const field of REFERENCE_FIELDS) {
+      const id = entity[field];
+      if (id && !idsByField[field].has(id)) return field;
+    }
+    return undefined;
+  };
 };
 
 const findDuplicateIndex = (values: unknown[]): number => {
@@ -72,9 +76,10 @@ const findBrokenPath = (documents: Documents): IntegrityViolation["path"] | unde
       return ["players", index, "activePresetId"];
     }
   }
+  const findBrokenField = createReferenceChecker(documents);
   for (const list of ["currentSetups", "presets"] as const) {
     for (const [index, entity] of documents[list].entries()) {
-      const field = findBrokenField(documents, entity);
+      const field = findBrokenField(entity);
       if (field) return [list, index, field];
     }
   }

@@ -1,10 +1,10 @@
 import { z } from "zod";
 import { createRecord } from "../utils/collections";
-import { GEAR_SLOTS, LOADOUT_FIELDS, METRICS, OUTCOMES, PLAYER_SLOTS } from "./entities";
-import { MAX_ITEMS_PER_LIST, MAX_METRIC_VALUES, MAX_TEXT_LENGTHS } from "./limits";
-import { parseName, parseNote } from "./validation";
+import { GEAR_SLOTS, LOADOUT_FIELDS, PLAYER_SLOTS } from "./entities";
+import { MAX_ITEMS_PER_LIST, MAX_TEXT_LENGTHS } from "./limits";
+import { isValidId, parseName } from "./validation";
 
-export const idSchema = z.guid();
+export const idSchema = z.custom<string>(isValidId);
 const optionalIdSchema = idSchema.nullable().default(null);
 const loadoutShape = createRecord(LOADOUT_FIELDS, () => optionalIdSchema);
 
@@ -53,31 +53,3 @@ export const createListSchemas = (timeSchema: z.ZodType<number>) => ({
     }),
   ),
 });
-
-export const createMatchSchema = (timeSchema: z.ZodType<number>) =>
-  z.object({
-    id: idSchema,
-    playerId: idSchema,
-    playedAt: timeSchema,
-    dateOnly: z
-      .boolean()
-      .nullable()
-      .default(null)
-      .transform((dateOnly) => dateOnly ?? false),
-    outcome: z.enum(OUTCOMES),
-    stageId: idSchema,
-    ruleId: optionalIdSchema,
-    ...loadoutShape,
-    ...createRecord(METRICS, (metric) =>
-      z.int().min(0).max(MAX_METRIC_VALUES[metric]).nullable().default(null),
-    ),
-    note: z
-      .string()
-      .trim()
-      .refine((note) => parseNote(note).ok)
-      .nullable()
-      .default(null)
-      .transform((note) => note || null),
-    createdAt: timeSchema,
-    updatedAt: timeSchema,
-  });

@@ -30,3 +30,9 @@ export const parseOptionalNumber = (
 
 export const isValidTimestamp = (value: unknown): value is number =>
   typeof value === "number" && value >= MIN_TIMESTAMP && value <= MAX_TIMESTAMP;
+
+const UUID_PATTERN =
+  /^[0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{4}-[0-9a-fA-F]{12}$/;
+
+export const isValidId = (value: unknown): value is string =>
+  typeof value === "string" && UUID_PATTERN.test(value);

@@ -20,18 +20,17 @@ import {
   describeFileError,
   describeRejectedRow,
 } from "../views/transfer/fileMessages";
+import { unwrapResult } from "./unwrapResult";
 
 type PrintedMatch = Omit<CsvMatch, "playerSlot" | "isRepeat">;
 
 const USAGE = `Usage: npm run -s read-file -- FILE [--date-order ${DATE_ORDERS.join("|")}]`;
 
-const unwrapResult = <Value>(result: Result<Value, FileError>): Value => {
-  if (!result.ok) throw new Error(describeFileError(result.error));
-  return result.value;
-};
+const unwrapFileResult = <Value>(result: Result<Value, FileError>): Value =>
+  unwrapResult(result, describeFileError);
 
 const readBackupMatches = async (text: string): Promise<PrintedMatch[]> => {
-  const database = unwrapResult(await readBackup(text));
+  const database = unwrapFileResult(await readBackup(text));
   return getAllPages(database)
     .flatMap(readMatches)
     .map((match) => ({
@@ -45,10 +44,10 @@ const readBackupMatches = async (text: string): Promise<PrintedMatch[]> => {
 };
 
 const readCsvMatches = async (text: string, dateOrderName?: string): Promise<PrintedMatch[]> => {
-  const source = unwrapResult(openCsv(text));
+  const source = unwrapFileResult(openCsv(text));
   const dateOrder = DATE_ORDERS.find((order) => order === dateOrderName);
   const options = { columns: source.detectedColumns, dateOrder };
-  const { question, matches, rejectedRows } = unwrapResult(
+  const { question, matches, rejectedRows } = unwrapFileResult(
     await readCsv(source, options, Date.now()),
   );
   if (question?.code === "ambiguousDates")
@@ -80,7 +79,7 @@ const printFile = async () => {
   });
   if (positionals.length !== 1) throw new Error(USAGE);
   const [path] = positionals;
-  const text = unwrapResult(
+  const text = unwrapFileResult(
     await readFileText({
       name: path,
       byteCount: (await stat(path)).size,

@@ -2,9 +2,10 @@ import { z } from "zod";
 import { type Documents, EMPTY_DATABASE, addMatches, sortPlayers } from "../models/database";
 import type { Match } from "../models/entities";
 import type { FileError } from "../models/fileErrors";
-import { findBrokenField, findIntegrityViolation } from "../models/integrity";
+import { createReferenceChecker, findIntegrityViolation } from "../models/integrity";
 import { MAX_IMPORTED_MATCHES, SCHEMA_VERSION } from "../models/limits";
-import { createListSchemas, createMatchSchema, idSchema } from "../models/schemas";
+import { createMatchParser } from "../models/matchParser";
+import { createListSchemas, idSchema } from "../models/schemas";
 import type { BackupReader } from "../models/services";
 import { isValidTimestamp } from "../models/validation";
 import { type ProgressListener, processInBatches, scaleProgress } from "../utils/progress";
@@ -12,15 +13,16 @@ import { type Result, createFailure, createSuccess } from "../utils/result";
 import { createExcerpt } from "../utils/text";
 import { parseIsoTimestamp } from "../utils/timestamp";
 
-const INVALID_TIME_MESSAGE = "Expected an ISO 8601 timestamp with a UTC offset";
+const TIME_FIELDS: PropertyKey[] = ["playedAt", "createdAt", "updatedAt"];
 
-const timeSchema = z
-  .string()
-  .transform(parseIsoTimestamp)
-  .pipe(z.custom<number>(isValidTimestamp, INVALID_TIME_MESSAGE));
+const parseTime = (value: unknown): number | undefined => {
+  const time = typeof value === "string" ? parseIsoTimestamp(value) : undefined;
+  return isValidTimestamp(time) ? time : undefined;
+};
 
+const timeSchema = z.string().transform(parseTime).pipe(z.number());
 const versionSchema = z.object({ schemaVersion: z.int().min(1) });
-const matchSchema = createMatchSchema(timeSchema);
+
 const backupSchema = z.object({
   appState: z.object({ activePlayerId: idSchema }),
   ...createListSchemas(timeSchema),
@@ -28,20 +30,18 @@ const backupSchema = z.object({
   matches: z.custom<unknown[]>(Array.isArray),
 });
 
-/** Describes the first issue in `input`, which was found at `basePath` in the file. */
-const describeIssue = (
-  error: z.ZodError,
-  input: unknown,
-  basePath: (string | number)[],
-): FileError => {
-  const [issue] = error.issues;
-  const keys = issue.path.filter((key) => typeof key !== "symbol");
-  const value = keys.reduce<unknown>((parent, key) => Reflect.get(Object(parent), key), input);
-  const path = [...basePath, ...keys];
+const describeInvalidValue = (path: (string | number)[], value: unknown): FileError => {
   if (value === undefined || value === null) return { code: "missingValue", path };
-  if (issue.code === "too_big" && issue.origin === "array") return { code: "tooManyItems" };
-  const code = issue.message === INVALID_TIME_MESSAGE ? "invalidTime" : "invalidValue";
+  const code = TIME_FIELDS.includes(path[path.length - 1]) ? "invalidTime" : "invalidValue";
   return { code, path, value: createExcerpt(JSON.stringify(value)) };
+};
+
+const getMember = (parent: unknown, key: PropertyKey): unknown => Reflect.get(Object(parent), key);
+
+const describeFirstIssue = ({ issues: [issue] }: z.ZodError, backup: unknown): FileError => {
+  if (issue.code === "too_big" && issue.origin === "array") return { code: "tooManyItems" };
+  const path = issue.path.filter((key) => typeof key !== "symbol");
+  return describeInvalidValue(path, path.reduce(getMember, backup));
 };
 
 const parseBackupJson = (text: string): Result<unknown, FileError> => {
@@ -61,11 +61,16 @@ const readBackupMatches = async (
   documents: Documents,
   onProgress?: ProgressListener,
 ): Promise<Result<Match[], FileError>> => {
+  const parseMatch = createMatchParser(parseTime);
+  const findBrokenField = createReferenceChecker(documents);
   const matchesById = new Map<string, Match>();
   const addEntry = (entry: unknown, index: number): FileError | undefined => {
-    const { data: match, error } = matchSchema.safeParse(entry);
-    if (error) return describeIssue(error, entry, ["matches", index]);
-    const brokenField = findBrokenField(documents, match);
+    const parsed = parseMatch(entry);
+    if (!parsed.ok) {
+      return describeInvalidValue(["matches", index, parsed.error], getMember(entry, parsed.error));
+    }
+    const match = parsed.value;
+    const brokenField = findBrokenField(match);
     if (brokenField) return { code: "brokenReference", path: ["matches", index, brokenField] };
     if (matchesById.has(match.id))
       return { code: "duplicateValue", path: ["matches", index, "id"] };
@@ -93,7 +98,7 @@ export const readBackup: BackupReader = async (text, onProgress) => {
   if (version > SCHEMA_VERSION) return createFailure({ code: "newerVersion", version });
 
   const backup = backupSchema.safeParse(json.value);
-  if (!backup.success) return createFailure(describeIssue(backup.error, json.value, []));
+  if (!backup.success) return createFailure(describeFirstIssue(backup.error, json.value));
   const { matches: entries, ...lists } = backup.data;
   if (entries.length > MAX_IMPORTED_MATCHES) return createFailure({ code: "tooManyMatches" });
 

@@ -44,9 +44,13 @@ export const addDays = (time: number, dayCount: number): number =>
 export const setTimeOfDay = (time: number, hour: number, minute = 0): number =>
   new Date(time).setHours(hour, minute, 0, 0);
 
-/** The local date of `time` as YYYY-MM-DD. */
-export const formatIsoDate = (time: number): string => dayjs(time).format("YYYY-MM-DD");
-
 /** The local time of `time` in ISO 8601, with its UTC offset. */
-export const formatLocalIsoTime = (time: number): string =>
-  dayjs(time).format(time % 1000 === 0 ? "YYYY-MM-DDTHH:mm:ssZ" : "YYYY-MM-DDTHH:mm:ss.SSSZ");
+export const formatLocalIsoTime = (time: number): string => {
+  const offsetMs = -new Date(time).getTimezoneOffset() * MINUTE_MS;
+  const offset =
+    (offsetMs < 0 ? "-" : "+") + new Date(Math.abs(offsetMs)).toISOString().slice(11, 16);
+  return new Date(time + offsetMs).toISOString().replace(/(\.000)?Z/, offset);
+};
+
+/** The local date of `time` as YYYY-MM-DD. */
+export const formatIsoDate = (time: number): string => formatLocalIsoTime(time).slice(0, 10);

@@ -1,6 +1,6 @@
 import { MINUTE_MS } from "./calendar";
 
-// `Date.parse` is avoided because Hermes rolls invalid dates over and reads other formats than V8.
+// `Date` is not trusted to parse: Hermes rolls invalid dates over and reads other formats than V8.
 
 export interface CalendarDate {
   year: number;
@@ -64,6 +64,10 @@ export const createTimestamp = ({ year, month, day }: CalendarDate, clock: Clock
 
 /** Parses an ISO 8601 date and time that has a UTC offset. A space may replace the "T". */
 export const parseIsoTimestamp = (text: string): number | undefined => {
+  // Text that survives a round trip is in the one format that every engine parses the same way.
+  const nativeDate = new Date(text);
+  if (nativeDate.toJSON() === text) return nativeDate.getTime();
+
   const parts = ISO_PATTERN.exec(text);
   if (!parts) return undefined;
   const date = { year: Number(parts[1]), month: Number(parts[2]), day: Number(parts[3]) };

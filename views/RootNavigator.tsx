@@ -2,6 +2,7 @@ import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from "expo-router";
 import { useMemo } from "react";
 import { PALETTES, usePalette } from "../components";
 import { useAppSelector } from "./shared/storeHooks";
+import { SaveFeedback } from "./shell/SaveFeedback";
 
 const PUSHED_ROUTES = ["presets/index", "breakdown", "licences"];
 const MODAL_ROUTES = [
@@ -50,6 +51,7 @@ export const RootNavigator = () => {
           <Stack.Screen name="setup" />
         </Stack.Protected>
       </Stack>
+      <SaveFeedback />
     </ThemeProvider>
   );
 };

@@ -1,7 +1,7 @@
 import { type PayloadAction, original } from "@reduxjs/toolkit";
 import { type Database, getHistory } from "../../models/database";
 import type { Match, Preset } from "../../models/entities";
-import { findBrokenField } from "../../models/integrity";
+import { createReferenceChecker } from "../../models/integrity";
 import { type MatchHistory, insertMatch, removeMatch } from "../../models/matchHistory";
 import { addActivePreset } from "./presets";
 
@@ -20,7 +20,7 @@ const setHistory = (draft: Database, playerId: string, history: MatchHistory) =>
 };
 
 const assertValidReferences = (database: Database, match: Match) => {
-  const field = findBrokenField(database, match);
+  const field = createReferenceChecker(database)(match);
   if (field) throw new Error(`Field ${field} of match ${match.id} is a broken reference`);
 };
 

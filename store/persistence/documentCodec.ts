@@ -1,13 +1,11 @@
 import { z } from "zod";
 import type { Documents } from "../../models/database";
-import { createListSchemas, createMatchSchema, idSchema } from "../../models/schemas";
+import { createListSchemas, idSchema } from "../../models/schemas";
 import { isValidTimestamp } from "../../models/validation";
 import { parseJson } from "../../utils/text";
 import type { DocumentName } from "./keys";
 
 const timestampSchema = z.custom<number>(isValidTimestamp);
-
-export const storedMatchSchema = createMatchSchema(timestampSchema);
 
 const documentSchemas: { [Name in DocumentName]: z.ZodType<Documents[Name]> } = {
   ...createListSchemas(timestampSchema),

@@ -1,4 +1,4 @@
-import { getFieldItems } from "../../models/catalogue";
+import { getFieldIds } from "../../models/catalogue";
 import { type Database, type Documents, EMPTY_DATABASE, findPlayer } from "../../models/database";
 import { REFERENCE_FIELDS } from "../../models/entities";
 import { findIntegrityViolation } from "../../models/integrity";
@@ -55,7 +55,7 @@ const readPages = async (storage: KeyValueStorage, root: Root) => {
 const hasValidReferences = (documents: Documents, pages: MatchPage[]) =>
   pages.every((page) => findPlayer(documents, page.playerId)) &&
   REFERENCE_FIELDS.every((field) => {
-    const itemIds = new Set(getFieldItems(documents, field).map((item) => item.id));
+    const itemIds = getFieldIds(documents, field);
     const isKnownId = (id: string | null) => id === null || itemIds.has(id);
     return pages.every((page) => page.references[field].ids.every(isKnownId));
   });

@@ -1,118 +1,81 @@
-import { z } from "zod";
 import { METRICS, REFERENCE_FIELDS } from "../../models/entities";
-import { MAX_METRIC_VALUES } from "../../models/limits";
+import { MAX_METRIC_VALUES, MAX_TIMESTAMP, MIN_TIMESTAMP } from "../../models/limits";
 import { MAX_PAGE_ROWS } from "../../models/matchHistory";
-import { ID_LENGTH, type MatchPage, freezePage } from "../../models/matchPage";
-import { isValidTimestamp } from "../../models/validation";
-import { createRecord } from "../../utils/collections";
+import { ID_LENGTH, type MatchPage, freezePage, getRowCount } from "../../models/matchPage";
+import { memoizeByValue } from "../../utils/memoize";
 
-// A column of small integers is stored as one character per row: "0" for 0, "1" for 1, and so on
-// up the code points, with "/" for null. Hermes reads that twice as fast as a JSON array.
-const ZERO_CODE = "0".charCodeAt(0);
-const NULL_CODE = "/".charCodeAt(0);
+// A stored page is the JSON of its `MatchPage`. It is checked with plain loops, because a schema
+// library would take seconds at start-up on a long history.
 
-const encodeColumn = (values: (number | null)[]): string =>
-  String.fromCharCode(...values.map((value) => (value === null ? NULL_CODE : ZERO_CODE + value)));
+/** These columns are usually all zeros, and are then left out. */
+const OPTIONAL_COLUMNS = ["createdOffsets", "updatedOffsets", "dateOnly"] as const;
 
-const decodeNullableColumn = (text: string, rowCount: number, max: number): (number | null)[] => {
-  if (text.length !== rowCount) {
-    throw new RangeError(`Column has ${text.length} values, expected rowCount ${rowCount}`);
+const getZeroColumn = memoizeByValue((rowCount: number) =>
+  Array.from({ length: rowCount }, () => 0),
+);
+
+const isValidColumn = (
+  values: unknown[],
+  rowCount: number,
+  min: number,
+  max: number,
+  allowsNull = false,
+): boolean => {
+  for (const value of values) {
+    const isValid =
+      typeof value === "number" ? value >= min && value <= max : value === null && allowsNull;
+    if (!isValid) return false;
   }
-  const values = new Array<number | null>(rowCount);
-  for (let row = 0; row < rowCount; row++) {
-    const code = text.charCodeAt(row);
-    if (code < NULL_CODE || code > ZERO_CODE + max) {
-      throw new RangeError(`Value ${code - ZERO_CODE} at row ${row} is outside 0..${max}`);
-    }
-    values[row] = code === NULL_CODE ? null : code - ZERO_CODE;
-  }
-  return values;
+  return values.length === rowCount;
 };
 
-const decodeColumn = (text: string, rowCount: number, max: number): number[] => {
-  if (text.includes(String.fromCharCode(NULL_CODE))) {
-    throw new TypeError("Required column contains null");
-  }
-  return decodeNullableColumn(text, rowCount, max) as number[];
-};
-
-// Zod checks only the shape. Checking each value with it would take seconds on a long history.
-const createArraySchema = <Item>() => z.custom<Item[]>(Array.isArray);
-
-const storedPageSchema = z.object({
-  playerId: z.string(),
-  matchIds: z.string(),
-  playedAt: createArraySchema<number>(),
-  createdOffsets: createArraySchema<number>(),
-  updatedOffsets: createArraySchema<number>(),
-  wins: z.string(),
-  dateOnly: z.string(),
-  references: z.object(
-    createRecord(REFERENCE_FIELDS, () =>
-      z.object({ ids: createArraySchema<string | null>(), indexes: z.string() }),
-    ),
-  ),
-  metrics: z.object(createRecord(METRICS, () => z.string())),
-  notes: z.record(z.string(), z.string().optional()),
-});
-type StoredPage = z.infer<typeof storedPageSchema>;
-
-const hasValidTimes = ({ playedAt, createdOffsets, updatedOffsets }: StoredPage): boolean => {
-  let previousTime = playedAt[0];
-  for (let row = 0; row < playedAt.length; row++) {
-    const time = playedAt[row];
-    const isValidRow =
-      typeof time === "number" &&
-      time >= previousTime &&
-      typeof createdOffsets[row] === "number" &&
-      typeof updatedOffsets[row] === "number";
-    if (!isValidRow) return false;
+const isValidTimeColumn = (times: unknown[]): boolean => {
+  let previousTime = MIN_TIMESTAMP;
+  for (const time of times) {
+    if (typeof time !== "number" || time < previousTime) return false;
     previousTime = time;
   }
-  return isValidTimestamp(playedAt[0]) && isValidTimestamp(previousTime);
+  return previousTime <= MAX_TIMESTAMP && times.length > 0 && times.length <= MAX_PAGE_ROWS;
 };
 
-const MATCH_IDS_PATTERN = /^(?:[\da-fA-F]{8}(?:-[\da-fA-F]{4}){3}-[\da-fA-F]{12})+$/;
-
-const hasValidRows = (stored: StoredPage): boolean =>
-  stored.playedAt.length <= MAX_PAGE_ROWS &&
-  stored.matchIds.length === stored.playedAt.length * ID_LENGTH &&
-  MATCH_IDS_PATTERN.test(stored.matchIds) &&
-  !stored.references.stageId.ids.includes(null) &&
-  hasValidTimes(stored);
+/** Throws a TypeError if `page` lacks a required member. */
+const isValidPage = (page: MatchPage): boolean => {
+  const rowCount = getRowCount(page);
+  const { references, metrics, createdOffsets, updatedOffsets, dateOnly } = page;
+  return (
+    isValidTimeColumn(page.playedAt) &&
+    page.matchIds.length === rowCount * ID_LENGTH &&
+    isValidColumn(page.wins, rowCount, 0, 1) &&
+    (!dateOnly || isValidColumn(dateOnly, rowCount, 0, 1)) &&
+    [createdOffsets, updatedOffsets].every(
+      (offsets) => !offsets || isValidColumn(offsets, rowCount, -MAX_TIMESTAMP, MAX_TIMESTAMP),
+    ) &&
+    !references.stageId.ids.includes(null) &&
+    REFERENCE_FIELDS.every((field) =>
+      isValidColumn(references[field].indexes, rowCount, 0, references[field].ids.length - 1),
+    ) &&
+    METRICS.every((metric) =>
+      isValidColumn(metrics[metric], rowCount, 0, MAX_METRIC_VALUES[metric], true),
+    ) &&
+    Object.values(page.notes).every((note) => typeof note === "string")
+  );
+};
 
 export const encodePage = (page: MatchPage): string => {
-  const stored: StoredPage = {
-    ...page,
-    wins: encodeColumn(page.wins),
-    dateOnly: encodeColumn(page.dateOnly),
-    references: createRecord(REFERENCE_FIELDS, (field) => ({
-      ids: page.references[field].ids,
-      indexes: encodeColumn(page.references[field].indexes),
-    })),
-    metrics: createRecord(METRICS, (metric) => encodeColumn(page.metrics[metric])),
-  };
-  return JSON.stringify(stored);
+  const storedPage: Partial<MatchPage> = { ...page };
+  for (const name of OPTIONAL_COLUMNS) {
+    if (page[name].every((value) => value === 0)) storedPage[name] = undefined;
+  }
+  return JSON.stringify(storedPage);
 };
 
 /** Returns undefined if `text` is damaged. The caller checks that the references resolve. */
 export const decodePage = (text: string): MatchPage | undefined => {
   try {
-    const stored = storedPageSchema.parse(JSON.parse(text));
-    if (!hasValidRows(stored)) return undefined;
-    const rowCount = stored.playedAt.length;
-    return freezePage({
-      ...stored,
-      wins: decodeColumn(stored.wins, rowCount, 1),
-      dateOnly: decodeColumn(stored.dateOnly, rowCount, 1),
-      references: createRecord(REFERENCE_FIELDS, (field) => {
-        const { ids, indexes } = stored.references[field];
-        return { ids, indexes: decodeColumn(indexes, rowCount, ids.length - 1) };
-      }),
-      metrics: createRecord(METRICS, (metric) =>
-        decodeNullableColumn(stored.metrics[metric], rowCount, MAX_METRIC_VALUES[metric]),
-      ),
-    });
+    const page: MatchPage = JSON.parse(text);
+    if (!isValidPage(page)) return undefined;
+    for (const name of OPTIONAL_COLUMNS) page[name] ||= getZeroColumn(getRowCount(page));
+    return freezePage(page);
   } catch {
     return undefined;
   }

@@ -15,7 +15,7 @@ import {
   REFERENCE_FIELDS,
   type References,
 } from "../../models/entities";
-import { findBrokenField } from "../../models/integrity";
+import { createReferenceChecker } from "../../models/integrity";
 import { createPlayer } from "../../models/player";
 import { createRecord } from "../../utils/collections";
 import { normalizeName } from "../../utils/text";
@@ -101,8 +101,9 @@ export const repairData = (
     ...createRecord(CATALOGUE_LISTS, (list) => restoreItems(list, stored[list], referrers, source)),
     players: restorePlayers(stored.players, ownerIds, source),
   };
-  documents.presets = presets.filter((preset) => !findBrokenField(documents, preset));
-  documents.currentSetups = setups.filter((setup) => !findBrokenField(documents, setup));
+  const findBrokenField = createReferenceChecker(documents);
+  documents.presets = presets.filter((preset) => !findBrokenField(preset));
+  documents.currentSetups = setups.filter((setup) => !findBrokenField(setup));
   documents.players = documents.players.map((player) =>
     findActivePreset(documents, player) ? player : { ...player, activePresetId: null },
   );

@@ -1,10 +1,12 @@
 import { type Database, EMPTY_DATABASE, addMatches } from "../../models/database";
 import type { Match } from "../../models/entities";
 import { readMatches } from "../../models/matchPage";
+import { createMatchParser } from "../../models/matchParser";
 import type { KeyValueStorage } from "../../models/services";
+import { isValidTimestamp } from "../../models/validation";
 import { type ProgressListener, createCheckpoint, scaleProgress } from "../../utils/progress";
 import { StorageEngine } from "./StorageEngine";
-import { decodeDocument, storedMatchSchema } from "./documentCodec";
+import { decodeDocument } from "./documentCodec";
 import { trackFailedReads } from "./failedReads";
 import {
   DOCUMENT_NAMES,
@@ -76,6 +78,7 @@ const salvageMatches = async (
 ) => {
   const pageCount = root ? root.pageSlots.length : await probePageCount(storage, 0);
   const reachCheckpoint = createCheckpoint(onProgress);
+  const parseMatch = createMatchParser((time) => (isValidTimestamp(time) ? time : undefined));
   const matches: Match[] = [];
   const pageSlots: StorageSlot[] = [];
   for (let pageNumber = 0; pageNumber < pageCount; pageNumber++) {
@@ -84,7 +87,7 @@ const salvageMatches = async (
     const versions = await readSlots(storage, slots, getKey, decodePage);
     pageSlots.push(versions[0]?.slot ?? slots[0]);
     for (const match of versions.flatMap((version) => readMatches(version.value))) {
-      if (storedMatchSchema.safeParse(match).success) matches.push(match);
+      if (parseMatch(match).ok) matches.push(match);
     }
     await reachCheckpoint(pageNumber / pageCount);
   }

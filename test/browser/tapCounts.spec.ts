@@ -21,7 +21,7 @@ for (const stage of ["Harbor Deck", "Kelp Market"]) {
   });
 }
 
-test("a first match with a full loadout, kept as a preset, takes 15 taps", async ({ app }) => {
+test("a first match with a full loadout, kept as a preset, takes 14 taps", async ({ app }) => {
   await app.launch();
   await app.type("Player 1", "Aoi");
   await app.tap("Save");
@@ -33,7 +33,7 @@ test("a first match with a full loadout, kept as a preset, takes 15 taps", async
   await app.tap("Save");
   await app.expectText("My Head · My Clothing · My Shoes");
   await app.expectStoredMatches([{ stage: "Harbor Deck", weapon: "My Weapon", shoes: "My Shoes" }]);
-  expect(app.tapCount).toBe(15);
+  expect(app.tapCount).toBe(14);
 });
 
 test("five matches from yesterday take at most 22 taps, even if the stage always changes", async ({

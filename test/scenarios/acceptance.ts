@@ -19,7 +19,7 @@ export const acceptanceScenarios = {
     await app.launch(buildBackup());
     await app.tap("Win");
     await app.expectControl("Add new");
-    await app.tap("Close");
+    await app.tap("Cancel");
     await app.expectEnabled("Save", false);
     await addItem(app, "Stage", "Harbor Deck");
     await app.expectSelection("Stage", "Harbor Deck");

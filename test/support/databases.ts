@@ -4,14 +4,12 @@ import { findPlayer, getHistory } from "../../models/database";
 import { REFERENCE_FIELDS } from "../../models/entities";
 import { readMatches } from "../../models/matchPage";
 import { loadDatabase } from "../../store/persistence/loadDatabase";
+import { unwrapResult } from "../../tools/unwrapResult";
 import { readBackup } from "../../transfer/readBackup";
 import { TestStorage } from "./TestStorage";
 import { buildBackup } from "./backupBuilder";
 
-export const unwrapResult = (result) => {
-  if (!result.ok) throw new Error(`Expected a success, got ${JSON.stringify(result.error)}`);
-  return result.value;
-};
+export { unwrapResult };
 
 export const parseBackup = async (backup) => unwrapResult(await readBackup(JSON.stringify(backup)));
 

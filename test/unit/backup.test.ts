@@ -58,7 +58,7 @@ test.each([
     (backup) => (backup.matches[0].createdAt = "2026-02-03T00:00:00"),
   ],
   ["matches[0].stageId is missing", (backup) => delete backup.matches[0].stageId],
-  ["matches[1] is missing", (backup) => (backup.matches[1] = null)],
+  ["matches[1].id is missing", (backup) => (backup.matches[1] = null)],
   ["matches is missing", (backup) => delete backup.matches],
   [
     "matches[0].stageId is a broken reference",

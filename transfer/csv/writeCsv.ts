@@ -5,37 +5,49 @@ import type { Match, ReferenceField } from "../../models/entities";
 import { type MatchPage, readMatch } from "../../models/matchPage";
 import type { ExportFile } from "../../models/services";
 import { formatIsoDate, formatLocalIsoTime } from "../../utils/calendar";
+import { memoizeByValue } from "../../utils/memoize";
 import { type ProgressListener, processInBatches } from "../../utils/progress";
 import { escapeTextCell } from "./cells";
 
-type CellReader = (match: Match, database: Database) => string | number | null | undefined;
-
-const createNameReader =
-  (field: ReferenceField): CellReader =>
-  (match, database) =>
-    escapeTextCell(findFieldItem(database, field, match[field])?.name ?? "");
-
-const COLUMNS: Record<string, CellReader> = {
-  "Player slot": (match, database) => findPlayer(database, match.playerId)?.slot,
-  Player: (match, database) => escapeTextCell(findPlayer(database, match.playerId)?.name ?? ""),
-  "Played at": (match) => (match.dateOnly ? formatIsoDate : formatLocalIsoTime)(match.playedAt),
-  Outcome: (match) => match.outcome,
-  Stage: createNameReader("stageId"),
-  Rule: createNameReader("ruleId"),
-  Weapon: createNameReader("weaponId"),
-  Head: createNameReader("headId"),
-  Clothing: createNameReader("clothingId"),
-  Shoes: createNameReader("shoesId"),
-  Splats: (match) => match.splats,
-  Assists: (match) => match.assists,
-  Deaths: (match) => match.deaths,
-  Specials: (match) => match.specials,
-  Points: (match) => match.points,
-  Note: (match) => escapeTextCell(match.note ?? ""),
-};
+type CellFormatter = (match: Match) => string | number | null | undefined;
 
 // Without it, Excel reads the file in the system's legacy encoding and garbles Japanese.
 const BYTE_ORDER_MARK = "\uFEFF";
+const LINE_END = "\r\n";
+
+const formatTextCell = (text: string | null | undefined) =>
+  text ? Papa.unparse([[escapeTextCell(text)]]) : "";
+
+/** Formatters by heading. Only players' text needs quoting, and each name is quoted only once. */
+const createColumns = (database: Database): Record<string, CellFormatter> => {
+  const formatPlayer = memoizeByValue((id: string) =>
+    formatTextCell(findPlayer(database, id)?.name),
+  );
+  const createNameColumn = (field: ReferenceField): CellFormatter => {
+    const formatItem = memoizeByValue((id: string | null) =>
+      formatTextCell(findFieldItem(database, field, id)?.name),
+    );
+    return (match) => formatItem(match[field]);
+  };
+  return {
+    "Player slot": (match) => findPlayer(database, match.playerId)?.slot,
+    Player: (match) => formatPlayer(match.playerId),
+    "Played at": (match) => (match.dateOnly ? formatIsoDate : formatLocalIsoTime)(match.playedAt),
+    Outcome: (match) => match.outcome,
+    Stage: createNameColumn("stageId"),
+    Rule: createNameColumn("ruleId"),
+    Weapon: createNameColumn("weaponId"),
+    Head: createNameColumn("headId"),
+    Clothing: createNameColumn("clothingId"),
+    Shoes: createNameColumn("shoesId"),
+    Splats: (match) => match.splats,
+    Assists: (match) => match.assists,
+    Deaths: (match) => match.deaths,
+    Specials: (match) => match.specials,
+    Points: (match) => match.points,
+    Note: (match) => formatTextCell(match.note),
+  };
+};
 
 export const writeCsv = async (
   database: Database,
@@ -43,19 +55,20 @@ export const writeCsv = async (
   now: number,
   onProgress?: ProgressListener,
 ): Promise<ExportFile> => {
-  const cellReaders = Object.values(COLUMNS);
-  const readCells = (match: Match) => cellReaders.map((readCell) => readCell(match, database));
-  const blocks = [BYTE_ORDER_MARK + Papa.unparse([Object.keys(COLUMNS)])];
+  const columns = createColumns(database);
+  const formatters = Object.values(columns);
+  const formatLine = (match: Match) =>
+    formatters.map((formatCell) => formatCell(match)).join(",") + LINE_END;
+  const blocks = [BYTE_ORDER_MARK, Object.keys(columns).join(","), LINE_END];
   await processInBatches(
     slices,
-    ({ page, rows }) =>
-      blocks.push(Papa.unparse(rows.map((row) => readCells(readMatch(page, row))))),
+    ({ page, rows }) => blocks.push(rows.map((row) => formatLine(readMatch(page, row))).join("")),
     onProgress,
     1,
   );
   return {
     name: `blotbook-${formatIsoDate(now)}.csv`,
     mimeType: "text/csv",
-    text: `${blocks.join("\r\n")}\r\n`,
+    text: blocks.join(""),
   };
 };

@@ -5,7 +5,7 @@ import { translate } from "../../i18n";
 
 interface PanelTitleProps {
   title: string;
-  /** Adds a close button after `children`. */
+  /** Adds a cancel button after `children`. */
   onClose?: () => void;
   children?: ReactNode;
 }
@@ -22,7 +22,7 @@ export const PanelTitle = ({ title, onClose, children }: PanelTitleProps) => (
       {title}
     </AppText>
     {children}
-    {onClose && <IconAction icon={XIcon} label={translate("common.close")} onPress={onClose} />}
+    {onClose && <IconAction icon={XIcon} label={translate("common.cancel")} onPress={onClose} />}
   </View>
 );
 
