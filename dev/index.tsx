@@ -8,6 +8,7 @@ import { deviceStorage } from "../device/storage";
 import type { Services } from "../models/services";
 import { readBackup } from "../transfer/readBackup";
 import { browserFiles } from "./browserFiles";
+import { hideCoveredScreens } from "./coveredScreens";
 import { emulateFontScale } from "./fontScale";
 import { createMemoryStorage } from "./memoryStorage";
 import { createSampleStorage } from "./sampleStorage";
@@ -31,6 +32,7 @@ if (Platform.OS === "web") {
   const query = new URLSearchParams(window.location.search);
   services.storage = selectBrowserStorage(query);
   services.files = browserFiles;
+  hideCoveredScreens();
   if (query.has("fontScale")) emulateFontScale(Number(query.get("fontScale")));
 }
 

@@ -109,3 +109,11 @@ test("sample data stays out of the real storage", async ({ app }) => {
   await app.expectText("51 matches");
   expect((await app.readStorage()).values.size).toBe(0);
 });
+
+test("History mounts no more rows while a form covers it", async ({ app, page }) => {
+  await app.launch(undefined, "/history?sample=1000");
+  await app.tap("Add a past match");
+  await app.tap("Win", "radio");
+  await app.expectEnabled("Save");
+  expect(await page.locator('[aria-label^="Win:"], [aria-label^="Lose:"]').count()).toBeLessThan(60);
+});
