@@ -1,8 +1,9 @@
+import { Fragment } from "react";
 import { ScrollView, StyleSheet, View, useWindowDimensions } from "react-native";
 import { AppText } from "./AppText";
 import { Dot } from "./Dot";
 import type { Tone } from "./palettes";
-import { LARGE_FONT_SCALE, SPACING, layout, usePalette } from "./theme";
+import { LARGE_FONT_SCALE, SPACING, layout, typography, useIsLargeText, usePalette } from "./theme";
 
 export interface RateGridCell {
   rateText: string;
@@ -17,8 +18,10 @@ interface RateGridProps {
 }
 
 const CELL_WIDTH = 76;
-const ROW_HEIGHT = 52;
+
 const HEADER_HEIGHT = 76;
+// The column labels repeat, so that one set is always in view.
+const ROWS_PER_HEADER = 9;
 
 /** A grid whose row labels stay in place while its columns scroll sideways. */
 export const RateGrid = ({ columns, rows }: RateGridProps) => {
@@ -27,59 +30,62 @@ export const RateGrid = ({ columns, rows }: RateGridProps) => {
   const scale = Math.min(Math.max(useWindowDimensions().fontScale, 1), LARGE_FONT_SCALE);
   const textProps = { variant: "caption", maxFontSizeMultiplier: LARGE_FONT_SCALE } as const;
   const width = CELL_WIDTH * scale;
-  const height = ROW_HEIGHT * scale;
+  const labelLineCount = useIsLargeText() ? 6 : 3;
+  const height = (labelLineCount * typography.caption.lineHeight + SPACING.tight) * scale;
+
+  const headerHeight = HEADER_HEIGHT * scale;
+
+  const columnLabels = (
+    <View aria-hidden style={styles.line}>
+      {columns.map(({ label, color }, index) => (
+        <View key={index} style={[styles.columnLabel, { width, height: headerHeight }]}>
+          <AppText {...textProps} tone="secondary" numberOfLines={4} style={layout.centredText}>
+            {label}
+          </AppText>
+          <Dot color={color ?? palette.muted} />
+        </View>
+      ))}
+    </View>
+  );
+
+  const renderCell = (cell: RateGridCell, index: number) => (
+    <View
+      key={index}
+      accessible
+      role="img"
+      aria-label={cell.spokenSummary}
+      style={[styles.cell, { width, height, backgroundColor: palette[cell.fill] }]}
+    >
+      <AppText {...textProps} variant="label">
+        {cell.rateText}
+      </AppText>
+      <AppText {...textProps} tone="secondary">
+        {cell.countText}
+      </AppText>
+    </View>
+  );
 
   return (
     <View style={styles.line}>
       <View aria-hidden style={[styles.lines, styles.rowLabels]}>
-        <View style={{ height: HEADER_HEIGHT * scale }} />
         {rows.map((row, index) => (
-          <View key={index} style={[styles.rowLabel, { height }]}>
-            <AppText {...textProps} numberOfLines={3}>
-              {row.label}
-            </AppText>
-          </View>
+          <Fragment key={index}>
+            {index % ROWS_PER_HEADER === 0 && <View style={{ height: headerHeight }} />}
+            <View style={[styles.rowLabel, { height }]}>
+              <AppText {...textProps} numberOfLines={labelLineCount}>
+                {row.label}
+              </AppText>
+            </View>
+          </Fragment>
         ))}
       </View>
       <ScrollView horizontal tabIndex={0} style={layout.fill}>
         <View style={styles.lines}>
-          <View aria-hidden style={styles.line}>
-            {columns.map(({ label, color }, index) => (
-              <View
-                key={index}
-                style={[styles.columnLabel, { width, height: HEADER_HEIGHT * scale }]}
-              >
-                <AppText
-                  {...textProps}
-                  tone="secondary"
-                  numberOfLines={4}
-                  style={layout.centredText}
-                >
-                  {label}
-                </AppText>
-                <Dot color={color ?? palette.muted} />
-              </View>
-            ))}
-          </View>
-          {rows.map((row, rowIndex) => (
-            <View key={rowIndex} style={styles.line}>
-              {row.cells.map((cell, columnIndex) => (
-                <View
-                  key={columnIndex}
-                  accessible
-                  role="img"
-                  aria-label={cell.spokenSummary}
-                  style={[styles.cell, { width, height, backgroundColor: palette[cell.fill] }]}
-                >
-                  <AppText {...textProps} variant="label">
-                    {cell.rateText}
-                  </AppText>
-                  <AppText {...textProps} tone="secondary">
-                    {cell.countText}
-                  </AppText>
-                </View>
-              ))}
-            </View>
+          {rows.map((row, index) => (
+            <Fragment key={index}>
+              {index % ROWS_PER_HEADER === 0 && columnLabels}
+              <View style={styles.line}>{row.cells.map(renderCell)}</View>
+            </Fragment>
           ))}
         </View>
       </ScrollView>
@@ -90,7 +96,7 @@ export const RateGrid = ({ columns, rows }: RateGridProps) => {
 const styles = StyleSheet.create({
   line: { flexDirection: "row", gap: 2 },
   lines: { gap: 2 },
-  rowLabels: { width: "34%", paddingRight: SPACING.tight },
+  rowLabels: { width: "38%", paddingRight: SPACING.tight },
   rowLabel: { justifyContent: "center" },
   columnLabel: { alignItems: "center", justifyContent: "flex-end", gap: 2, paddingBottom: 2 },
   cell: { alignItems: "center", justifyContent: "center", borderRadius: SPACING.tight },

@@ -379,6 +379,7 @@ export const en = {
     unknownOutcome: "Unknown outcome",
     missingStage: "No stage",
     invalidDate: "Date or time missing or not recognised",
+    serialDate: "A day number, not a date. Format the column as dates and save again",
     invalidNumber: "Not a whole number in range",
     invalidSlot: "Not a slot from 1 to 3",
     textTooLong: "Text too long",

@@ -370,6 +370,7 @@ export const ja: Translations = {
     unknownOutcome: "勝敗を判別できません",
     missingStage: "ステージがありません",
     invalidDate: "日時がないか、読み取れません",
+    serialDate: "日付がシリアル値です。列を日付の書式にして保存し直してください",
     invalidNumber: "範囲内の整数ではありません",
     invalidSlot: "1〜3の番号ではありません",
     textTooLong: "文字数が多すぎます",

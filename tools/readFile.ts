@@ -94,6 +94,9 @@ const printFile = async () => {
   for (const match of matches) console.log(serializeMatch(match));
 };
 
+// A reader such as `head` may close the pipe early.
+process.stdout.on("error", () => process.exit());
+
 printFile().catch((error: Error) => {
   console.error(error.message);
   process.exitCode = 1;

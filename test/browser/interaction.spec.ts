@@ -115,5 +115,7 @@ test("History mounts no more rows while a form covers it", async ({ app, page })
   await app.tap("Add a past match");
   await app.tap("Win", "radio");
   await app.expectEnabled("Save");
-  expect(await page.locator('[aria-label^="Win:"], [aria-label^="Lose:"]').count()).toBeLessThan(60);
+  expect(await page.locator('[aria-label^="Win:"], [aria-label^="Lose:"]').count()).toBeLessThan(
+    60,
+  );
 });

@@ -28,7 +28,7 @@ test.each([
   ["textTooLong", { stage: "x".repeat(41) }],
   ["invalidDate", { date: "2026-02-30" }],
   ["invalidDate", { date: "2026-03-14 25:00" }],
-  ["invalidDate", { date: "46095" }],
+  ["serialDate", { date: "46095" }],
   ["invalidDate", { date: "" }],
   ["invalidNumber", { points: "1.5" }],
   ["invalidNumber", { points: "-1" }],

@@ -42,18 +42,17 @@ export interface CsvMatch {
   isRepeat: boolean;
 }
 
-export const REJECTION_REASONS = [
-  "draw",
-  "exemptedLoss",
-  "unknownOutcome",
-  "missingStage",
-  "invalidDate",
-  "invalidNumber",
-  "invalidSlot",
-  "textTooLong",
-  "extraCells",
-] as const;
-export type RejectionReason = (typeof REJECTION_REASONS)[number];
+export type RejectionReason =
+  | "draw"
+  | "exemptedLoss"
+  | "unknownOutcome"
+  | "missingStage"
+  | "invalidDate"
+  | "serialDate"
+  | "invalidNumber"
+  | "invalidSlot"
+  | "textTooLong"
+  | "extraCells";
 
 export interface RejectedRow {
   line: number;
@@ -73,6 +72,10 @@ const parsePlayedTime = (record: CsvRecord, dateOrder: DateOrder, now: number) =
   const { dateCell, cells } = record;
   if (dateCell && "timestamp" in dateCell) {
     return createSuccess({ playedAt: dateCell.timestamp, dateOnly: false });
+  }
+  // Spreadsheets count days from either 1900 or 1904, and the file does not say which.
+  if (/^\d{5}([.,]\d+)?$/.test(cells.playedAt)) {
+    return rejectCell(record, "playedAt", "serialDate");
   }
   const date = dateCell?.readings[dateOrder];
   if (!dateCell || !date) return rejectCell(record, "playedAt", "invalidDate");
