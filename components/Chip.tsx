@@ -2,7 +2,7 @@ import { StyleSheet } from "react-native";
 import { AppText } from "./AppText";
 import { Dot } from "./Dot";
 import { Touchable, type TouchableProps } from "./Touchable";
-import { MIN_TARGET_SIZE, layout, usePalette } from "./theme";
+import { MIN_TARGET_SIZE, layout, useIsLargeText, usePalette } from "./theme";
 
 interface ChipProps extends TouchableProps {
   label: string;
@@ -11,11 +11,16 @@ interface ChipProps extends TouchableProps {
 
 export const Chip = ({ label, isOn, role, style, ...props }: ChipProps) => {
   const palette = usePalette();
+  const maxWidth = useIsLargeText() ? "100%" : 240;
   return (
     <Touchable
       role={role}
       aria-checked={role === "radio" ? isOn : undefined}
-      style={[styles.chip, { backgroundColor: isOn ? palette.accentTint : palette.card }, style]}
+      style={[
+        styles.chip,
+        { maxWidth, backgroundColor: isOn ? palette.accentTint : palette.card },
+        style,
+      ]}
       {...props}
     >
       <Dot color={isOn ? palette.accent : palette.muted} />
@@ -37,7 +42,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
     gap: 5,
-    maxWidth: 264,
+
     paddingHorizontal: 10,
     borderRadius: MIN_TARGET_SIZE / 2,
   },

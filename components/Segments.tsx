@@ -62,11 +62,9 @@ export const Segments = <Value,>({
 
   usePressedSegment(containerRef, selectedIndex);
   useEffect(() => {
-    scrollRef.current?.scrollTo({
-      x: Math.max(selectedIndex - 1, 0) * segmentWidth,
-      animated: false,
-    });
-  }, [selectedIndex, segmentWidth]);
+    const centredOffset = (selectedIndex + 0.5) * segmentWidth - visibleWidth / 2;
+    scrollRef.current?.scrollTo({ x: Math.max(centredOffset, 0), animated: false });
+  }, [selectedIndex, segmentWidth, visibleWidth]);
 
   return (
     <ScrollView

@@ -10,7 +10,7 @@ import {
 import { AppText } from "./AppText";
 import { ErrorMessage } from "./ErrorMessage";
 import type { IconComponent } from "./icons";
-import { MIN_TARGET_SIZE, RADIUS, SPACING, usePalette } from "./theme";
+import { MIN_TARGET_SIZE, RADIUS, SPACING, useIsLargeText, usePalette } from "./theme";
 
 export interface TextFieldProps extends Omit<TextInputProps, "style"> {
   label: string;
@@ -34,11 +34,13 @@ export const TextField = ({
 }: TextFieldProps) => {
   const palette = usePalette();
   const [isFocused, setIsFocused] = useState(false);
+  // A placeholder cannot wrap, so with large text the label moves above the field.
+  const hasInnerLabel = !useIsLargeText() && Icon !== undefined;
   const validBorderColor = isFocused ? palette.accent : palette.card;
   const borderColor = isInvalid ? palette.danger : validBorderColor;
   return (
     <View style={[styles.field, style]}>
-      {!Icon && (
+      {!hasInnerLabel && (
         <AppText aria-hidden variant="detail" tone="secondary">
           {label}
         </AppText>
@@ -47,7 +49,7 @@ export const TextField = ({
         {Icon && <Icon size={18} color={palette.secondary} style={styles.icon} />}
         <TextInput
           aria-label={label}
-          placeholder={Icon && label}
+          placeholder={hasInnerLabel ? label : undefined}
           placeholderTextColor={palette.secondary}
           autoCorrect={false}
           onFocus={() => setIsFocused(true)}

@@ -1,5 +1,5 @@
 import { createRandom } from "../../dev/random";
-import { translate } from "../../i18n";
+import { joinList, translate } from "../../i18n";
 import { DAY_MS, MINUTE_MS } from "../../utils/calendar";
 import { buildBackup } from "../support/backupBuilder";
 
@@ -111,7 +111,7 @@ export const TOURS = {
     await pressEscape(app);
     await tapKey(app, "common.close");
     await tapKey(app, "common.back");
-    await tapFirst(app, translate("outcome.lose"));
+    await app.tap(joinList([translate("outcome.lose"), LONG_STAGE]));
     await inspect("quick entry");
     await tapKey(app, "match.more");
     await app.type(translate("field.splats"), "100");
