@@ -7,6 +7,7 @@ import { SafeAreaProvider, initialWindowMetrics } from "react-native-safe-area-c
 import { SheetHost, layout, usePalette } from "./components";
 import type { Services } from "./models/services";
 import { CrashBoundary } from "./views/shell/CrashBoundary";
+import { DoubleTapGuard } from "./views/shell/DoubleTapGuard";
 import { ProgressHost } from "./views/shell/ProgressHost";
 import { StoreLoader } from "./views/shell/StoreLoader";
 import { ServicesContext } from "./views/shell/services";
@@ -26,15 +27,17 @@ export const Root = ({ services }: { services: Services }) => {
       <GestureHandlerRootView style={[layout.fill, { backgroundColor: palette.page }]}>
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <StatusBar style="auto" />
-          <ProgressHost>
-            <CrashBoundary>
-              <SheetHost>
-                <StoreLoader>
-                  <ExpoRoot key={languageTag} context={routes} />
-                </StoreLoader>
-              </SheetHost>
-            </CrashBoundary>
-          </ProgressHost>
+          <DoubleTapGuard>
+            <ProgressHost>
+              <CrashBoundary>
+                <SheetHost>
+                  <StoreLoader>
+                    <ExpoRoot key={languageTag} context={routes} />
+                  </StoreLoader>
+                </SheetHost>
+              </CrashBoundary>
+            </ProgressHost>
+          </DoubleTapGuard>
         </SafeAreaProvider>
       </GestureHandlerRootView>
     </ServicesContext>

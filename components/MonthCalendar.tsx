@@ -13,6 +13,7 @@ import {
   type IconComponent,
 } from "./icons";
 import { LARGE_FONT_SCALE, RADIUS, SPACING, layout, usePalette } from "./theme";
+import { useAnnouncement } from "./useAnnouncement";
 
 export interface MonthCalendarProps {
   /** Days are given as their local start times. */
@@ -21,6 +22,8 @@ export interface MonthCalendarProps {
   onSelect: (day: number) => void;
   /** From Monday to Sunday. */
   weekdayLabels: string[];
+  /** The index in `weekdayLabels` of the first column. */
+  firstWeekdayIndex: number;
   stepLabels: Record<"previousYear" | "previousMonth" | "nextMonth" | "nextYear", string>;
   formatMonth: (time: number) => string;
   formatDay: (time: number) => string;
@@ -35,6 +38,7 @@ export const MonthCalendar = ({
   maxDay,
   onSelect,
   weekdayLabels,
+  firstWeekdayIndex,
   stepLabels,
   formatMonth,
   formatDay,
@@ -43,6 +47,12 @@ export const MonthCalendar = ({
   const [visibleDay, setVisibleDay] = useState(selectedDays?.last ?? maxDay);
   const month = getCalendarRange(visibleDay, "month");
   const minDay = new Date(MIN_YEAR, 0).getTime();
+
+  const leadingCellCount = (getWeekdayIndex(month.start) - firstWeekdayIndex + 7) % 7;
+  const columnLabels = weekdayLabels.map(
+    (_, column) => weekdayLabels[(firstWeekdayIndex + column) % 7],
+  );
+  useAnnouncement(formatMonth(month.start));
 
   const renderStep = (icon: IconComponent, label: string, monthCount: number) => {
     const targetDay = dayjs(month.start).add(monthCount, "month").valueOf();
@@ -57,7 +67,7 @@ export const MonthCalendar = ({
   };
 
   const renderCell = (cellIndex: number) => {
-    const day = addDays(month.start, cellIndex - getWeekdayIndex(month.start));
+    const day = addDays(month.start, cellIndex - leadingCellCount);
     if (day < month.start || day >= month.end) return <View key={cellIndex} style={styles.cell} />;
     const isEndpoint = day === selectedDays?.first || day === selectedDays?.last;
     const isSelected =
@@ -93,7 +103,6 @@ export const MonthCalendar = ({
         {renderStep(ChevronsLeftIcon, stepLabels.previousYear, -12)}
         {renderStep(ChevronLeftIcon, stepLabels.previousMonth, -1)}
         <AppText
-          aria-live="polite"
           variant="strong"
           maxFontSizeMultiplier={LARGE_FONT_SCALE}
           style={[layout.fill, layout.centredText]}
@@ -104,7 +113,7 @@ export const MonthCalendar = ({
         {renderStep(ChevronsRightIcon, stepLabels.nextYear, 12)}
       </View>
       <View aria-hidden style={styles.header}>
-        {weekdayLabels.map((label) => (
+        {columnLabels.map((label) => (
           <AppText
             key={label}
             variant="caption"

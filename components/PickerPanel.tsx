@@ -2,7 +2,6 @@ import { type ReactElement, useEffect, useMemo, useRef, useState } from "react";
 import {
   AccessibilityInfo,
   FlatList,
-  Keyboard,
   Modal,
   Platform,
   StyleSheet,
@@ -13,6 +12,7 @@ import { Dropdown, type IDropdownRef } from "react-native-element-dropdown";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { createDialogLabeller } from "./browserAccessibility";
 import { SPACING, useGutter, usePalette } from "./theme";
+import { useKeyboardHeight } from "./useKeyboardHeight";
 
 interface PickerPanelProps<Option> {
   label: string;
@@ -22,18 +22,6 @@ interface PickerPanelProps<Option> {
   renderOption: (option: Option) => ReactElement;
   onClose: () => void;
 }
-
-const useKeyboardHeight = () => {
-  const [height, setHeight] = useState(0);
-  useEffect(() => {
-    const subscriptions = [
-      Keyboard.addListener("keyboardDidShow", (event) => setHeight(event.endCoordinates.height)),
-      Keyboard.addListener("keyboardDidHide", () => setHeight(0)),
-    ];
-    return () => subscriptions.forEach((subscription) => subscription.remove());
-  }, []);
-  return height;
-};
 
 /** Undefined until iOS has answered. */
 const useIsVoiceOverOn = () => {
@@ -95,7 +83,7 @@ export const PickerPanel = <Option,>({
     // The dropdown wraps its list in a touchable, which VoiceOver treats as a single element.
     return (
       <Modal transparent onRequestClose={onClose}>
-        <View onAccessibilityEscape={onClose} style={panelStyle}>
+        <View accessibilityViewIsModal onAccessibilityEscape={onClose} style={panelStyle}>
           {renderHeader()}
           <FlatList
             {...listProps}

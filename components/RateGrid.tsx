@@ -2,8 +2,9 @@ import { Fragment } from "react";
 import { ScrollView, StyleSheet, View, useWindowDimensions } from "react-native";
 import { AppText } from "./AppText";
 import { Dot } from "./Dot";
+import { estimateTextWidth } from "./estimateTextWidth";
 import type { Tone } from "./palettes";
-import { LARGE_FONT_SCALE, SPACING, layout, typography, useIsLargeText, usePalette } from "./theme";
+import { LARGE_FONT_SCALE, SPACING, layout, typography, usePalette } from "./theme";
 
 export interface RateGridCell {
   rateText: string;
@@ -17,29 +18,43 @@ interface RateGridProps {
   rows: { label: string; cells: RateGridCell[] }[];
 }
 
-const CELL_WIDTH = 76;
+const CELL_WIDTH = 78;
 
-const HEADER_HEIGHT = 76;
+const MIN_ROW_HEIGHT = 48;
+const MAX_ROW_LABEL_WIDTH = 150;
 // The column labels repeat, so that one set is always in view.
 const ROWS_PER_HEADER = 9;
+
+// Wrapping at spaces leaves part of each line unused.
+const LINE_FILL = 0.85;
+
+const estimateLabelHeight = (label: string, width: number, scale: number) => {
+  const { fontSize, lineHeight } = typography.caption;
+  return (
+    Math.ceil(estimateTextWidth(label, fontSize * scale) / (LINE_FILL * width)) * lineHeight * scale
+  );
+};
 
 /** A grid whose row labels stay in place while its columns scroll sideways. */
 export const RateGrid = ({ columns, rows }: RateGridProps) => {
   const palette = usePalette();
   // The two halves line up only with fixed heights, so the text scale is capped.
-  const scale = Math.min(Math.max(useWindowDimensions().fontScale, 1), LARGE_FONT_SCALE);
+  const window = useWindowDimensions();
+  const scale = Math.min(Math.max(window.fontScale, 1), LARGE_FONT_SCALE);
   const textProps = { variant: "caption", maxFontSizeMultiplier: LARGE_FONT_SCALE } as const;
   const width = CELL_WIDTH * scale;
-  const labelLineCount = useIsLargeText() ? 6 : 3;
-  const height = (labelLineCount * typography.caption.lineHeight + SPACING.tight) * scale;
-
-  const headerHeight = HEADER_HEIGHT * scale;
+  const labelWidth = Math.min(0.3 * window.width, MAX_ROW_LABEL_WIDTH);
+  const headerHeight =
+    Math.max(...columns.map(({ label }) => estimateLabelHeight(label, width, scale))) +
+    SPACING.loose;
+  const getRowHeight = (label: string) =>
+    Math.max(estimateLabelHeight(label, labelWidth, scale), MIN_ROW_HEIGHT * scale);
 
   const columnLabels = (
     <View aria-hidden style={styles.line}>
       {columns.map(({ label, color }, index) => (
         <View key={index} style={[styles.columnLabel, { width, height: headerHeight }]}>
-          <AppText {...textProps} tone="secondary" numberOfLines={4} style={layout.centredText}>
+          <AppText {...textProps} tone="secondary" style={layout.centredText}>
             {label}
           </AppText>
           <Dot color={color ?? palette.muted} />
@@ -54,7 +69,7 @@ export const RateGrid = ({ columns, rows }: RateGridProps) => {
       accessible
       role="img"
       aria-label={cell.spokenSummary}
-      style={[styles.cell, { width, height, backgroundColor: palette[cell.fill] }]}
+      style={[styles.cell, { width, backgroundColor: palette[cell.fill] }]}
     >
       <AppText {...textProps} variant="label">
         {cell.rateText}
@@ -67,14 +82,12 @@ export const RateGrid = ({ columns, rows }: RateGridProps) => {
 
   return (
     <View style={styles.line}>
-      <View aria-hidden style={[styles.lines, styles.rowLabels]}>
+      <View aria-hidden style={[styles.lines, { width: labelWidth }]}>
         {rows.map((row, index) => (
           <Fragment key={index}>
             {index % ROWS_PER_HEADER === 0 && <View style={{ height: headerHeight }} />}
-            <View style={[styles.rowLabel, { height }]}>
-              <AppText {...textProps} numberOfLines={labelLineCount}>
-                {row.label}
-              </AppText>
+            <View style={[styles.rowLabel, { height: getRowHeight(row.label) }]}>
+              <AppText {...textProps}>{row.label}</AppText>
             </View>
           </Fragment>
         ))}
@@ -84,7 +97,9 @@ export const RateGrid = ({ columns, rows }: RateGridProps) => {
           {rows.map((row, index) => (
             <Fragment key={index}>
               {index % ROWS_PER_HEADER === 0 && columnLabels}
-              <View style={styles.line}>{row.cells.map(renderCell)}</View>
+              <View style={[styles.line, { height: getRowHeight(row.label) }]}>
+                {row.cells.map(renderCell)}
+              </View>
             </Fragment>
           ))}
         </View>
@@ -96,7 +111,6 @@ export const RateGrid = ({ columns, rows }: RateGridProps) => {
 const styles = StyleSheet.create({
   line: { flexDirection: "row", gap: 2 },
   lines: { gap: 2 },
-  rowLabels: { width: "38%", paddingRight: SPACING.tight },
   rowLabel: { justifyContent: "center" },
   columnLabel: { alignItems: "center", justifyContent: "flex-end", gap: 2, paddingBottom: 2 },
   cell: { alignItems: "center", justifyContent: "center", borderRadius: SPACING.tight },

@@ -10,6 +10,7 @@ import {
   useWindowDimensions,
 } from "react-native";
 import { usePressedSegment } from "./browserAccessibility";
+import { estimateTextWidth } from "./estimateTextWidth";
 import { LARGE_FONT_SCALE, MIN_TARGET_SIZE, RADIUS, SPACING, usePalette } from "./theme";
 
 export interface SegmentsProps<Value> {
@@ -22,11 +23,6 @@ export interface SegmentsProps<Value> {
 }
 
 const getBaseFontSize = (segmentCount: number) => (segmentCount > 4 ? 12 : 13);
-
-/** Estimated from the font size, because the native control does not report its text's width. */
-const estimateLabelWidth = (label: string, fontSize: number) =>
-  Array.from(label).reduce((ems, character) => ems + (character > "\u2fff" ? 1 : 0.58), 0) *
-  fontSize;
 
 /** If the segments overflow, widens them so that the edge cuts through one, as a cue to scroll. */
 const getSegmentWidth = (minWidth: number, segmentCount: number, visibleWidth: number) => {
@@ -55,8 +51,7 @@ export const Segments = <Value,>({
   // The native iOS control ignores the font scale. Elsewhere the library applies it without a cap.
   const fontSize = Platform.OS === "ios" ? displayedFontSize : displayedFontSize / fontScale;
   const minSegmentWidth =
-    Math.max(...labels.map((label) => estimateLabelWidth(label, displayedFontSize))) +
-    SPACING.small;
+    Math.max(...labels.map((label) => estimateTextWidth(label, displayedFontSize))) + SPACING.small;
 
   const segmentWidth = getSegmentWidth(minSegmentWidth, labels.length, visibleWidth);
 
@@ -80,8 +75,8 @@ export const Segments = <Value,>({
       <View ref={containerRef} style={[styles.grow, { minWidth: segmentWidth * labels.length }]}>
         <SegmentedControl
           values={labels}
-          // On Android the library uses `testIDS`, which its types omit, as the accessible names.
-          {...{ testIDS: labels }}
+          // The library's types omit these. On Android they make the accessible names and hints.
+          {...{ testIDS: labels, accessibilityHintSeperator: "/" }}
           selectedIndex={selectedIndex}
 
           onChange={(event) => onSelect(values[event.nativeEvent.selectedSegmentIndex])}

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 import { AppText } from "./AppText";
 import { Touchable, type TouchableProps } from "./Touchable";
 import { getComboboxProps } from "./browserAccessibility";
@@ -13,6 +13,9 @@ interface SelectRowProps extends TouchableProps {
   isOpen: boolean;
 }
 
+// iOS has no trait for a combobox, and would read it as plain text.
+export const PICKER_ROLE = Platform.OS === "ios" ? "button" : "combobox";
+
 /** The closed state of a picker. */
 export const SelectRow = ({
   label,
@@ -20,7 +23,7 @@ export const SelectRow = ({
   placeholder,
   isRequired,
   isOpen,
-  role = "combobox",
+  role = PICKER_ROLE,
   style,
   ...props
 }: SelectRowProps) => {

@@ -63,6 +63,7 @@ export const Sheet = ({ label, contentHeight, onClose, children }: SheetProps) =
     <View
       role="dialog"
       aria-modal
+      accessibilityViewIsModal
       aria-label={label}
       onAccessibilityEscape={onClose}
       style={[

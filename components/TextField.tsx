@@ -54,7 +54,12 @@ export const TextField = ({
           autoCorrect={false}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
-          style={[styles.input, props.multiline && styles.multiline, { color: palette.text }]}
+          style={[
+            styles.input,
+            props.multiline && styles.multiline,
+            props.scrollEnabled && styles.scrolling,
+            { color: palette.text },
+          ]}
           {...props}
         />
       </View>
@@ -78,5 +83,6 @@ const styles = StyleSheet.create({
     outlineStyle: "solid",
     outlineWidth: 0,
   },
-  multiline: { minHeight: 88, maxHeight: 180, textAlignVertical: "top" },
+  multiline: { minHeight: 88, textAlignVertical: "top" },
+  scrolling: { height: 160 },
 });

@@ -4,7 +4,7 @@ import { PALETTES, type Palette } from "./palettes";
 export const SPACING = { tight: 4, small: 8, row: 12, section: 16, loose: 24 } as const;
 export const RADIUS = 8;
 export const MIN_TARGET_SIZE = 44;
-export const MAX_CONTENT_WIDTH = 648;
+const MAX_CONTENT_WIDTH = 648;
 export const DISPLAY_FONT_FAMILY = "MPLUSRounded1c_800ExtraBold";
 
 /** Above this font scale, rows stack and wrap, and labels that cannot wrap stop growing. */

@@ -69,7 +69,7 @@ export const createEditDraft = (match: Match): MatchDraft => ({
 });
 
 /** The draft after "Save and add another". */
-export const createFollowingDraft = (saved: Match, now = Date.now()): MatchDraft => ({
+export const createNextDraft = (saved: Match, now = Date.now()): MatchDraft => ({
   ...createEditDraft(saved),
   outcome: null,
   played: advancePlayedTime(saved, now),

@@ -22,7 +22,7 @@ import {
 } from "../views/transfer/fileMessages";
 import { unwrapResult } from "./unwrapResult";
 
-type PrintedMatch = Omit<CsvMatch, "playerSlot" | "isRepeat">;
+type PrintedMatch = Omit<CsvMatch, "player" | "isRepeat">;
 
 const USAGE = `Usage: npm run -s read-file -- FILE [--date-order ${DATE_ORDERS.join("|")}]`;
 

@@ -39,12 +39,5 @@ export const groupItems = <Item, Key>(
   return groups;
 };
 
-/** Adds one to the count of `key` and returns the new count. */
-export const incrementCount = <Key>(counts: Map<Key, number>, key: Key): number => {
-  const count = (counts.get(key) ?? 0) + 1;
-  counts.set(key, count);
-  return count;
-};
-
 export const toggleItem = <Item>(items: readonly Item[], item: Item): Item[] =>
   items.includes(item) ? items.filter((other) => other !== item) : [...items, item];

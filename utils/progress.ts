@@ -25,11 +25,11 @@ export const processInBatches = async <Item>(
   onProgress?: ProgressListener,
   batchSize = BATCH_SIZE,
 ): Promise<void> => {
-  const reachCheckpoint = createCheckpoint(onProgress);
+  const yieldIfDue = createCheckpoint(onProgress);
   for (let start = 0; start < items.length; start += batchSize) {
     const end = Math.min(start + batchSize, items.length);
     for (let index = start; index < end; index++) processItem(items[index], index);
-    await reachCheckpoint(end / items.length);
+    await yieldIfDue(end / items.length);
   }
 };
 

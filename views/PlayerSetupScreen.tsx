@@ -3,7 +3,6 @@ import { StyleSheet, View } from "react-native";
 import {
   AppText,
   Button,
-  ErrorMessage,
   InkBlot,
   SPACING,
   ScrollBody,
@@ -19,6 +18,7 @@ import { createRecord } from "../utils/collections";
 import { Screen } from "./shared/Screen";
 import { getFieldError } from "./shared/labels";
 import { useCommitChange } from "./shared/storeHooks";
+import { SaveError } from "./shell/SaveError";
 import { useServices } from "./shell/services";
 import { useSaveAction } from "./shell/useSaveAction";
 import { useBackupImport } from "./transfer/useBackupImport";
@@ -48,7 +48,7 @@ export const PlayerSetupScreen = () => {
       kind="initial"
       footer={
         <>
-          {hasFailed && <ErrorMessage message={translate("common.saveFailed")} />}
+          {hasFailed && <SaveError />}
           <Button
             variant="primary"
             label={translate("common.save")}

@@ -73,8 +73,9 @@ export const catalogueReducers = {
     const { field, id, targetId } = payload;
     if (id === targetId) throw new Error(`Item ${id} cannot be merged into itself`);
     const source = requireItem(draft, payload);
+    const target = requireItem(draft, { field, id: targetId });
     // Merging an item that is in use must not leave it hidden from the pickers under both names.
-    requireItem(draft, { field, id: targetId }).archived &&= source.archived;
+    if (!source.archived) target.archived = false;
     source.archived = true;
     redirectDefaults(draft, payload, targetId);
     for (const [playerId, history] of Object.entries(original(draft).histories)) {

@@ -61,7 +61,7 @@ export class StorageEngine {
     }
 
     const rootText = encodeRoot(plan.root);
-    const reachCheckpoint = createCheckpoint(onProgress);
+    const yieldIfDue = createCheckpoint(onProgress);
     const writtenKeys: string[] = [];
     try {
       for (const { key, encode } of plan.writes) {
@@ -71,7 +71,7 @@ export class StorageEngine {
         }
         writtenKeys.push(key);
         await this.storage.setItem(key, text);
-        await reachCheckpoint(writtenKeys.length / plan.writes.length);
+        await yieldIfDue(writtenKeys.length / plan.writes.length);
       }
       this.isRootUncertain = true;
       await this.storage.setItem(ROOT_KEY, rootText);

@@ -77,7 +77,7 @@ const salvageMatches = async (
   onProgress?: ProgressListener,
 ) => {
   const pageCount = root ? root.pageSlots.length : await probePageCount(storage, 0);
-  const reachCheckpoint = createCheckpoint(onProgress);
+  const yieldIfDue = createCheckpoint(onProgress);
   const parseMatch = createMatchParser((time) => (isValidTimestamp(time) ? time : undefined));
   const matches: Match[] = [];
   const pageSlots: StorageSlot[] = [];
@@ -89,7 +89,7 @@ const salvageMatches = async (
     for (const match of versions.flatMap((version) => readMatches(version.value))) {
       if (parseMatch(match).ok) matches.push(match);
     }
-    await reachCheckpoint(pageNumber / pageCount);
+    await yieldIfDue(pageNumber / pageCount);
   }
   return { matches, pageSlots };
 };

@@ -29,6 +29,28 @@ test("the second tap of a double tap on Save reaches nothing", async ({ app }) =
   await app.expectStoredMatches([{}]);
 });
 
+test("a double tap on Close does not reach the player chip behind it", async ({ app }) => {
+  await app.launch(buildBackup({ players: ["Aoi", "Ren"], matches: [{}] }));
+  await app.tap("Ren", "radio");
+  await app.tap("Change rotation");
+  await app.locate("button", "Close").dblclick();
+  await app.openTab("History");
+  await app.expectText(NO_MATCHES);
+});
+
+test("a confirmation takes no tap while it opens", async ({ app, page }) => {
+  await app.setClock(Date.now());
+  await app.launch(buildBackup({ matches: [{}] }), "/settings");
+  await app.expectControl("Delete all data");
+  await page.clock.pauseAt(Date.now() + DAY_MS);
+  await app.tap("Delete all data");
+  for (let step = 0; step < 10; step++) await page.clock.runFor(50);
+  await page.mouse.click(195, 748);
+  await page.clock.resume();
+  await app.closeSheet("Cancel");
+  await app.expectStoredMatches([{}]);
+});
+
 test("swiping a History row offers Delete, with a confirmation", async ({ app, page }) => {
   await app.launch(buildBackup({ matches: [{}] }), "/history");
   const { y } = await app.locate("button", /^Win:/).boundingBox();

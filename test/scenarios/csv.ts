@@ -45,6 +45,19 @@ export const csvScenarios = {
     await app.expectStoredMatches([{ player: "Ren" }, { player: "Ren" }]);
   },
 
+  "a column of names gives each player their own rows": async (app) => {
+    await app.launch(buildBackup({ players: ["Aoi", "Ren"] }));
+    await openCsvPreview(
+      app,
+      "Player,Outcome,Stage,Date\nren,win,A,2026-03-14\nAoi,lose,B,2026-03-15",
+    );
+    await app.tap("Add 2 matches");
+    await app.expectStoredMatches([
+      { player: "Aoi", stage: "B" },
+      { player: "Ren", stage: "A" },
+    ]);
+  },
+
   "a slot without a player must be assigned": async (app) => {
     await app.launch(buildBackup());
     await openCsvPreview(
@@ -52,7 +65,7 @@ export const csvScenarios = {
       "Player slot,Outcome,Stage,Date\n1,win,A,2026-03-14\n2,lose,B,2026-03-15",
     );
     await app.expectEnabled("Add 1 match", false);
-    await app.expectText(/^Choose a player for each slot/);
+    await app.expectText(/^Choose who gets/);
   },
 
   "an unrecognised column can be chosen": async (app) => {

@@ -56,6 +56,15 @@ export const loggingScenarios = {
     await app.expectStoredMatches([]);
   },
 
+  "Undo closes Match Edit if it shows that match": async (app) => {
+    await app.launch(buildBackup({ rotation: ROTATION }));
+    await logMatch(app, "Win");
+    await app.tap(/^Win: Harbor Deck/);
+    await app.expectText("Match Edit");
+    await app.tap("Undo");
+    await app.expectText("0 wins · 0 losses");
+  },
+
   "a failed Undo can be retried after the timeout": async (app) => {
     await app.setClock(Date.now());
     await app.launch(buildBackup({ rotation: ROTATION }));

@@ -1,6 +1,7 @@
 import { act, fireEvent, render, screen, waitFor, within } from "@testing-library/react-native";
 import { Modal, Platform } from "react-native";
 import { Root } from "../../Root";
+import { PICKER_ROLE } from "../../components";
 import { readBackup } from "../../transfer/readBackup";
 import { TestFiles } from "../support/TestFiles";
 import { TestStorage } from "../support/TestStorage";
@@ -59,7 +60,10 @@ export class NativeApp {
   }
 
   async tap(name, role = "button") {
-    await this.fire(await getTopLayer().findByRole(role, { name }), "press");
+    await this.fire(
+      await getTopLayer().findByRole(role === "combobox" ? PICKER_ROLE : role, { name }),
+      "press",
+    );
   }
 
   closeSheet(name, role = "button") {
@@ -127,7 +131,7 @@ export class NativeApp {
   }
 
   expectSelection(label, value) {
-    return getTopLayer().findByRole("combobox", { name: label, value: { text: value } });
+    return getTopLayer().findByRole(PICKER_ROLE, { name: label, value: { text: value } });
   }
 
   async expectInput(label, value) {

@@ -64,7 +64,7 @@ describe("saving", () => {
 describe("screen readers", () => {
   test("saving at once is an accessibility action", async () => {
     const app = await launchApp();
-    await performAction(app, "Lose", "saveAtOnce");
+    await performAction(app, "Lose", "saveWithDefaults");
     await app.expectStoredMatches([{ outcome: "lose" }]);
   });
 

@@ -17,10 +17,10 @@ export const readCsvText = async (text, options = {}) =>
 
 /** Resolves to a `Result`. Rows go to the player in their slot, or to the first player. */
 export const planCsvText = async (database, text, keepsRepeats = false) => {
-  const playerIdsBySlot = new Map(database.players.map((player) => [player.slot, player.id]));
-  playerIdsBySlot.set(null, database.players[0].id);
+  const playerIds = new Map(database.players.map((player) => [String(player.slot), player.id]));
+  playerIds.set("", database.players[0].id);
   const { matches } = await readCsvText(text);
-  return planImport(database, matches, { playerIdsBySlot, keepsRepeats }, createTestId);
+  return planImport(database, matches, { playerIds, keepsRepeats }, createTestId);
 };
 
 export const importCsvText = async (database, text, keepsRepeats = false) =>

@@ -7,11 +7,14 @@ const readDates = (dates, options = {}) =>
   readCsvText(["result,stage,date", ...dates.map((date) => `win,A,${date}`)].join("\n"), options);
 
 describe("outcomes", () => {
-  test.each(["win", "W", "Victory", "1", "１", "勝ち", "勝利"])("%s is a win", async (result) => {
-    expect((await readRow({ result })).matches).toMatchObject([{ outcome: "win" }]);
-  });
+  test.each(["win", "W", "Victory", "1", "１", "勝ち", "勝利", "○"])(
+    "%s is a win",
+    async (result) => {
+      expect((await readRow({ result })).matches).toMatchObject([{ outcome: "win" }]);
+    },
+  );
 
-  test.each(["lose", "LOSS", "l", "defeat", "0", "負け", "敗北"])(
+  test.each(["lose", "LOSS", "l", "defeat", "0", "負け", "敗北", "×"])(
     "%s is a loss",
     async (result) => {
       expect((await readRow({ result })).matches).toMatchObject([{ outcome: "lose" }]);
@@ -76,6 +79,24 @@ describe("times", () => {
   test("a separate time column completes the date", async () => {
     const { matches } = await readCsvText("date,time,result,stage\n2026-03-14,21:05,win,A");
     expect(matches[0].playedAt).toBe(Date.UTC(2026, 2, 15, 1, 5));
+  });
+
+  test("a column that is all midnight holds plain dates, whose identical rows are not repeats", async () => {
+    const { matches } = await readDates(["2026-03-14 00:00:00", "2026-03-14 00:00:00"]);
+    expect(matches[1]).toMatchObject({ dateOnly: true, isRepeat: false });
+  });
+
+  test("one midnight among other times is a time", async () => {
+    expect((await readDates(["2026-03-14 00:00", "2026-03-14 00:05"])).matches[0].dateOnly).toBe(
+      false,
+    );
+  });
+
+  test("a column of match durations is not a time of day", async () => {
+    const { matches } = await readCsvText(
+      "日付,時間,勝敗,ステージ\n2026-03-14,3:00,勝ち,A\n2026-03-14,5:12,負け,A",
+    );
+    expect(matches).toMatchObject([{ dateOnly: true }, { dateOnly: true }]);
   });
 
   test("a date without a time is date-only, at local noon", async () => {

@@ -109,6 +109,10 @@ describe("headings", () => {
     expect(mapHeadings(headings)).toEqual(expected);
   });
 
+  test("separate Win and Loss columns are not taken as the outcome", () => {
+    expect(mapHeadings("Date,Stage,Win,Loss")).not.toHaveProperty("outcome");
+  });
+
   test("a file without headings loses no row", async () => {
     const options = { columns: { outcome: 0, stageId: 1, playedAt: 2 } };
     expect(

@@ -33,6 +33,13 @@ describe("start-up", () => {
     expect((await openSample(10)).storage.listWrites()).toEqual([]);
   });
 
+  test("waits for a write that an earlier store is still making", async () => {
+    const { storage, commit, createMatch } = await openSample(1);
+    storage.scheduleFault(0, new Promise((resolve) => setTimeout(resolve, 20)));
+    commit(changes.matchAdded({ match: createMatch() }));
+    expect((await openTestStore(storage)).getContent().matches).toHaveLength(2);
+  });
+
   test("completes an interrupted deletion", async () => {
     const { storage, commit } = await openSample(600);
     storage.scheduleFault(20, "crash");

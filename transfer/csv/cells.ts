@@ -4,9 +4,9 @@ import { normalizeName, parseWholeNumber } from "../../utils/text";
 export type CsvOutcome = Outcome | "draw" | "exemptedLoss";
 
 const OUTCOME_PATTERNS: [CsvOutcome, RegExp][] = [
-  ["win", /^(win|won|w|victory|1([.,]0+)?|true|勝ち?|勝利)$/],
+  ["win", /^(win|won|w|victory|1([.,]0+)?|true|yes|[○◯〇]|勝ち?|勝利)$/],
   // The game counts a "deemed" loss, which follows the player's own disconnection, as a loss.
-  ["lose", /^(los[est]|l|defeat|deemed[ _-]?los[es]|0([.,]0+)?|false|負け?|敗北?)$/],
+  ["lose", /^(los[est]|l|defeat|deemed[ _-]?los[es]|0([.,]0+)?|false|no|[×✕]|負け?|敗北?)$/],
   ["draw", /^(draw|tie|引き?分け?|無効試合)$/],
   ["exemptedLoss", /^exempt(ed)?[ _-]?los[es]$/],
 ];

@@ -112,3 +112,11 @@ export const inferDateOrders = (cells: (DateCell | undefined)[]): DateOrder[] =>
   );
   return doOrdersAgree ? [orders[0]] : orders;
 };
+
+const isLocalMidnight = ({ hour, minute, second, millisecond, offsetMinutes }: ClockTime) =>
+  hour + minute + second + millisecond === 0 && offsetMinutes === null;
+
+/** Whether the column's times are only the "00:00:00" that spreadsheets append to plain dates. */
+export const hasOnlyMidnightClocks = (cells: (DateCell | undefined)[]): boolean =>
+  cells.length > 1 &&
+  cells.every((cell) => !cell || ("clock" in cell && (!cell.clock || isLocalMidnight(cell.clock))));

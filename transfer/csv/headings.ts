@@ -7,7 +7,7 @@ export const CSV_FIELDS = [
   ...REFERENCE_FIELDS,
   ...METRICS,
   "note",
-  "playerSlot",
+  "player",
 ] as const;
 export type CsvField = (typeof CSV_FIELDS)[number];
 
@@ -26,7 +26,7 @@ const HEADINGS: Record<CsvField, string> = {
   ruleId: "rule.name | gameRule | rule | ルール | rule.key | game mode | mode | モード",
   stageId: "stageName | ステージ名 | stage | ステージ | map name | map | マップ",
   weaponId: `playerWeaponName | player_result.player.weapon.name | main_weapon | weapon.name |
-    ブキ名 | weapon | ブキ | 武器`,
+    使用ブキ | ブキ名 | weapon | ブキ | 武器`,
   headId: "playerHeadName | player_result.player.head.name | headgear | head | アタマ | 頭",
   clothingId:
     "playerClothesName | player_result.player.clothes.name | clothing | clothes | フク | 服",
@@ -42,7 +42,7 @@ const HEADINGS: Record<CsvField, string> = {
   points: `turf points | playerPaintPoint | player_result.game_paint_point | game_paint_point |
     inked | turf inked | 塗りポイント | points | paint | 塗り | ポイント`,
   note: "note | notes | メモ | comment | comments | memo | 備考 | コメント",
-  playerSlot: "player slot | slot",
+  player: "player slot | slot | player | プレイヤー",
 };
 
 const normalizeHeading = (heading: string): string =>
@@ -55,18 +55,21 @@ const HEADING_KEYS = new Map(
   CSV_FIELDS.map((field) => [field, HEADINGS[field].split("|").map(normalizeHeading)]),
 );
 
-/** Gives each field the column with its most exact heading, among those that `canFeed` allows. */
+/** Gives each field the column with its most exact heading, among those that `isCompatibleColumn` allows. */
 export const matchHeadings = (
   headings: string[],
-  canFeed: (field: CsvField, column: number) => boolean = () => true,
+  isCompatibleColumn: (field: CsvField, column: number) => boolean = () => true,
 ): ColumnMapping => {
   const columnKeys = headings.map(normalizeHeading);
   const mapping: ColumnMapping = {};
   HEADING_KEYS.forEach((keys, field) => {
     const column = keys
       .map((key) => columnKeys.indexOf(key))
-      .find((index) => index >= 0 && canFeed(field, index));
+      .find((index) => index >= 0 && isCompatibleColumn(field, index));
     if (column !== undefined) mapping[field] = column;
   });
+  // Beside a "loss" column, "win" holds only half of the outcome, or a count.
+  const hasLossColumn = columnKeys.some((key) => /^los([est]|ses)$/.test(key));
+  if (hasLossColumn && /^w[io]n$/.test(columnKeys[mapping.outcome ?? -1])) delete mapping.outcome;
   return mapping;
 };

@@ -11,7 +11,6 @@ import {
   type CatalogueItem,
   type Match,
   type MatchValues,
-  type PlayerSlot,
   REFERENCE_FIELDS,
   type ReferenceField,
 } from "../../models/entities";
@@ -27,8 +26,8 @@ import { dropKnownMatches } from "./knownMatches";
 import type { CsvMatch } from "./parseRecord";
 
 export interface ImportChoices {
-  /** The player for the rows of each slot. Rows whose slot has no entry are not imported. */
-  playerIdsBySlot: Map<PlayerSlot | null, string>;
+  /** Player ids by `CsvMatch.player`. Rows without an entry are not imported. */
+  playerIds: Map<string, string>;
   keepsRepeats: boolean;
 }
 
@@ -78,7 +77,7 @@ export const planImport = async (
   );
   const candidates: MatchValues[] = [];
   const addCandidate = (row: CsvMatch) => {
-    const playerId = choices.playerIdsBySlot.get(row.playerSlot);
+    const playerId = choices.playerIds.get(row.player);
     if (!playerId || (row.isRepeat && !choices.keepsRepeats)) return;
     const ids = createRecord(REFERENCE_FIELDS, (field) =>
       resolvers[field].resolveName(row.names[field]),

@@ -2,7 +2,6 @@ import { type Database, getHistory } from "../../models/database";
 import type { Match, MatchValues } from "../../models/entities";
 import { getRowCount, readMatches } from "../../models/matchPage";
 import { DAY_MS, getDayStart } from "../../utils/calendar";
-import { incrementCount } from "../../utils/collections";
 import { type ProgressListener, processInBatches, scaleProgress } from "../../utils/progress";
 
 // The identity holds no catalogue item, so that a rename or merge does not make a match look new.
@@ -11,6 +10,9 @@ const getIdentity = ({ playerId, outcome, dateOnly, playedAt }: MatchValues): st
 
 const getDetailedIdentity = (identity: string, match: MatchValues): string =>
   `${identity}:${match.stageId}:${match.splats}:${match.deaths}`;
+
+const incrementCount = (counts: Map<string, number>, key: string) =>
+  counts.set(key, (counts.get(key) ?? 0) + 1);
 
 const consumeCount = (counts: Map<string, number>, key: string): boolean => {
   const count = counts.get(key) ?? 0;

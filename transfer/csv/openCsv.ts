@@ -23,6 +23,9 @@ const MAX_SAMPLE_ROWS = 50;
 // One known heading is not enough, because "win" is also a value.
 const MIN_KNOWN_HEADINGS = 2;
 
+// Blank, or minutes and seconds up to the length of a match with overtime.
+const DURATION_PATTERN = /^([0-6]:\d\d)?$/;
+
 interface HeaderCandidate {
   delimiter: string;
   /** The candidate row, followed by the rest of the sample. */
@@ -49,14 +52,14 @@ const listHeaderCandidates = (sample: string, delimiter: string): HeaderCandidat
 const findHeader = (text: string): HeaderCandidate | undefined => {
   const sample = text.slice(0, SAMPLE_LENGTH);
   const candidateLists = DELIMITERS.map((delimiter) => listHeaderCandidates(sample, delimiter));
-  const [recognised] = candidateLists
+  const [recognisedCandidate] = candidateLists
     .flat()
     .filter((candidate) => candidate.knownHeadingCount >= MIN_KNOWN_HEADINGS)
     .sort((left, right) => right.knownHeadingCount - left.knownHeadingCount);
-  const [widest] = candidateLists
+  const [widestCandidate] = candidateLists
     .flatMap((candidates) => candidates.slice(0, 1))
     .sort((left, right) => right.filledCellCount - left.filledCellCount);
-  return recognised ?? widest;
+  return recognisedCandidate ?? widestCandidate;
 };
 
 export const openCsv = (fileText: string): Result<CsvSource, FileError> => {
@@ -77,13 +80,14 @@ export const openCsv = (fileText: string): Result<CsvSource, FileError> => {
     (_, column) => dataRows.find((row) => row.cells[column])?.cells[column] ?? "",
   );
 
-  // A heading such as "time" can mean a full timestamp or a time of day. Its values tell which.
-  const canFeed = (field: CsvField, column: number) => {
-    const isTimeOfDay = parseClockCell(examples[column]) !== undefined;
-    if (field === "timeOfDay") return isTimeOfDay || examples[column] === "";
-    return field !== "playedAt" || !isTimeOfDay;
+  // A heading such as "time" can mean a timestamp, a time of day or a duration. Its values tell which.
+  const isCompatibleColumn = (field: CsvField, column: number) => {
+    const isClock = parseClockCell(examples[column]) !== undefined;
+    if (field === "playedAt") return !isClock;
+    if (field !== "timeOfDay" || examples[column] === "") return true;
+    return isClock && !dataRows.every((row) => DURATION_PATTERN.test(row.cells[column] ?? ""));
   };
-  const detectedColumns = matchHeadings(headings, canFeed);
+  const detectedColumns = matchHeadings(headings, isCompatibleColumn);
   if (detectedColumns.timeOfDay === detectedColumns.playedAt) delete detectedColumns.timeOfDay;
 
   return createSuccess({

@@ -4,7 +4,6 @@ import {
   type Metrics,
   type Outcome,
   PLAYER_SLOTS,
-  type PlayerSlot,
   REFERENCE_FIELDS,
   type ReferenceField,
 } from "../../models/entities";
@@ -31,7 +30,8 @@ export interface CsvRecord {
 
 /** A match with names in place of ids. */
 export interface CsvMatch {
-  playerSlot: PlayerSlot | null;
+  /** A slot number or a name. Empty if the file does not say whose match it is. */
+  player: string;
   playedAt: number;
   dateOnly: boolean;
   outcome: Outcome;
@@ -50,7 +50,6 @@ export type RejectionReason =
   | "invalidDate"
   | "serialDate"
   | "invalidNumber"
-  | "invalidSlot"
   | "textTooLong"
   | "extraCells";
 
@@ -61,6 +60,12 @@ export interface RejectedRow {
   cell?: { field: CsvField; value: string };
 }
 
+/** What holds for the whole date column. */
+interface DateFormat {
+  order: DateOrder;
+  ignoresClocks: boolean;
+}
+
 const rejectCell = (record: CsvRecord, field: CsvField, reason: RejectionReason) =>
   createFailure<RejectedRow>({
     line: record.line,
@@ -68,7 +73,7 @@ const rejectCell = (record: CsvRecord, field: CsvField, reason: RejectionReason)
     cell: { field, value: createExcerpt(record.cells[field]) },
   });
 
-const parsePlayedTime = (record: CsvRecord, dateOrder: DateOrder, now: number) => {
+const parsePlayedTime = (record: CsvRecord, dateFormat: DateFormat, now: number) => {
   const { dateCell, cells } = record;
   if (dateCell && "timestamp" in dateCell) {
     return createSuccess({ playedAt: dateCell.timestamp, dateOnly: false });
@@ -77,9 +82,10 @@ const parsePlayedTime = (record: CsvRecord, dateOrder: DateOrder, now: number) =
   if (/^\d{5}([.,]\d+)?$/.test(cells.playedAt)) {
     return rejectCell(record, "playedAt", "serialDate");
   }
-  const date = dateCell?.readings[dateOrder];
+  const date = dateCell?.readings[dateFormat.order];
   if (!dateCell || !date) return rejectCell(record, "playedAt", "invalidDate");
-  const clock = dateCell.clock ?? (cells.timeOfDay === "" ? null : parseClockCell(cells.timeOfDay));
+  const ownClock = dateFormat.ignoresClocks ? null : dateCell.clock;
+  const clock = ownClock ?? (cells.timeOfDay === "" ? null : parseClockCell(cells.timeOfDay));
   if (clock === undefined) return rejectCell(record, "timeOfDay", "invalidDate");
   const playedAt = clock
     ? createTimestamp(date, clock)
@@ -89,9 +95,11 @@ const parsePlayedTime = (record: CsvRecord, dateOrder: DateOrder, now: number) =
 };
 
 /** Returns a parser for the records of one file. It parses each distinct cell value only once. */
-export const createRecordParser = (dateOrder: DateOrder, now: number) => {
+export const createRecordParser = (dateFormat: DateFormat, now: number) => {
   const parseOutcome = memoizeByValue(parseOutcomeCell);
-  const parseSlot = memoizeByValue((text: string) => parseNumberCell(text, PLAYER_SLOTS.length));
+  const parsePlayer = memoizeByValue((text: string) =>
+    String(parseNumberCell(text, PLAYER_SLOTS.length) ?? unescapeTextCell(text)),
+  );
   const metricParsers = createRecord(METRICS, (metric) =>
     memoizeByValue((text: string) => parseNumberCell(text, MAX_METRIC_VALUES[metric])),
   );
@@ -111,7 +119,7 @@ export const createRecordParser = (dateOrder: DateOrder, now: number) => {
     }
     if (cells.stageId === "") return rejectCell(record, "stageId", "missingStage");
 
-    const playedTime = parsePlayedTime(record, dateOrder, now);
+    const playedTime = parsePlayedTime(record, dateFormat, now);
     if (!playedTime.ok) return playedTime;
 
     const names = {} as CsvMatch["names"];
@@ -131,15 +139,10 @@ export const createRecordParser = (dateOrder: DateOrder, now: number) => {
     const note = parseNote(unescapeTextCell(cells.note));
     if (!note.ok) return rejectCell(record, "note", "textTooLong");
 
-    const slotNumber = parseSlot(cells.playerSlot);
-    const playerSlot =
-      slotNumber === null ? null : PLAYER_SLOTS.find((slot) => slot === slotNumber);
-    if (playerSlot === undefined) return rejectCell(record, "playerSlot", "invalidSlot");
-
     const { playedAt, dateOnly } = playedTime.value;
     const isRepeat = record.equalsEarlierRow && !dateOnly;
     return createSuccess({
-      playerSlot,
+      player: parsePlayer(cells.player),
       playedAt,
       dateOnly,
       outcome,

@@ -4,7 +4,7 @@ import { formatIsoDate } from "../../utils/calendar";
 import { createRecord } from "../../utils/collections";
 import { type ProgressListener, processInBatches, scaleProgress } from "../../utils/progress";
 import { type Result, createFailure, createSuccess } from "../../utils/result";
-import { type DateOrder, inferDateOrders, parseDateCell } from "./dateCells";
+import { type DateOrder, hasOnlyMidnightClocks, inferDateOrders, parseDateCell } from "./dateCells";
 import { CSV_FIELDS, type ColumnMapping, type CsvField, REQUIRED_CSV_FIELDS } from "./headings";
 import type { CsvSource } from "./openCsv";
 import { type CsvMatch, type CsvRecord, type RejectedRow, createRecordParser } from "./parseRecord";
@@ -86,11 +86,15 @@ export const readCsv = async (
   const records = await readRecords(source, options, scaleProgress(onProgress, 0, 0.7));
   if (!records.ok) return records;
 
-  const possibleDateOrders = inferDateOrders(records.value.map((record) => record.dateCell));
+  const dateCells = records.value.map((record) => record.dateCell);
+  const possibleDateOrders = inferDateOrders(dateCells);
   const dateOrder = possibleDateOrders.length === 1 ? possibleDateOrders[0] : options.dateOrder;
   if (!dateOrder) return createQuestion({ code: "ambiguousDates" }, possibleDateOrders);
 
-  const parseRecord = createRecordParser(dateOrder, now);
+  const parseRecord = createRecordParser(
+    { order: dateOrder, ignoresClocks: hasOnlyMidnightClocks(dateCells) },
+    now,
+  );
   const matches: CsvMatch[] = [];
   const rejectedRows: RejectedRow[] = [];
   const addRecord = (record: CsvRecord) => {

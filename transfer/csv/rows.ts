@@ -50,7 +50,7 @@ export const processRows = async (
   processRow: (row: CsvRow) => FileError | undefined,
   onProgress?: ProgressListener,
 ): Promise<FileError | undefined> => {
-  const reachCheckpoint = createCheckpoint(onProgress);
+  const yieldIfDue = createCheckpoint(onProgress);
   let start = 0;
   let line = 1;
   let windowLength = WINDOW_LENGTH;
@@ -66,6 +66,6 @@ export const processRows = async (
     start += cutRow.offset;
     line = cutRow.line;
     windowLength = rows.length === 0 ? 2 * windowLength : WINDOW_LENGTH;
-    await reachCheckpoint(start / text.length);
+    await yieldIfDue(start / text.length);
   }
 };

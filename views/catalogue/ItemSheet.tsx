@@ -5,7 +5,6 @@ import {
   AppText,
   ArchiveIcon,
   ArchiveRestoreIcon,
-  ErrorMessage,
   PencilIcon,
   RowGroup,
   Sheet,
@@ -16,6 +15,7 @@ import type { CatalogueItem, ReferenceField } from "../../models/entities";
 import { changes } from "../../store/changes";
 import { PanelTitle } from "../shared/PanelTitle";
 import { useCommitChange } from "../shared/storeHooks";
+import { SaveError } from "../shell/SaveError";
 import { useSaveAction } from "../shell/useSaveAction";
 import { DeleteItemSheet } from "./DeleteItemSheet";
 
@@ -51,7 +51,7 @@ export const ItemSheet = ({ field, item, matchCount, onClose }: ItemSheetProps) 
           ? translate("catalogue.inUse", { matches: formatMatchCount(matchCount) })
           : translate("catalogue.unused")}
       </AppText>
-      {hasFailed && <ErrorMessage message={translate("common.saveFailed")} />}
+      {hasFailed && <SaveError />}
       <RowGroup>
         <ActionRow icon={PencilIcon} title={translate("catalogue.rename")} onPress={openRename} />
         <ActionRow

@@ -55,6 +55,7 @@ export const PasteItemsScreen = () => {
       <TextField
         label={translate("catalogue.names")}
         multiline
+        scrollEnabled
         autoFocus
         value={text}
         onChangeText={setText}

@@ -3,7 +3,6 @@ import { View } from "react-native";
 import {
   Button,
   CircleCheckIcon,
-  ErrorMessage,
   ProgressBar,
   RowGroup,
   RowList,
@@ -23,6 +22,7 @@ import { useCommitChange } from "../shared/storeHooks";
 import { useFormRoute } from "../shared/useFormRoute";
 import { AlertSheet } from "../shell/AlertSheet";
 import { useProgressRunner } from "../shell/ProgressHost";
+import { SaveError } from "../shell/SaveError";
 import { useServices } from "../shell/services";
 import { ColumnField } from "./ColumnField";
 import { ImportQuestions } from "./ImportQuestions";
@@ -43,8 +43,8 @@ export const CsvPreviewScreen = ({ fileName, source }: { fileName: string; sourc
 
   const rows = useMemo(
     () => [
-      ...(plan ? createNewItemRows(plan.newItems) : []),
       ...createRejectionRows(reading.rejectedRows),
+      ...(plan ? createNewItemRows(plan.newItems) : []),
     ],
     [plan, reading],
   );
@@ -105,7 +105,7 @@ export const CsvPreviewScreen = ({ fileName, source }: { fileName: string; sourc
 
   const footer = (
     <>
-      {form.hasFailed && <ErrorMessage message={translate("common.saveFailed")} />}
+      {form.hasFailed && <SaveError />}
       {preview.isRunning ? (
         <ProgressBar label={translate("transfer.reading")} fraction={preview.progress} />
       ) : (
@@ -114,7 +114,7 @@ export const CsvPreviewScreen = ({ fileName, source }: { fileName: string; sourc
           label={
             newMatchCount > 0 ? translate("csv.add", { matches }) : translate("csv.nothingToAdd")
           }
-          disabled={newMatchCount === 0 || preview.hasUnassignedSlot || isImported}
+          disabled={newMatchCount === 0 || preview.hasUnassignedPlayer || isImported}
           onPress={addMatches}
         />
       )}

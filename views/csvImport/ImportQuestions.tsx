@@ -1,7 +1,7 @@
 import { useMemo, useState } from "react";
 import { ErrorMessage, RowGroup, SelectRow } from "../../components";
 import { formatDate, translate } from "../../i18n";
-import type { PlayerSlot } from "../../models/entities";
+import { createExcerpt } from "../../utils/text";
 import { ChipGroup } from "../shared/ChipGroup";
 import { DaySheet } from "../shared/DaySheet";
 import { describeCsvQuestion, describeFileError } from "../transfer/fileMessages";
@@ -20,8 +20,9 @@ export const ImportQuestions = ({ preview }: { preview: CsvPreview }) => {
     ...database.players.map((player) => ({ value: player.id, label: player.name })),
     ...(assignments.length > 1 ? [{ value: null, label: translate("csv.leaveOut") }] : []),
   ];
-  const getSlotLabel = (slot: PlayerSlot | null) => {
-    if (slot !== null) return translate("csv.slotRows", { slot });
+  const getRowsLabel = (filePlayer: string) => {
+    if (filePlayer !== "")
+      return translate("csv.playerRows", { player: createExcerpt(filePlayer) });
     return translate(assignments.length > 1 ? "csv.otherRows" : "field.player");
   };
 
@@ -29,7 +30,8 @@ export const ImportQuestions = ({ preview }: { preview: CsvPreview }) => {
     <>
       {error && <ErrorMessage message={describeFileError(error)} />}
       {reading.question && <ErrorMessage message={describeCsvQuestion(reading.question)} />}
-      {preview.hasUnassignedSlot && <ErrorMessage message={translate("csv.choosePlayers")} />}
+      {preview.hasTooManyPlayers && <ErrorMessage message={translate("csv.tooManyPlayers")} />}
+      {preview.hasUnassignedPlayer && <ErrorMessage message={translate("csv.choosePlayers")} />}
       {options.columns.playedAt === undefined && (
         <RowGroup>
           <SelectRow
@@ -58,13 +60,13 @@ export const ImportQuestions = ({ preview }: { preview: CsvPreview }) => {
           onSelect={(dateOrder) => updateOptions({ dateOrder })}
         />
       )}
-      {assignments.map(({ slot, playerId }) => (
+      {assignments.map(({ filePlayer, playerId }) => (
         <ChipGroup<string | null>
-          key={String(slot)}
-          label={getSlotLabel(slot)}
+          key={filePlayer}
+          label={getRowsLabel(filePlayer)}
           options={playerOptions}
           selectedValue={playerId}
-          onSelect={(id) => preview.assignSlot(slot, id)}
+          onSelect={(id) => preview.assignPlayer(filePlayer, id)}
         />
       ))}
       {repeatCount > 0 && (

@@ -10,6 +10,7 @@ import { groupItems } from "../../utils/collections";
 import { useToday } from "../shared/clock";
 import { formatPlayedTime } from "../shared/labels";
 import { describeMatch, getMatchSummary } from "../shared/matchText";
+import { describeRejectedRow } from "../transfer/fileMessages";
 
 interface ImportSummaryProps {
   catalogue: Catalogue;
@@ -19,10 +20,11 @@ interface ImportSummaryProps {
 
 const PREVIEW_MATCH_COUNT = 3;
 
+const getRejectionKind = ({ reason }: RejectedRow) =>
+  reason === "draw" || reason === "exemptedLoss" ? reason : "other";
+
 const summarizeRejections = (rows: RejectedRow[]) => {
-  const groups = groupItems(rows, ({ reason }) =>
-    reason === "draw" || reason === "exemptedLoss" ? reason : "other",
-  );
+  const groups = groupItems(rows, getRejectionKind);
   const counts = (["draw", "exemptedLoss", "other"] as const).map((kind) => {
     const group = groups.get(kind);
     return group && translate(`rejectionCount.${kind}`, { count: group.length });
@@ -42,9 +44,11 @@ export const ImportSummary = memo(function ImportSummary({
   const { newMatches, knownMatchCount } = plan;
   const plannedCatalogue = addPlannedItems(catalogue, plan);
   const futureCount = newMatches.filter((match) => match.playedAt >= tomorrow).length;
+  const firstProblem = rejectedRows.find((row) => getRejectionKind(row) === "other");
   const remarks = [
     knownMatchCount > 0 && translate("csv.known", { matches: formatMatchCount(knownMatchCount) }),
     rejectedRows.length > 0 && summarizeRejections(rejectedRows),
+    firstProblem !== undefined && describeRejectedRow(firstProblem),
     futureCount > 0 && translate("csv.future", { matches: formatMatchCount(futureCount) }),
   ].filter((remark) => remark !== false);
 

@@ -22,7 +22,9 @@ export const useTaskResult = <Value>(task: Task<Value>) => {
     };
     task(reportProgress)
       .catch(() => createFailure({ code: "unreadable" }))
-      .then((result) => isCancelled || setFinished({ task, result }));
+      .then((result) => {
+        if (!isCancelled) setFinished({ task, result });
+      });
     return () => {
       isCancelled = true;
     };

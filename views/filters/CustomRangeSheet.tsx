@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { AppText, Button, layout } from "../../components";
+import { AppText, Button, layout, useAnnouncement } from "../../components";
 import { translate } from "../../i18n";
 import type { CustomPeriod, Period } from "../../stats/period";
 import { CalendarSheet } from "../shared/CalendarSheet";
@@ -21,6 +21,9 @@ export const CustomRangeSheet = ({ period, onChange, onClose }: CustomRangeSheet
       ? { firstDay: Math.min(...tappedDays), lastDay: Math.max(...tappedDays) }
       : undefined;
 
+  const rangeText = range ? formatPeriod(range) : translate("calendar.chooseFirstDay");
+  useAnnouncement(rangeText);
+
   const applyRange = () => {
     if (range) onChange(range);
     onClose();
@@ -33,8 +36,8 @@ export const CustomRangeSheet = ({ period, onChange, onClose }: CustomRangeSheet
       onSelect={(day) => setTappedDays((days) => (days.length === 1 ? [...days, day] : [day]))}
       onClose={onClose}
     >
-      <AppText aria-live="polite" variant="detail" tone="secondary" style={layout.centredText}>
-        {range ? formatPeriod(range) : translate("calendar.chooseFirstDay")}
+      <AppText variant="detail" tone="secondary" style={layout.centredText}>
+        {rangeText}
       </AppText>
       <Button
         variant="primary"

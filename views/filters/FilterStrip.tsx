@@ -1,5 +1,5 @@
-import { useState } from "react";
-import { ScrollView, StyleSheet } from "react-native";
+import { useRef, useState } from "react";
+import { type LayoutChangeEvent, ScrollView, StyleSheet } from "react-native";
 import { Chip, SPACING } from "../../components";
 import { formatLabelled, joinList, translate } from "../../i18n";
 import { CATALOGUE_LISTS, type CatalogueList } from "../../models/catalogue";
@@ -21,6 +21,11 @@ export const FilterStrip = ({ filter, hasPeriodChip, onChange }: FilterStripProp
   const [openSheet, setOpenSheet] = useState<CatalogueList | "period">();
   const closeSheet = () => setOpenSheet(undefined);
 
+  const scrollRef = useRef<ScrollView>(null);
+  // A chip's width changes when it is set, also from another screen, and it must not stay hidden.
+  const scrollToChip = ({ nativeEvent }: LayoutChangeEvent) =>
+    scrollRef.current?.scrollTo({ x: nativeEvent.layout.x - SPACING.section, animated: false });
+
   const renderChip = (sheet: CatalogueList | "period", title: string, values: string[]) => {
     const isOn = values.length > 0;
     const summary = values.length > 1 ? `${title} (${values.length})` : values[0];
@@ -31,6 +36,7 @@ export const FilterStrip = ({ filter, hasPeriodChip, onChange }: FilterStripProp
         aria-label={isOn ? formatLabelled(title, joinList(values)) : title}
         aria-expanded={openSheet === sheet}
         isOn={isOn}
+        onLayout={(event) => isOn && scrollToChip(event)}
         onPress={() => setOpenSheet(sheet)}
       />
     );
@@ -39,6 +45,7 @@ export const FilterStrip = ({ filter, hasPeriodChip, onChange }: FilterStripProp
   return (
     <>
       <ScrollView
+        ref={scrollRef}
         horizontal
         showsHorizontalScrollIndicator={false}
         style={styles.strip}

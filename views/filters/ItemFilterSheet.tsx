@@ -9,6 +9,7 @@ import {
   SearchIcon,
   Sheet,
   TextField,
+  useKeyboardHeight,
 } from "../../components";
 import { formatMatchCount, joinDetails, translate } from "../../i18n";
 import { type CatalogueList, searchItems } from "../../models/catalogue";
@@ -36,6 +37,7 @@ const OPTION_HEIGHT = 54;
 export const ItemFilterSheet = ({ list, selectedIds, onChange, onClose }: ItemFilterSheetProps) => {
   const { database, history } = useActivePlayer();
   const { fontScale } = useWindowDimensions();
+  const keyboardHeight = useKeyboardHeight();
   const ScrollComponent = useBottomSheetScrollableCreator();
   const [query, setQuery] = useState("");
   const options = useMemo(
@@ -94,7 +96,7 @@ export const ItemFilterSheet = ({ list, selectedIds, onChange, onClose }: ItemFi
       <RowList
         rows={rows}
         renderScrollComponent={ScrollComponent}
-        contentContainerStyle={undefined}
+        contentContainerStyle={{ paddingBottom: keyboardHeight }}
       />
     </Sheet>
   );

@@ -1,4 +1,4 @@
-import { formatDateRange, translate } from "../../i18n";
+import { formatDateRange, formatLabelled, translate } from "../../i18n";
 import {
   CATALOGUE_LISTS,
   type Catalogue,
@@ -14,7 +14,11 @@ export const formatPeriod = (period: Period): string =>
     : formatDateRange(period.firstDay, period.lastDay);
 
 export const listItemNames = (catalogue: Catalogue, list: CatalogueList, ids: ItemIds): string[] =>
-  ids.map((id) => findItem(catalogue[list], id)?.name ?? translate("common.notSet"));
+  ids.map(
+    (id) =>
+      findItem(catalogue[list], id)?.name ??
+      formatLabelled(translate(`listItem.${list}`), translate("common.notSet")),
+  );
 
 /** The name of every value that `filter` selects. */
 export const listFilterValues = (catalogue: Catalogue, filter: MatchFilter): string[] => [

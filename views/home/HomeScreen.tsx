@@ -1,6 +1,6 @@
 import { router } from "expo-router";
 import { useMemo } from "react";
-import { AppText, ErrorMessage, ScrollBody, layout, useIsLargeText } from "../../components";
+import { AppText, ScrollBody, layout, useIsLargeText } from "../../components";
 import { translate } from "../../i18n";
 import { findItem } from "../../models/catalogue";
 import { findActivePreset, getRotation } from "../../models/database";
@@ -13,6 +13,7 @@ import { logMatch } from "../../store/matchThunks";
 import { Screen } from "../shared/Screen";
 import { useCurrentMinute } from "../shared/clock";
 import { useActivePlayer, useAppDispatch, useCommitChange } from "../shared/storeHooks";
+import { SaveError } from "../shell/SaveError";
 import { useServices } from "../shell/services";
 import { useSaveAction } from "../shell/useSaveAction";
 import { LoadoutCard } from "./LoadoutCard";
@@ -36,7 +37,7 @@ export const HomeScreen = () => {
   const stages = getRotationStageIds(rotation).flatMap((id) => findItem(database.stages, id) ?? []);
   const summary = useMemo(() => getHomeSummary(history, rotation, now), [history, rotation, now]);
 
-  const saveAtOnce = (outcome: Outcome, stageId: string | undefined) => {
+  const saveWithDefaults = (outcome: Outcome, stageId: string | undefined) => {
     const { values } = parseMatchDraft(createDefaultDraft(database, player, outcome, stageId));
     if (values) runSave(() => dispatch(logMatch(createMatch(createId(), values))));
     else openQuickEntry(outcome, stageId);
@@ -47,7 +48,7 @@ export const HomeScreen = () => {
       key={stage?.id}
       stageName={stages.length > 1 ? stage?.name : undefined}
       onOpen={(outcome) => openQuickEntry(outcome, stage?.id)}
-      onSaveAtOnce={(outcome) => saveAtOnce(outcome, stage?.id)}
+      onSaveWithDefaults={(outcome) => saveWithDefaults(outcome, stage?.id)}
     />
   );
   const pairs = stages.length > 0 ? stages.map(renderPair) : renderPair(undefined);
@@ -55,7 +56,7 @@ export const HomeScreen = () => {
   // Large text makes the cards taller than the screen, so the buttons are pinned below them.
   const footer = (hasFailed || isLargeText) && (
     <>
-      {hasFailed && <ErrorMessage message={translate("common.saveFailed")} />}
+      {hasFailed && <SaveError />}
       {isLargeText && pairs}
     </>
   );

@@ -7,13 +7,13 @@ interface OutcomePairProps {
   /** Given when Home has a pair for each of two stages. */
   stageName?: string;
   onOpen: (outcome: Outcome) => void;
-  onSaveAtOnce: (outcome: Outcome) => void;
+  onSaveWithDefaults: (outcome: Outcome) => void;
 }
 
 // Below this window height, the buttons shrink so that two pairs stay in view.
 const MIN_TALL_WINDOW_HEIGHT = 700;
 
-export const OutcomePair = ({ stageName, onOpen, onSaveAtOnce }: OutcomePairProps) => {
+export const OutcomePair = ({ stageName, onOpen, onSaveWithDefaults }: OutcomePairProps) => {
   const isLargeText = useIsLargeText();
   const isCompact = useWindowDimensions().height < MIN_TALL_WINDOW_HEIGHT || isLargeText;
   const heights = isCompact ? { onePair: 76, twoPairs: 52 } : { onePair: 112, twoPairs: 72 };
@@ -38,12 +38,14 @@ export const OutcomePair = ({ stageName, onOpen, onSaveAtOnce }: OutcomePairProp
             aria-label={joinList([translate(`outcome.${outcome}`), stageName])}
             isWin={outcome === "win"}
             height={stageName === undefined ? heights.onePair : heights.twoPairs}
-            accessibilityActions={[{ name: "saveAtOnce", label: translate("home.saveAtOnce") }]}
+            accessibilityActions={[
+              { name: "saveWithDefaults", label: translate("home.saveWithDefaults") },
+            ]}
             onAccessibilityAction={(event) =>
-              event.nativeEvent.actionName === "saveAtOnce" && onSaveAtOnce(outcome)
+              event.nativeEvent.actionName === "saveWithDefaults" && onSaveWithDefaults(outcome)
             }
             onPress={() => onOpen(outcome)}
-            onLongPress={() => onSaveAtOnce(outcome)}
+            onLongPress={() => onSaveWithDefaults(outcome)}
           />
         ))}
       </View>

@@ -1,9 +1,10 @@
-import { useState } from "react";
+import { useEffect, useMemo, useState } from "react";
 import { IconAction, TrashIcon } from "../../components";
 import { translate } from "../../i18n";
-import { findPlayer } from "../../models/database";
+import { findPlayer, getAllPages } from "../../models/database";
 import type { Match } from "../../models/entities";
 import { areDraftsEqual, createEditDraft, parseMatchDraft } from "../../models/matchDraft";
+import { findMatch } from "../../models/matchHistory";
 import { changes } from "../../store/changes";
 import { ChipGroup } from "../shared/ChipGroup";
 import { FormScreen } from "../shared/FormScreen";
@@ -11,7 +12,7 @@ import { useCurrentMinute } from "../shared/clock";
 import { useCommitChange, useDatabase } from "../shared/storeHooks";
 import { useFormRoute } from "../shared/useFormRoute";
 import { DeleteMatchSheet } from "./DeleteMatchSheet";
-import { MatchFields } from "./MatchFields";
+import { MatchFields, listInvalidFieldLabels } from "./MatchFields";
 
 export const MatchEditForm = ({ match }: { match: Match }) => {
   const database = useDatabase();
@@ -22,6 +23,12 @@ export const MatchEditForm = ({ match }: { match: Match }) => {
   // A time that is in the future becomes valid as the clock moves on.
   useCurrentMinute();
   const { errors, values: currentValues } = parseMatchDraft(draft);
+
+  // Both Delete and the toast's Undo can remove the match.
+  const isDeleted = useMemo(() => !findMatch(getAllPages(database), match.id), [database, match]);
+  useEffect(() => {
+    if (isDeleted) form.closeForm();
+  }, [isDeleted, form]);
 
   const writeMatch = async () => {
     const updatedAt = Date.now();
@@ -38,6 +45,7 @@ export const MatchEditForm = ({ match }: { match: Match }) => {
   return (
     <FormScreen
       form={form}
+      invalidFieldLabels={listInvalidFieldLabels(errors)}
       title={translate("match.edit")}
       subtitle={translate("match.owner", {
         name: findPlayer(database, draft.playerId)?.name ?? "",
@@ -65,7 +73,7 @@ export const MatchEditForm = ({ match }: { match: Match }) => {
       {isDeleting && (
         <DeleteMatchSheet
           match={match}
-          onSuccess={form.closeForm}
+
           onClose={() => setIsDeleting(false)}
         />
       )}

@@ -2,7 +2,7 @@ import type { Dispatch, ReactNode, SetStateAction } from "react";
 import { View } from "react-native";
 import { OutcomeButton, RowGroup, layout } from "../../components";
 import { translate } from "../../i18n";
-import { OUTCOMES, type ReferenceField } from "../../models/entities";
+import { METRICS, OUTCOMES, type ReferenceField } from "../../models/entities";
 import type { MatchDraft, MatchDraftErrors } from "../../models/matchDraft";
 import { ItemField } from "../shared/ItemField";
 import { LoadoutFields } from "../shared/LoadoutFields";
@@ -18,6 +18,13 @@ interface MatchFieldsProps {
   /** Shown below the loadout. */
   children?: ReactNode;
 }
+
+export const listInvalidFieldLabels = (errors: MatchDraftErrors): string[] => [
+  ...(errors.played ? [translate("match.played")] : []),
+  ...([...METRICS, "note"] as const)
+    .filter((field) => errors[field])
+    .map((field) => translate(`field.${field}`)),
+];
 
 /** The form that Quick Entry and Match Edit share. */
 export const MatchFields = ({

@@ -16,6 +16,7 @@ import type { MatchDraft, MatchDraftErrors } from "../../models/matchDraft";
 import { changes } from "../../store/changes";
 import { describeInputError } from "../shared/labels";
 import { useActivePlayer, useCommitChange } from "../shared/storeHooks";
+import { SaveError } from "../shell/SaveError";
 
 interface MoreSectionProps {
   draft: MatchDraft;
@@ -91,7 +92,7 @@ export const MoreSection = ({ draft, errors, onChangeMetric, onChangeNote }: Mor
         onPress={toggleExpansion}
         style={styles.toggle}
       />
-      {hasFailed && <ErrorMessage message={translate("common.saveFailed")} />}
+      {hasFailed && <SaveError />}
       {isExpanded && <View style={layout.fieldRow}>{COUNT_METRICS.map(renderMetric)}</View>}
       {COUNT_METRICS.map(renderError)}
       {isExpanded && renderMetric("points")}
@@ -103,6 +104,8 @@ export const MoreSection = ({ draft, errors, onChangeMetric, onChangeNote }: Mor
           }}
           label={translate("field.note")}
           multiline
+          // iOS scrolls a multiline field above the keyboard only if the field itself cannot scroll.
+          scrollEnabled={false}
           autoCorrect
           value={draft.note}
           isInvalid={errors.note !== undefined}

@@ -8,8 +8,8 @@ import { getLoadout, suggestPresetName } from "../../models/loadout";
 import {
   areDraftsEqual,
   createDefaultDraft,
-  createFollowingDraft,
   createMatch,
+  createNextDraft,
   parseMatchDraft,
 } from "../../models/matchDraft";
 import { logMatch } from "../../store/matchThunks";
@@ -18,7 +18,7 @@ import { useCurrentMinute } from "../shared/clock";
 import { useActivePlayer, useAppDispatch } from "../shared/storeHooks";
 import { useFormRoute } from "../shared/useFormRoute";
 import { useServices } from "../shell/services";
-import { MatchFields } from "./MatchFields";
+import { MatchFields, listInvalidFieldLabels } from "./MatchFields";
 
 /** Without an `outcome` parameter, this is "Add a past match". */
 export const QuickEntryScreen = () => {
@@ -66,16 +66,17 @@ export const QuickEntryScreen = () => {
     return isSaved;
   };
 
-  const startFollowingDraft = (saved: Match) => {
-    const followingDraft = createFollowingDraft(saved);
-    setInitialDraft(followingDraft);
-    setDraft(followingDraft);
+  const startNextDraft = (saved: Match) => {
+    const nextDraft = createNextDraft(saved);
+    setInitialDraft(nextDraft);
+    setDraft(nextDraft);
     setKeepsPreset(false);
   };
 
   return (
     <FormScreen
       form={form}
+      invalidFieldLabels={listInvalidFieldLabels(errors)}
       title={translate(isPastMatch ? "match.addPast" : "match.quickEntry")}
       subtitle={translate("match.owner", { name: player.name })}
       scrollResetKey={initialDraft}
@@ -85,7 +86,7 @@ export const QuickEntryScreen = () => {
           <Button
             label={translate("match.saveAndAdd")}
             disabled={!currentValues}
-            onPress={() => form.saveForm(() => writeMatch(startFollowingDraft))}
+            onPress={() => form.saveForm(() => writeMatch(startNextDraft))}
           />
         )
       }

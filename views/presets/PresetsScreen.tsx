@@ -1,19 +1,12 @@
 import { router } from "expo-router";
-import {
-  Button,
-  EmptyState,
-  ErrorMessage,
-  LibraryIcon,
-  PlusIcon,
-  ScrollBody,
-  layout,
-} from "../../components";
+import { Button, EmptyState, LibraryIcon, PlusIcon, ScrollBody, layout } from "../../components";
 import { translate } from "../../i18n";
 import { getPlayerPresets } from "../../models/database";
 import type { Preset } from "../../models/entities";
 import { changes } from "../../store/changes";
 import { Screen } from "../shared/Screen";
 import { useActivePlayer, useCommitChange } from "../shared/storeHooks";
+import { SaveError } from "../shell/SaveError";
 import { useSaveAction } from "../shell/useSaveAction";
 import { PresetCard } from "./PresetCard";
 
@@ -34,7 +27,7 @@ export const PresetsScreen = () => {
       subtitle={player.name}
       footer={
         <>
-          {hasFailed && <ErrorMessage message={translate("common.saveFailed")} />}
+          {hasFailed && <SaveError />}
           <Button
             variant="primary"
             icon={PlusIcon}

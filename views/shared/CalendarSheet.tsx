@@ -1,3 +1,4 @@
+import { Weekday, useCalendars } from "expo-localization";
 import type { ReactNode } from "react";
 import { MonthCalendar, type MonthCalendarProps, Sheet } from "../../components";
 import { formatDate, listWeekdayNames, translate } from "../../i18n";
@@ -18,12 +19,14 @@ export const CalendarSheet = ({
   ...calendarProps
 }: CalendarSheetProps) => {
   const today = useToday();
+  const firstWeekday = useCalendars()[0].firstWeekday ?? Weekday.SUNDAY;
   return (
     <Sheet label={title} onClose={onClose}>
       <PanelTitle title={title} onClose={onClose} />
       <MonthCalendar
         {...calendarProps}
         maxDay={today}
+        firstWeekdayIndex={(firstWeekday - Weekday.MONDAY + 7) % 7}
         weekdayLabels={listWeekdayNames("shortWeekday")}
         stepLabels={{
           previousYear: translate("calendar.previousYear"),

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
-import { Button, ErrorMessage, ScrollBody, layout } from "../../components";
-import { translate } from "../../i18n";
+import { AppText, Button, ScrollBody, layout } from "../../components";
+import { joinList, translate } from "../../i18n";
+import { SaveError } from "../shell/SaveError";
 import { DiscardSheet } from "./DiscardSheet";
 import { Screen, type ScreenProps } from "./Screen";
 import type { FormRoute } from "./useFormRoute";
@@ -9,6 +10,8 @@ interface FormScreenProps extends Omit<ScreenProps, "kind" | "footer"> {
   form: FormRoute;
   /** Undefined disables Save. */
   onSave: (() => void) | undefined;
+  /** The labels of the fields that block Save, whose own errors may be scrolled out of view. */
+  invalidFieldLabels?: string[];
   /** Pinned above Save. */
   secondaryButton?: ReactNode;
   scrollResetKey?: unknown;
@@ -17,6 +20,7 @@ interface FormScreenProps extends Omit<ScreenProps, "kind" | "footer"> {
 export const FormScreen = ({
   form,
   onSave,
+  invalidFieldLabels = [],
   secondaryButton,
   scrollResetKey,
   children,
@@ -27,7 +31,12 @@ export const FormScreen = ({
     kind="modal"
     footer={
       <>
-        {form.hasFailed && <ErrorMessage message={translate("common.saveFailed")} />}
+        {form.hasFailed && <SaveError />}
+        {invalidFieldLabels.length > 0 && (
+          <AppText variant="caption" tone="danger" style={layout.centredText}>
+            {translate("form.checkFields", { fields: joinList(invalidFieldLabels) })}
+          </AppText>
+        )}
         {secondaryButton}
         <Button
           variant="primary"

@@ -5,7 +5,6 @@ import {
   ArchiveRestoreIcon,
   Button,
   ChoiceRow,
-  ErrorMessage,
   PickerPanel,
   PlusIcon,
   SearchIcon,
@@ -16,6 +15,7 @@ import { createItem, findItemByName, parseNewItemName, searchItems } from "../..
 import type { ReferenceField } from "../../models/entities";
 import { listPickerOptions } from "../../stats/pickerOptions";
 import { type Change, changes } from "../../store/changes";
+import { SaveError } from "../shell/SaveError";
 import { useServices } from "../shell/services";
 import { useSaveAction } from "../shell/useSaveAction";
 import { PanelTitle } from "./PanelTitle";
@@ -103,7 +103,7 @@ export const ItemPicker = ({
         // While the text still matches other names, the return key only ends the search.
         onSubmitEditing={() => (namedItem || options.length === 0) && addOrSelectName()}
       />
-      {hasFailed && <ErrorMessage message={translate("common.saveFailed")} />}
+      {hasFailed && <SaveError />}
       <Button
         variant={options.length === 0 ? "primary" : "secondary"}
         icon={namedItem?.archived ? ArchiveRestoreIcon : PlusIcon}

@@ -12,6 +12,7 @@ import {
   useGutter,
 } from "../../components";
 import { translate } from "../../i18n";
+import { useInputBlock } from "../shell/DoubleTapGuard";
 import { UndoToast } from "../shell/UndoToast";
 import { navigateBack } from "./navigation";
 
@@ -26,12 +27,16 @@ export interface ScreenProps extends Partial<Omit<ScreenHeaderProps, "leading">>
 export const Screen = ({ kind, title, footer, children, ...headerProps }: ScreenProps) => {
   const insets = useSafeAreaInsets();
   const gutter = useGutter();
+  const blockInput = useInputBlock();
   const isModal = kind === "modal";
   const leading = (isModal || kind === "pushed") && (
     <IconAction
       icon={isModal ? XIcon : ChevronLeftIcon}
       label={translate(isModal ? "common.close" : "common.back")}
-      onPress={navigateBack}
+      onPress={() => {
+        blockInput();
+        navigateBack();
+      }}
     />
   );
 

@@ -2,6 +2,7 @@ import { useNavigation } from "expo-router";
 import { usePreventRemove } from "expo-router/react-navigation";
 import { useRef, useState } from "react";
 import { Keyboard } from "react-native";
+import { useInputBlock } from "../shell/DoubleTapGuard";
 import { useSaveAction } from "../shell/useSaveAction";
 import { navigateBack } from "./navigation";
 
@@ -9,6 +10,7 @@ import { navigateBack } from "./navigation";
 export const useFormRoute = (isDirty: boolean) => {
   const navigation = useNavigation();
   const { runSave, hasFailed } = useSaveAction();
+  const blockInput = useInputBlock();
   const isClosingRef = useRef(false);
   const [blockedAction, setBlockedAction] = useState<Parameters<typeof navigation.dispatch>[0]>();
 
@@ -22,6 +24,7 @@ export const useFormRoute = (isDirty: boolean) => {
     if (isClosingRef.current || !navigation.isFocused()) return;
     isClosingRef.current = true;
     Keyboard.dismiss();
+    blockInput();
     navigateBack();
   };
 

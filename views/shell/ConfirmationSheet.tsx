@@ -1,6 +1,8 @@
-import { useRef } from "react";
-import { Button, ErrorMessage, MessageSheet, type MessageSheetProps } from "../../components";
+import { useLayoutEffect, useRef } from "react";
+import { Button, MessageSheet, type MessageSheetProps } from "../../components";
 import { translate } from "../../i18n";
+import { useInputBlock } from "./DoubleTapGuard";
+import { SaveError } from "./SaveError";
 import { useSaveAction } from "./useSaveAction";
 
 interface ConfirmationSheetProps extends MessageSheetProps {
@@ -10,6 +12,9 @@ interface ConfirmationSheetProps extends MessageSheetProps {
   onConfirm: () => Promise<boolean>;
   onSuccess?: () => void;
 }
+
+// The confirming button can slide under the second tap of even a slow double tap.
+const OPENING_BLOCK_MS = 550;
 
 export const ConfirmationSheet = ({
   confirmLabel,
@@ -22,6 +27,8 @@ export const ConfirmationSheet = ({
   const { runSave, hasFailed } = useSaveAction();
   // The buttons can still be tapped while the sheet slides away.
   const isClosedRef = useRef(false);
+  const blockInput = useInputBlock();
+  useLayoutEffect(() => blockInput(OPENING_BLOCK_MS), [blockInput]);
 
   const closeSheet = () => {
     isClosedRef.current = true;
@@ -35,7 +42,7 @@ export const ConfirmationSheet = ({
 
   return (
     <MessageSheet {...sheetProps} onClose={closeSheet}>
-      {hasFailed && <ErrorMessage message={translate("common.saveFailed")} />}
+      {hasFailed && <SaveError />}
       {children}
       <Button variant={confirmVariant} label={confirmLabel} onPress={confirmAction} />
       <Button label={translate("common.cancel")} onPress={closeSheet} />

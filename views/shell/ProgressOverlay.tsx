@@ -2,6 +2,7 @@ import { StyleSheet } from "react-native";
 import Animated from "react-native-reanimated";
 import {
   Card,
+  InputBlocker,
   ProgressBar,
   SPACING,
   useAnnouncement,
@@ -26,17 +27,19 @@ export const ProgressOverlay = ({ label, fraction }: { label: string; fraction: 
   useAnnouncement(label);
   useDismissRequest(ignoreDismissRequest);
   return (
-    <Animated.View
-      style={[
-        styles.overlay,
-        DELAYED_FADE_IN,
-        { backgroundColor: palette.scrim, paddingHorizontal: gutter },
-      ]}
-    >
-      <Card style={styles.card}>
-        <ProgressBar label={label} fraction={fraction} />
-      </Card>
-    </Animated.View>
+    <InputBlocker>
+      <Animated.View
+        style={[
+          styles.overlay,
+          DELAYED_FADE_IN,
+          { backgroundColor: palette.scrim, paddingHorizontal: gutter },
+        ]}
+      >
+        <Card style={styles.card}>
+          <ProgressBar label={label} fraction={fraction} />
+        </Card>
+      </Animated.View>
+    </InputBlocker>
   );
 };
 

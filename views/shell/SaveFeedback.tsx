@@ -1,22 +1,15 @@
-import { useEffect, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { useEffect, useLayoutEffect } from "react";
 import { useAnnouncement } from "../../components";
 import { translate } from "../../i18n";
 import { UNDO_TIMEOUT_MS, type UndoableMatch, undoDismissed } from "../../store/undoSlice";
 import { useAppDispatch, useAppSelector } from "../shared/storeHooks";
-
-// Long enough to absorb the second tap of a double tap on Save.
-const INPUT_BLOCK_MS = 350;
+import { useInputBlock } from "./DoubleTapGuard";
 
 const MatchFeedback = ({ id, status, savedAt }: UndoableMatch) => {
   const dispatch = useAppDispatch();
-  const [isBlockingInput, setIsBlockingInput] = useState(true);
+  const blockInput = useInputBlock();
   useAnnouncement(translate("toast.saved"));
-
-  useEffect(() => {
-    const timer = setTimeout(() => setIsBlockingInput(false), INPUT_BLOCK_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  useLayoutEffect(() => blockInput(), [blockInput]);
 
   useEffect(() => {
     if (status !== "offered") return undefined;
@@ -25,11 +18,7 @@ const MatchFeedback = ({ id, status, savedAt }: UndoableMatch) => {
     return () => clearTimeout(timer);
   }, [dispatch, id, savedAt, status]);
 
-  return (
-    isBlockingInput && (
-      <View style={StyleSheet.absoluteFill} onStartShouldSetResponder={() => true} />
-    )
-  );
+  return null;
 };
 
 /** After each saved match: announces it, briefly blocks input, and ends the toast on time. */

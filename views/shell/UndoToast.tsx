@@ -4,7 +4,6 @@ import Animated, { useReducedMotion } from "react-native-reanimated";
 import {
   AppText,
   CheckIcon,
-  ErrorMessage,
   GestureButton,
   IconAction,
   InkBlot,
@@ -21,8 +20,9 @@ import { translate } from "../../i18n";
 import { undoLoggedMatch } from "../../store/matchThunks";
 import { undoDismissed } from "../../store/undoSlice";
 import { useAppDispatch, useAppSelector } from "../shared/storeHooks";
+import { SaveError } from "./SaveError";
 
-const SPLASH_ANIMATION = {
+const SAVED_ANIMATION = {
   animationName: {
     from: { transform: [{ scale: 0.2 }, { rotate: "-50deg" }] },
     "55%": { transform: [{ scale: 1.4 }, { rotate: "10deg" }] },
@@ -50,13 +50,13 @@ export const UndoToast = () => {
     >
       {hasFailed ? (
         <View style={[layout.fill, styles.leading]}>
-          <ErrorMessage message={translate("common.saveFailed")} />
+          <SaveError />
         </View>
       ) : (
         <>
           <Animated.View
             key={undo.id}
-            style={[styles.leading, !isMotionReduced && SPLASH_ANIMATION]}
+            style={[styles.leading, !isMotionReduced && SAVED_ANIMATION]}
           >
             <InkBlot size={34} color={isWin ? palette.accent : palette.lose}>
               <CheckIcon size={14} strokeWidth={4} color={palette.onFill} />

@@ -5,12 +5,13 @@ import { AppText, Button, ListIcon, RowList, Segments, layout } from "../../comp
 import { joinDetails, translate } from "../../i18n";
 import { CATALOGUE_LISTS } from "../../models/catalogue";
 import { METRICS } from "../../models/entities";
+import type { MatchFilter } from "../../stats/filter";
 import { getMetricAverage, getSplatsPerDeath } from "../../stats/metrics";
 import { type SortOrder, rankItems } from "../../stats/ranking";
 import type { MatchSelection } from "../../stats/selection";
 import { getWinRecord } from "../../stats/winRecord";
 import { browsingChanged } from "../../store/browsingSlice";
-import { listFilterValues } from "../filters/filterLabels";
+import { listFilterValues, listItemNames } from "../filters/filterLabels";
 import { useFilteredMatches } from "../filters/useFilteredMatches";
 import { Screen } from "../shared/Screen";
 import { useToday } from "../shared/clock";
@@ -18,7 +19,7 @@ import { NO_VALUE, formatAverage, formatWilsonRange } from "../shared/figures";
 import { useAppDispatch } from "../shared/storeHooks";
 import { SortControl } from "./SortControl";
 import { SummaryCard } from "./SummaryCard";
-import { type Breakdown, describeSubject, getBreakdownFilter } from "./subjects";
+import { type Breakdown, type Subject, describeSubject, getBreakdownFilter } from "./subjects";
 import { createItemTableRows, getRankingEntries } from "./tableRows";
 
 const formatSplatsPerDeath = (selection: MatchSelection) => {
@@ -41,24 +42,26 @@ const getSummary = (selection: MatchSelection) => {
   return { record, figures };
 };
 
+/** The lists that the drill-down has not yet narrowed to one item. A match has three of gear. */
+const listOpenDimensions = (subject: Subject, filter: MatchFilter) =>
+  CATALOGUE_LISTS.filter((list) => {
+    if ("list" in subject && subject.list === list) return false;
+    return list === "gear" || filter[list].length !== 1;
+  });
+
 export const BreakdownContent = ({ breakdown }: { breakdown: Breakdown }) => {
   const { subject, parentFilter } = breakdown;
   const dispatch = useAppDispatch();
   const today = useToday();
   const filter = useMemo(() => getBreakdownFilter(breakdown, today), [breakdown, today]);
   const matches = useFilteredMatches(filter);
-  const otherLists = CATALOGUE_LISTS.filter(
-    (other) => !("list" in subject) || other !== subject.list,
-  );
-  // Starts on a dimension that the drill-down has not yet narrowed to one item.
-  const [list, setList] = useState(
-    otherLists.find((other) => filter[other].length !== 1) ?? otherLists[0],
-  );
+  const otherLists = listOpenDimensions(subject, filter);
+  const [list, setList] = useState(otherLists.at(0));
   const [sortOrder, setSortOrder] = useState<SortOrder>("matches");
   const summary = useMemo(() => getSummary(matches.selection), [matches.selection]);
 
   const rows = useMemo(() => {
-    if (matches.selection.length === 0) return [];
+    if (!list || matches.selection.length === 0) return [];
     const ranking = rankItems(matches.selection, matches.database, list, sortOrder);
     return createItemTableRows(matches, list, getRankingEntries(list, ranking));
   }, [matches, list, sortOrder]);
@@ -69,6 +72,8 @@ export const BreakdownContent = ({ breakdown }: { breakdown: Breakdown }) => {
   };
 
   const { name, details } = describeSubject(matches.database, subject);
+  const title =
+    "list" in subject ? listItemNames(matches.database, subject.list, [subject.id])[0] : name;
   const context = joinDetails([...details, ...listFilterValues(matches.database, parentFilter)]);
   const header = (
     <>
@@ -80,19 +85,21 @@ export const BreakdownContent = ({ breakdown }: { breakdown: Breakdown }) => {
         )}
         <SummaryCard {...summary} />
         <Button icon={ListIcon} label={translate("stats.viewMatches")} onPress={openHistory} />
-        <Segments
-          values={otherLists}
-          selectedValue={list}
-          getLabel={(option) => translate(`stats.${option}`)}
-          onSelect={setList}
-        />
+        {list && (
+          <Segments
+            values={otherLists}
+            selectedValue={list}
+            getLabel={(option) => translate(`stats.${option}`)}
+            onSelect={setList}
+          />
+        )}
       </View>
-      <SortControl sortOrder={sortOrder} onChange={setSortOrder} />
+      {list && <SortControl sortOrder={sortOrder} onChange={setSortOrder} />}
     </>
   );
 
   return (
-    <Screen kind="pushed" title={name}>
+    <Screen kind="pushed" title={title}>
       <RowList header={header} rows={rows} />
     </Screen>
   );

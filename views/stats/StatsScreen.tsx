@@ -1,8 +1,8 @@
 import { useMemo, useReducer } from "react";
 import { StyleSheet, View } from "react-native";
-import { ChartColumnIcon, RowList, SPACING, Segments } from "../../components";
+import { Button, ChartColumnIcon, RowList, SPACING, Segments } from "../../components";
 import { translate } from "../../i18n";
-import { EMPTY_FILTER, type MatchFilter } from "../../stats/filter";
+import { EMPTY_FILTER, type MatchFilter, isFilterActive } from "../../stats/filter";
 import { TABLE_METRICS, getTableAverage, getTotals } from "../../stats/totals";
 import { STATS_TABS, type StatsTab, browsingChanged } from "../../store/browsingSlice";
 import { FilterStrip } from "../filters/FilterStrip";
@@ -56,6 +56,14 @@ export const StatsScreen = () => {
         onChange={(period) => setFilter({ ...filter, period })}
       />
       <FilterStrip filter={filter} hasPeriodChip={false} onChange={setFilter} />
+      {totals.matchCount > 0 && isFilterActive({ ...filter, period: "all" }) && (
+        <Button
+          variant="plain"
+          label={translate("filter.clear")}
+          onPress={() => setFilter(EMPTY_FILTER)}
+          style={styles.clear}
+        />
+      )}
       <SummaryCard
         record={totals}
         figures={TABLE_METRICS.map((metric) => ({
@@ -85,5 +93,6 @@ export const StatsScreen = () => {
 };
 
 const styles = StyleSheet.create({
+  clear: { marginVertical: -SPACING.small },
   header: { gap: SPACING.small, paddingBottom: SPACING.small },
 });

@@ -60,7 +60,7 @@ export const createBarChartRows = (
 ];
 
 const styles = StyleSheet.create({
-  header: { minHeight: 44, paddingLeft: SPACING.row },
+  header: { minHeight: 44, alignContent: "center", paddingLeft: SPACING.row },
   bar: { paddingHorizontal: SPACING.row },
   footer: { padding: SPACING.row, paddingTop: SPACING.small },
 });

@@ -8,6 +8,7 @@ import {
   createSingleRow,
 } from "../../components";
 import { translate } from "../../i18n";
+import { listNewestMatches } from "../../stats/selection";
 import { getTotalsByPeriod } from "../../stats/totals";
 import { MIN_SAMPLE_SIZE } from "../../stats/winRecord";
 import { CALENDAR_UNITS } from "../../utils/calendar";
@@ -33,8 +34,8 @@ export const createPeriodTabRows = (
     .map(({ range, totals }) => ({ subject: { unit, start: range.start }, totals }))
     .reverse();
   const tableEntries = showsAllPeriods ? entries : entries.slice(0, COLLAPSED_PERIOD_COUNT);
-  const matchCount = matches.selection.reduce((count, slice) => count + slice.rows.length, 0);
-  const hasInsights = matchCount >= MIN_SAMPLE_SIZE;
+  const hasInsights =
+    listNewestMatches(matches.selection, MIN_SAMPLE_SIZE).length === MIN_SAMPLE_SIZE;
 
   return [
     createSingleRow("unit", () => (
