@@ -12,7 +12,7 @@ import { ErrorMessage } from "./ErrorMessage";
 import type { IconComponent } from "./icons";
 import { MIN_TARGET_SIZE, RADIUS, SPACING, useIsLargeText, usePalette } from "./theme";
 
-export interface TextFieldProps extends Omit<TextInputProps, "style"> {
+interface TextFieldProps extends Omit<TextInputProps, "style"> {
   label: string;
   /** Shown inside the field, with `label` as the placeholder. */
   icon?: IconComponent;

@@ -18,7 +18,6 @@ export { default as DownloadIcon } from "lucide-react-native/icons/download";
 export { default as FileSpreadsheetIcon } from "lucide-react-native/icons/file-spreadsheet";
 export { default as FileXIcon } from "lucide-react-native/icons/file-x";
 export { default as HouseIcon } from "lucide-react-native/icons/house";
-export { default as InfoIcon } from "lucide-react-native/icons/info";
 export { default as LibraryIcon } from "lucide-react-native/icons/library";
 export { default as ListIcon } from "lucide-react-native/icons/list";
 export { default as MergeIcon } from "lucide-react-native/icons/merge";

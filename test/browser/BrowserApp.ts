@@ -77,6 +77,11 @@ export class BrowserApp {
     await this.locate(role, name).click();
   }
 
+  async tapInGroup(groupName, name) {
+    this.tapCount++;
+    await this.locate("group", groupName).getByRole("button", { name, exact: true }).click();
+  }
+
   /** Taps a button that closes a sheet, and waits until the sheet is gone. */
   async closeSheet(name, role = "button") {
     await this.tap(name, role);

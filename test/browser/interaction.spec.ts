@@ -1,6 +1,13 @@
 import { expect } from "@playwright/test";
 import { DAY_MS } from "../../utils/calendar";
-import { NO_MATCHES, ROTATION, SAVE_FAILED, logMatch, openStatsTab } from "../scenarios/steps";
+import {
+  NO_MATCHES,
+  ROTATION,
+  SAVE_FAILED,
+  logMatch,
+  openRotation,
+  openStatsTab,
+} from "../scenarios/steps";
 import { buildBackup, createTestId } from "../support/backupBuilder";
 import { BrowserApp } from "./BrowserApp";
 import { test } from "./fixtures";
@@ -25,14 +32,14 @@ test("the second tap of a double tap on Save reaches nothing", async ({ app }) =
   await app.launch(buildBackup({ rotation: ROTATION }));
   await app.tap("Win");
   await app.locate("button", "Save").dblclick();
-  await app.expectControl("Change rotation");
+  await app.expectText("Now playing");
   await app.expectStoredMatches([{}]);
 });
 
 test("a double tap on Close does not reach the player chip behind it", async ({ app }) => {
   await app.launch(buildBackup({ players: ["Aoi", "Ren"], matches: [{}] }));
   await app.tap("Ren", "radio");
-  await app.tap("Change rotation");
+  await openRotation(app);
   await app.locate("button", "Close").dblclick();
   await app.openTab("History");
   await app.expectText(NO_MATCHES);

@@ -60,6 +60,7 @@ draw,New Quay,Paint Rush,,2026-03-14 20:12
 win,New Quay,Paint Rush,250,2026-03-14 20:18`;
 
 const tapKey = (app, key, role = "button") => app.tap(translate(key), role);
+const tapChange = (app, cardKey) => app.tapInGroup(translate(cardKey), translate("common.change"));
 const tapFirst = (app, prefix) =>
   app
     .locate("button", new RegExp(`^${prefix}`))
@@ -82,7 +83,7 @@ export const TOURS = {
       await tapKey(app, `tabs.${tab}`, "tab");
       await inspect(tab);
     }
-    await tapKey(app, "home.changeLoadout");
+    await tapChange(app, "home.loadout");
     await inspect("presets");
     await tapKey(app, "common.back");
     await tapKey(app, "outcome.win");
@@ -96,13 +97,13 @@ export const TOURS = {
 
   "logging screens": async (app, inspect, path) => {
     await app.launch(buildFullBackup(), path);
-    await tapKey(app, "home.changeRotation");
+    await tapChange(app, "home.nowPlaying");
     await inspect("rotation");
     await tapKey(app, "field.stageId", "combobox");
     await inspect("picker");
     await pressEscape(app);
     await tapKey(app, "common.close");
-    await tapKey(app, "home.changeLoadout");
+    await tapChange(app, "home.loadout");
     await inspect("presets");
     await app.tap(translate("presets.editNamed", { name: "Weekend ranked build" }));
     await inspect("preset form");

@@ -1,6 +1,15 @@
 import { DAY_MS } from "../../utils/calendar";
 import { buildBackup, describeMatches } from "../support/backupBuilder";
-import { NO_MATCHES, ROTATION, addItem, logMatch, openCatalogueItem, openStatsTab } from "./steps";
+import {
+  NO_MATCHES,
+  ROTATION,
+  addItem,
+  logMatch,
+  openCatalogueItem,
+  openPresets,
+  openRotation,
+  openStatsTab,
+} from "./steps";
 
 export const acceptanceScenarios = {
   "1. Fresh install": async (app) => {
@@ -28,7 +37,7 @@ export const acceptanceScenarios = {
 
   "3. Rotation prefill": async (app) => {
     await app.launch(buildBackup());
-    await app.tap("Change rotation");
+    await openRotation(app);
     await addItem(app, "Rule", "Zone Control");
     await addItem(app, "Stage", "Harbor Deck");
     await app.tap("Save");
@@ -60,7 +69,7 @@ export const acceptanceScenarios = {
 
   "6. Preset at startup": async (app) => {
     await app.launch(buildBackup({ rotation: ROTATION }));
-    await app.tap("Change loadout");
+    await openPresets(app);
     await app.tap("Add preset");
     await app.type("Name", "Main");
     await addItem(app, "Weapon", "Roller X");

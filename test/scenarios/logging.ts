@@ -1,11 +1,11 @@
 import { DAY_MS, MINUTE_MS } from "../../utils/calendar";
 import { buildBackup, describeMatches } from "../support/backupBuilder";
-import { ROTATION, SAVE_FAILED, addItem, logMatch, pickItem } from "./steps";
+import { ROTATION, SAVE_FAILED, addItem, logMatch, openRotation, pickItem } from "./steps";
 
 export const loggingScenarios = {
   "a second stage gets its own pair of buttons": async (app) => {
     await app.launch(buildBackup({ rotation: ROTATION }));
-    await app.tap("Change rotation");
+    await openRotation(app);
     await addItem(app, "Second stage", "Kelp Market");
     await app.tap("Save");
     await logMatch(app, "Win, Kelp Market");
@@ -18,7 +18,7 @@ export const loggingScenarios = {
 
   "a rotation cannot have the same stage twice": async (app) => {
     await app.launch(buildBackup({ rotation: ROTATION }));
-    await app.tap("Change rotation");
+    await openRotation(app);
     await pickItem(app, "Second stage", "Harbor Deck");
     await app.expectText("Choose two different stages");
     await app.expectEnabled("Save", false);

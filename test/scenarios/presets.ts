@@ -1,5 +1,5 @@
 import { buildBackup } from "../support/backupBuilder";
-import { ROTATION, addItem } from "./steps";
+import { ROTATION, addItem, openPresets } from "./steps";
 
 const PRESETS = [
   { name: "Main", weapon: "Roller X" },
@@ -9,7 +9,7 @@ const PRESETS = [
 export const presetScenarios = {
   "Set active returns to Home with that loadout": async (app) => {
     await app.launch(buildBackup({ presets: PRESETS }));
-    await app.tap("Change loadout");
+    await openPresets(app);
     await app.tap("Set active");
     await app.expectControl("Win");
     await app.expectText("Longshot");
@@ -17,7 +17,7 @@ export const presetScenarios = {
 
   "deleting the active preset leaves No preset": async (app) => {
     await app.launch(buildBackup({ presets: PRESETS }));
-    await app.tap("Change loadout");
+    await openPresets(app);
     await app.tap("Edit Main");
     await app.tap("Delete");
     await app.closeSheet("Delete");
@@ -27,7 +27,7 @@ export const presetScenarios = {
 
   "editing a preset leaves past matches unchanged": async (app) => {
     await app.launch(buildBackup({ presets: PRESETS, matches: [{ weapon: "Roller X" }] }));
-    await app.tap("Change loadout");
+    await openPresets(app);
     await app.tap("Edit Main");
     await addItem(app, "Weapon", "Brush");
     await app.tap("Save");
@@ -42,7 +42,7 @@ export const presetScenarios = {
     await addItem(app, "Weapon", "Anniversary Custom Longshot");
     await app.tap("Keep as my active preset", "checkbox");
     await app.tap("Save");
-    await app.tap("Change loadout");
+    await openPresets(app);
     await app.expectText("Anniversary Custom…");
     await app.tap("Back");
     await app.tap("Win");

@@ -40,3 +40,7 @@ export const openCsvPreview = async (app, text) => {
   await app.tap("Add matches from CSV");
   await app.chooseFile("Choose a file", text);
 };
+
+export const openRotation = (app) => app.tapInGroup("Now playing", "Change");
+
+export const openPresets = (app) => app.tapInGroup("Loadout", "Change");

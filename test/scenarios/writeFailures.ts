@@ -6,6 +6,8 @@ import {
   SAVE_FAILED,
   openCatalogueItem,
   openCsvPreview,
+  openPresets,
+  openRotation,
   pickItem,
 } from "./steps";
 
@@ -53,7 +55,7 @@ const ACTIONS = {
     expected: { matches: [] },
   },
   Rotation: {
-    steps: [(app) => app.tap("Change rotation"), (app) => pickItem(app, "Second stage", "Pier 9")],
+    steps: [openRotation, (app) => pickItem(app, "Second stage", "Pier 9")],
     getExpected: ({ stages }) => ({ currentSetups: [{ secondStageId: stages[1].id }] }),
   },
   "Add new in a picker": {
@@ -70,16 +72,16 @@ const ACTIONS = {
     getExpected: ({ players }) => ({ appState: { activePlayerId: players[1].id } }),
   },
   "adding a preset": {
-    steps: [(app) => tapAll(app, "Change loadout", "Add preset"), typeName],
+    steps: [openPresets, (app) => tapAll(app, "Add preset"), typeName],
     expected: { presets: [{}, {}, { name: "New name" }] },
   },
   "activating a preset": {
-    steps: [(app) => app.tap("Change loadout")],
+    steps: [openPresets],
     button: "Set active",
     getExpected: ({ presets }) => ({ players: [{ activePresetId: presets[1].id }, {}] }),
   },
   "deleting a preset": {
-    steps: [(app) => tapAll(app, "Change loadout", "Edit Spare", "Delete")],
+    steps: [openPresets, (app) => tapAll(app, "Edit Spare", "Delete")],
     button: "Delete",
     expected: { presets: [{ name: "Main" }] },
   },

@@ -66,6 +66,13 @@ export class NativeApp {
     );
   }
 
+  async tapInGroup(groupName, name) {
+    await this.fire(
+      within(await screen.findByLabelText(groupName)).getByRole("button", { name }),
+      "press",
+    );
+  }
+
   closeSheet(name, role = "button") {
     return this.tap(name, role);
   }

@@ -19,7 +19,7 @@ export const LoadoutCard = ({ catalogue, preset }: LoadoutCardProps) => {
     <SetupCard
       caption={translate("home.loadout")}
       title={title ?? translate("home.noPreset")}
-      changeLabel={translate("home.changeLoadout")}
+      changeHint={translate("home.changeLoadout")}
       onChange={() => router.navigate("/presets")}
     >
       {gearNames.length > 0 && (

@@ -52,7 +52,7 @@ export const NowPlayingCard = ({ catalogue, ruleId, stages, records }: NowPlayin
       caption={translate("home.nowPlaying")}
       title={rule ? formatItemName(rule) : translate("home.noRule")}
       dotColor={getRuleColor(catalogue, ruleId)}
-      changeLabel={translate("home.changeRotation")}
+      changeHint={translate("home.changeRotation")}
       onChange={() => router.navigate("/rotation")}
     >
       {stages.length === 0 ? (

@@ -7,7 +7,7 @@ interface SetupCardProps {
   caption: string;
   title: string;
   dotColor?: string;
-  changeLabel: string;
+  changeHint: string;
   onChange: () => void;
   children?: ReactNode;
 }
@@ -17,13 +17,13 @@ export const SetupCard = ({
   caption,
   title,
   dotColor,
-  changeLabel,
+  changeHint,
   onChange,
   children,
 }: SetupCardProps) => {
   const isLargeText = useIsLargeText();
   return (
-    <Card style={styles.card}>
+    <Card role="group" aria-label={caption} style={styles.card}>
       <View style={!isLargeText && layout.row}>
         <View style={!isLargeText && layout.fill}>
           <AppText role="heading" variant="caption" tone="secondary">
@@ -39,7 +39,7 @@ export const SetupCard = ({
         <Button
           variant="plain"
           label={translate("common.change")}
-          aria-label={changeLabel}
+          accessibilityHint={changeHint}
           onPress={onChange}
           style={styles.change}
         />
