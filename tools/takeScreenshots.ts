@@ -20,7 +20,7 @@ runWithPreview(async (browser, baseURL) => {
       timezoneId: "UTC",
     });
     await page.clock.install({ time: "2026-11-21T21:30Z" });
-    await page.goto("/?sample=600");
+    await page.goto("/?sample=600&seed=2");
     await page.getByRole("tab", { name: screenshot.tab }).click();
     if ("segment" in screenshot)
       await page.getByRole("button", { name: screenshot.segment }).click();

@@ -13,6 +13,8 @@ export interface CsvRow {
 }
 
 const WINDOW_LENGTH = 64 * 1024;
+// Only an unclosed quote makes a real row this long.
+const MAX_ROW_LENGTH = 16 * WINDOW_LENGTH;
 
 export const isBlankRow = (row: CsvRow): boolean => row.cells.every((cell) => cell === "");
 
@@ -66,6 +68,7 @@ export const processRows = async (
     start += cutRow.offset;
     line = cutRow.line;
     windowLength = rows.length === 0 ? 2 * windowLength : WINDOW_LENGTH;
+    if (windowLength > MAX_ROW_LENGTH) return { code: "unbalancedQuote", line };
     await yieldIfDue(start / text.length);
   }
 };
