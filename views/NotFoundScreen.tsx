@@ -1,8 +1,8 @@
 import { router } from "expo-router";
 import { Button, EmptyState, ScrollBody, SearchIcon } from "../components";
 import { translate } from "../i18n";
-import { Screen } from "./shared/Screen";
-import { useDatabase } from "./shared/storeHooks";
+import { Screen } from "./common/Screen";
+import { useDatabase } from "./common/storeHooks";
 
 interface NotFoundScreenProps {
   title?: string;

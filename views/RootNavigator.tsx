@@ -1,7 +1,7 @@
 import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from "expo-router";
 import { useMemo } from "react";
 import { PALETTES, usePalette } from "../components";
-import { useAppSelector } from "./shared/storeHooks";
+import { useAppSelector } from "./common/storeHooks";
 import { SaveFeedback } from "./shell/SaveFeedback";
 
 const PUSHED_ROUTES = ["presets/index", "breakdown", "licences"];

@@ -6,10 +6,10 @@ import { getRotation } from "../models/database";
 import type { Rotation } from "../models/entities";
 import { normalizeRotation } from "../models/rotation";
 import { changes } from "../store/changes";
-import { FormScreen } from "./shared/FormScreen";
-import { ItemField } from "./shared/ItemField";
-import { useActivePlayer, useCommitChange } from "./shared/storeHooks";
-import { useFormRoute } from "./shared/useFormRoute";
+import { FormScreen } from "./common/FormScreen";
+import { ItemField } from "./common/ItemField";
+import { useActivePlayer, useCommitChange } from "./common/storeHooks";
+import { useFormRoute } from "./common/useFormRoute";
 
 const ROTATION_FIELDS: (keyof Rotation)[] = ["ruleId", "stageId", "secondStageId"];
 

@@ -7,7 +7,7 @@ import { createAverage, getTotalsByPeriod } from "../../stats/totals";
 import { getTrend } from "../../stats/trend";
 import { getWilsonInterval, isClearlyHigher } from "../../stats/winRecord";
 import { addDays } from "../../utils/calendar";
-import { formatAverage, formatWilsonRange, formatWinRate } from "../../views/shared/figures";
+import { formatAverage, formatWilsonRange, formatWinRate } from "../../views/common/figures";
 import { describeMatches } from "../support/backupBuilder";
 import { buildDatabase } from "../support/databases";
 

@@ -3,10 +3,10 @@ import { ArchiveRestoreIcon, Button, TextField } from "../../components";
 import { translate } from "../../i18n";
 import { createItem, findItemByName, parseNewItemName } from "../../models/catalogue";
 import { type Change, changes } from "../../store/changes";
-import { FormScreen } from "../shared/FormScreen";
-import { getFieldError } from "../shared/labels";
-import { useCommitChange, useInitialDatabase } from "../shared/storeHooks";
-import { useFormRoute } from "../shared/useFormRoute";
+import { FormScreen } from "../common/FormScreen";
+import { getFieldError } from "../common/labels";
+import { useCommitChange, useInitialDatabase } from "../common/storeHooks";
+import { useFormRoute } from "../common/useFormRoute";
 import { useServices } from "../shell/services";
 import { useTargetField } from "./useTargetField";
 

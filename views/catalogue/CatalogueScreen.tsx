@@ -27,10 +27,10 @@ import {
 } from "../../models/catalogue";
 import type { CatalogueItem } from "../../models/entities";
 import { createUsageCounter } from "../../stats/itemUsage";
-import { Screen } from "../shared/Screen";
-import { createCardRows, createHeadingRow } from "../shared/cardRows";
-import { formatGearSlot, getRuleColor } from "../shared/labels";
-import { useDatabase } from "../shared/storeHooks";
+import { Screen } from "../common/Screen";
+import { createCardRows, createHeadingRow } from "../common/cardRows";
+import { formatGearSlot, getRuleColor } from "../common/labels";
+import { useDatabase } from "../common/storeHooks";
 import { ItemSheet } from "./ItemSheet";
 
 export const CatalogueScreen = () => {

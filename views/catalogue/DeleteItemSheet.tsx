@@ -3,7 +3,7 @@ import { joinList, joinSentences, translate } from "../../i18n";
 import type { CatalogueItem, ReferenceField } from "../../models/entities";
 import { findItemDefaults } from "../../stats/itemUsage";
 import { changes } from "../../store/changes";
-import { useCommitChange, useDatabase } from "../shared/storeHooks";
+import { useCommitChange, useDatabase } from "../common/storeHooks";
 import { ConfirmationSheet } from "../shell/ConfirmationSheet";
 
 interface DeleteItemSheetProps {

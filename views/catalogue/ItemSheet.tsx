@@ -13,8 +13,8 @@ import {
 import { formatMatchCount, translate } from "../../i18n";
 import type { CatalogueItem, ReferenceField } from "../../models/entities";
 import { changes } from "../../store/changes";
-import { PanelTitle } from "../shared/PanelTitle";
-import { useCommitChange } from "../shared/storeHooks";
+import { PanelTitle } from "../common/PanelTitle";
+import { useCommitChange } from "../common/storeHooks";
 import { SaveError } from "../shell/SaveError";
 import { useSaveAction } from "../shell/useSaveAction";
 import { DeleteItemSheet } from "./DeleteItemSheet";

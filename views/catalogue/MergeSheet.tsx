@@ -5,7 +5,7 @@ import { LIST_BY_FIELD } from "../../models/catalogue";
 import type { CatalogueItem, ReferenceField } from "../../models/entities";
 import { createUsageCounter, findItemDefaults } from "../../stats/itemUsage";
 import { changes } from "../../store/changes";
-import { useCommitChange, useInitialDatabase } from "../shared/storeHooks";
+import { useCommitChange, useInitialDatabase } from "../common/storeHooks";
 import { ConfirmationSheet } from "../shell/ConfirmationSheet";
 import { useProgressRunner } from "../shell/ProgressHost";
 

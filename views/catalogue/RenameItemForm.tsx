@@ -5,11 +5,11 @@ import { translate } from "../../i18n";
 import { findItemByName, getSortedFieldItems, parseItemName } from "../../models/catalogue";
 import type { CatalogueItem, ReferenceField } from "../../models/entities";
 import { changes } from "../../store/changes";
-import { FormScreen } from "../shared/FormScreen";
-import { SearchPicker } from "../shared/SearchPicker";
-import { formatItemName, getFieldError } from "../shared/labels";
-import { useCommitChange, useInitialDatabase } from "../shared/storeHooks";
-import { useFormRoute } from "../shared/useFormRoute";
+import { FormScreen } from "../common/FormScreen";
+import { SearchPicker } from "../common/SearchPicker";
+import { formatItemName, getFieldError } from "../common/labels";
+import { useCommitChange, useInitialDatabase } from "../common/storeHooks";
+import { useFormRoute } from "../common/useFormRoute";
 import { MergeSheet } from "./MergeSheet";
 
 export const RenameItemForm = ({ field, item }: { field: ReferenceField; item: CatalogueItem }) => {

@@ -2,7 +2,7 @@ import { useLocalSearchParams } from "expo-router";
 import { findFieldItem } from "../../models/catalogue";
 import { REFERENCE_FIELDS } from "../../models/entities";
 import { NotFoundScreen } from "../NotFoundScreen";
-import { useInitialDatabase } from "../shared/storeHooks";
+import { useInitialDatabase } from "../common/storeHooks";
 import { RenameItemForm } from "./RenameItemForm";
 
 export const RenameItemScreen = () => {

@@ -1,7 +1,7 @@
 import { Button, EmptyState, FileSpreadsheetIcon, ScrollBody } from "../../components";
 import { translate } from "../../i18n";
 import { openCsv } from "../../transfer/csv/openCsv";
-import { Screen } from "../shared/Screen";
+import { Screen } from "../common/Screen";
 import { useFileReader } from "../transfer/useFileReader";
 import { CsvPreviewScreen } from "./CsvPreviewScreen";
 

@@ -16,10 +16,10 @@ import { type ImportPlan, applyImportPlan } from "../../transfer/csv/importPlan"
 import type { CsvSource } from "../../transfer/csv/openCsv";
 import { type ProgressListener, scaleProgress } from "../../utils/progress";
 import { createExcerpt } from "../../utils/text";
-import { DiscardSheet } from "../shared/DiscardSheet";
-import { Screen } from "../shared/Screen";
-import { useCommitChange } from "../shared/storeHooks";
-import { useFormRoute } from "../shared/useFormRoute";
+import { DiscardSheet } from "../common/DiscardSheet";
+import { Screen } from "../common/Screen";
+import { useCommitChange } from "../common/storeHooks";
+import { useFormRoute } from "../common/useFormRoute";
 import { AlertSheet } from "../shell/AlertSheet";
 import { useProgressRunner } from "../shell/ProgressHost";
 import { SaveError } from "../shell/SaveError";

@@ -2,8 +2,8 @@ import { useMemo, useState } from "react";
 import { ErrorMessage, RowGroup, SelectRow } from "../../components";
 import { formatDate, translate } from "../../i18n";
 import { createExcerpt } from "../../utils/text";
-import { ChipGroup } from "../shared/ChipGroup";
-import { DaySheet } from "../shared/DaySheet";
+import { ChipGroup } from "../common/ChipGroup";
+import { DaySheet } from "../common/DaySheet";
 import { describeCsvQuestion, describeFileError } from "../transfer/fileMessages";
 import type { CsvPreview } from "./useCsvPreview";
 

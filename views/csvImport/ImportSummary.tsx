@@ -7,9 +7,9 @@ import { type ImportPlan, addPlannedItems } from "../../transfer/csv/importPlan"
 import type { RejectedRow } from "../../transfer/csv/parseRecord";
 import { addDays } from "../../utils/calendar";
 import { groupItems } from "../../utils/collections";
-import { useToday } from "../shared/clock";
-import { formatPlayedTime } from "../shared/labels";
-import { describeMatch, getMatchSummary } from "../shared/matchText";
+import { useToday } from "../common/clock";
+import { formatPlayedTime } from "../common/labels";
+import { describeMatch, getMatchSummary } from "../common/matchText";
 import { describeRejectedRow } from "../transfer/fileMessages";
 
 interface ImportSummaryProps {

@@ -3,7 +3,7 @@ import { AppText, type ListRow, SPACING } from "../../components";
 import { formatLabelled, translate } from "../../i18n";
 import { CATALOGUE_LISTS, type Catalogue, getItemField } from "../../models/catalogue";
 import type { RejectedRow } from "../../transfer/csv/parseRecord";
-import { createCardRows, createHeadingRow } from "../shared/cardRows";
+import { createCardRows, createHeadingRow } from "../common/cardRows";
 import { describeRejectedRow } from "../transfer/fileMessages";
 
 const createSection = <Item,>(

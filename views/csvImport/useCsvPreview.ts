@@ -4,7 +4,7 @@ import type { CsvSource } from "../../transfer/csv/openCsv";
 import { type CsvOptions, type CsvReading, readCsv } from "../../transfer/csv/readCsv";
 import type { ProgressListener } from "../../utils/progress";
 import { normalizeName } from "../../utils/text";
-import { useInitialDatabase } from "../shared/storeHooks";
+import { useInitialDatabase } from "../common/storeHooks";
 import { useServices } from "../shell/services";
 import { useTaskResult } from "./useTaskResult";
 

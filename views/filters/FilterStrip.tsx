@@ -4,7 +4,7 @@ import { Chip, SPACING } from "../../components";
 import { formatLabelled, joinList, translate } from "../../i18n";
 import { CATALOGUE_LISTS, type CatalogueList } from "../../models/catalogue";
 import type { MatchFilter } from "../../stats/filter";
-import { useDatabase } from "../shared/storeHooks";
+import { useDatabase } from "../common/storeHooks";
 import { ItemFilterSheet } from "./ItemFilterSheet";
 import { PeriodSheet } from "./PeriodSheet";
 import { formatPeriod, listItemNames } from "./filterLabels";

@@ -17,10 +17,10 @@ import type { ItemIds } from "../../stats/filter";
 import { rankItems } from "../../stats/ranking";
 import { selectAllMatches } from "../../stats/selection";
 import { toggleItem } from "../../utils/collections";
-import { PanelTitle } from "../shared/PanelTitle";
-import { createCardRows } from "../shared/cardRows";
-import { formatGearSlot, formatItemName, getRuleColor } from "../shared/labels";
-import { useActivePlayer } from "../shared/storeHooks";
+import { PanelTitle } from "../common/PanelTitle";
+import { createCardRows } from "../common/cardRows";
+import { formatGearSlot, formatItemName, getRuleColor } from "../common/labels";
+import { useActivePlayer } from "../common/storeHooks";
 
 interface ItemFilterSheetProps {
   list: CatalogueList;

@@ -1,7 +1,7 @@
 import { useMemo } from "react";
 import { type MatchFilter, applyFilter } from "../../stats/filter";
-import { useToday } from "../shared/clock";
-import { useActivePlayer } from "../shared/storeHooks";
+import { useToday } from "../common/clock";
+import { useActivePlayer } from "../common/storeHooks";
 
 /** The active player's matches that pass `filter`. */
 export const useFilteredMatches = (filter: MatchFilter) => {

@@ -2,7 +2,7 @@ import { AppText, SectionHeading, layout } from "../../components";
 import { formatDate, translate } from "../../i18n";
 import type { MatchDay } from "../../stats/matchDays";
 import { addDays } from "../../utils/calendar";
-import { formatShortRecord } from "../shared/figures";
+import { formatShortRecord } from "../common/figures";
 
 const formatDay = (dayStart: number, today: number) => {
   if (dayStart === today) return translate("common.today");

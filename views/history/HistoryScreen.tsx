@@ -19,12 +19,12 @@ import { EMPTY_FILTER, type MatchFilter, isFilterActive } from "../../stats/filt
 import { getWinRecord } from "../../stats/winRecord";
 import { browsingChanged } from "../../store/browsingSlice";
 import { writeCsv } from "../../transfer/csv/writeCsv";
+import { NoMatches } from "../common/NoMatches";
+import { Screen } from "../common/Screen";
+import { formatShortRecord, formatWinRate } from "../common/figures";
+import { useAppDispatch, useFocusedSelector } from "../common/storeHooks";
 import { FilterStrip } from "../filters/FilterStrip";
 import { useFilteredMatches } from "../filters/useFilteredMatches";
-import { NoMatches } from "../shared/NoMatches";
-import { Screen } from "../shared/Screen";
-import { formatShortRecord, formatWinRate } from "../shared/figures";
-import { useAppDispatch, useFocusedSelector } from "../shared/storeHooks";
 import { useFileExport } from "../transfer/useFileExport";
 import { MatchList } from "./MatchList";
 

@@ -5,9 +5,9 @@ import type { Catalogue } from "../../models/catalogue";
 import type { Match } from "../../models/entities";
 import { listMatchDays } from "../../stats/matchDays";
 import type { MatchSelection } from "../../stats/selection";
+import { MatchRow } from "../common/MatchRow";
+import { createCardRows } from "../common/cardRows";
 import { DeleteMatchSheet } from "../match/DeleteMatchSheet";
-import { MatchRow } from "../shared/MatchRow";
-import { createCardRows } from "../shared/cardRows";
 import { DayHeading } from "./DayHeading";
 
 interface MatchListProps {

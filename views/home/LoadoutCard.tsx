@@ -3,7 +3,7 @@ import { AppText } from "../../components";
 import { joinDetails, translate } from "../../i18n";
 import type { Catalogue } from "../../models/catalogue";
 import type { Preset } from "../../models/entities";
-import { listLoadoutNames } from "../shared/labels";
+import { listLoadoutNames } from "../common/labels";
 import { SetupCard } from "./SetupCard";
 
 interface LoadoutCardProps {

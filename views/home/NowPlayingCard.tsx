@@ -14,9 +14,9 @@ import type { CatalogueItem } from "../../models/entities";
 import { EMPTY_FILTER } from "../../stats/filter";
 import type { WinRecord } from "../../stats/winRecord";
 import { browsingChanged } from "../../store/browsingSlice";
-import { describeRecord, formatShortRecord, formatWinRate } from "../shared/figures";
-import { formatItemName, getRuleColor } from "../shared/labels";
-import { useAppDispatch } from "../shared/storeHooks";
+import { describeRecord, formatShortRecord, formatWinRate } from "../common/figures";
+import { formatItemName, getRuleColor } from "../common/labels";
+import { useAppDispatch } from "../common/storeHooks";
 import { SetupCard } from "./SetupCard";
 
 interface NowPlayingCardProps {

@@ -6,7 +6,7 @@ import type { Match } from "../../models/entities";
 import type { getHomeSummary } from "../../stats/homeSummary";
 import type { CurrentSession } from "../../stats/sequence";
 import { getDayStart } from "../../utils/calendar";
-import { MatchRow } from "../shared/MatchRow";
+import { MatchRow } from "../common/MatchRow";
 import { RecordCard } from "./RecordCard";
 
 interface RecentActivityProps {

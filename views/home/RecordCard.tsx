@@ -2,7 +2,7 @@ import { StyleSheet } from "react-native";
 import { AppText, Card, useIsLargeText } from "../../components";
 import { formatLabelled, joinList } from "../../i18n";
 import type { WinRecord } from "../../stats/winRecord";
-import { describeRecord, formatOutcomeCounts, formatWinRate } from "../shared/figures";
+import { describeRecord, formatOutcomeCounts, formatWinRate } from "../common/figures";
 
 interface RecordCardProps {
   title: string;

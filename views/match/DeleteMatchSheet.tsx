@@ -2,9 +2,9 @@ import { TrashIcon } from "../../components";
 import { translate } from "../../i18n";
 import type { Match } from "../../models/entities";
 import { changes } from "../../store/changes";
-import { formatPlayedTime } from "../shared/labels";
-import { getReferenceName } from "../shared/matchText";
-import { useCommitChange, useDatabase } from "../shared/storeHooks";
+import { formatPlayedTime } from "../common/labels";
+import { getReferenceName } from "../common/matchText";
+import { useCommitChange, useDatabase } from "../common/storeHooks";
 import { ConfirmationSheet } from "../shell/ConfirmationSheet";
 
 interface DeleteMatchSheetProps {

@@ -6,11 +6,11 @@ import type { Match } from "../../models/entities";
 import { areDraftsEqual, createEditDraft, parseMatchDraft } from "../../models/matchDraft";
 import { findMatch } from "../../models/matchHistory";
 import { changes } from "../../store/changes";
-import { ChipGroup } from "../shared/ChipGroup";
-import { FormScreen } from "../shared/FormScreen";
-import { useCurrentMinute } from "../shared/clock";
-import { useCommitChange, useDatabase } from "../shared/storeHooks";
-import { useFormRoute } from "../shared/useFormRoute";
+import { ChipGroup } from "../common/ChipGroup";
+import { FormScreen } from "../common/FormScreen";
+import { useCurrentMinute } from "../common/clock";
+import { useCommitChange, useDatabase } from "../common/storeHooks";
+import { useFormRoute } from "../common/useFormRoute";
 import { DeleteMatchSheet } from "./DeleteMatchSheet";
 import { MatchFields, listInvalidFieldLabels } from "./MatchFields";
 

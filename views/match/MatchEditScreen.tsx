@@ -4,7 +4,7 @@ import { translate } from "../../i18n";
 import { getAllPages } from "../../models/database";
 import { findMatch } from "../../models/matchHistory";
 import { NotFoundScreen } from "../NotFoundScreen";
-import { useInitialDatabase } from "../shared/storeHooks";
+import { useInitialDatabase } from "../common/storeHooks";
 import { MatchEditForm } from "./MatchEditForm";
 
 export const MatchEditScreen = () => {

@@ -4,8 +4,8 @@ import { OutcomeButton, RowGroup, layout } from "../../components";
 import { translate } from "../../i18n";
 import { METRICS, OUTCOMES, type ReferenceField } from "../../models/entities";
 import type { MatchDraft, MatchDraftErrors } from "../../models/matchDraft";
-import { ItemField } from "../shared/ItemField";
-import { LoadoutFields } from "../shared/LoadoutFields";
+import { ItemField } from "../common/ItemField";
+import { LoadoutFields } from "../common/LoadoutFields";
 import { MoreSection } from "./MoreSection";
 import { PlayedField } from "./PlayedField";
 

@@ -14,8 +14,8 @@ import { formatLabelled, translate } from "../../i18n";
 import { METRICS, type Metric } from "../../models/entities";
 import type { MatchDraft, MatchDraftErrors } from "../../models/matchDraft";
 import { changes } from "../../store/changes";
-import { describeInputError } from "../shared/labels";
-import { useActivePlayer, useCommitChange } from "../shared/storeHooks";
+import { describeInputError } from "../common/labels";
+import { useActivePlayer, useCommitChange } from "../common/storeHooks";
 import { SaveError } from "../shell/SaveError";
 
 interface MoreSectionProps {

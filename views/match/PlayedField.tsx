@@ -9,10 +9,10 @@ import {
   parsePlayedDraft,
 } from "../../models/playedDraft";
 import { addDays, getDayStart } from "../../utils/calendar";
-import { DateSegments } from "../shared/DateSegments";
-import { DaySheet } from "../shared/DaySheet";
-import { useToday } from "../shared/clock";
-import { describeInputError, formatPlayedTime } from "../shared/labels";
+import { DateSegments } from "../common/DateSegments";
+import { DaySheet } from "../common/DaySheet";
+import { useToday } from "../common/clock";
+import { describeInputError, formatPlayedTime } from "../common/labels";
 
 interface PlayedFieldProps {
   draft: PlayedDraft | null;

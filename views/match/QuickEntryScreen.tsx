@@ -13,10 +13,10 @@ import {
   parseMatchDraft,
 } from "../../models/matchDraft";
 import { logMatch } from "../../store/matchThunks";
-import { FormScreen } from "../shared/FormScreen";
-import { useCurrentMinute } from "../shared/clock";
-import { useActivePlayer, useAppDispatch } from "../shared/storeHooks";
-import { useFormRoute } from "../shared/useFormRoute";
+import { FormScreen } from "../common/FormScreen";
+import { useCurrentMinute } from "../common/clock";
+import { useActivePlayer, useAppDispatch } from "../common/storeHooks";
+import { useFormRoute } from "../common/useFormRoute";
 import { useServices } from "../shell/services";
 import { MatchFields, listInvalidFieldLabels } from "./MatchFields";
 

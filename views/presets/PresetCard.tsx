@@ -15,7 +15,7 @@ import {
 import { joinDetails, translate } from "../../i18n";
 import type { Catalogue } from "../../models/catalogue";
 import type { Preset } from "../../models/entities";
-import { listLoadoutNames } from "../shared/labels";
+import { listLoadoutNames } from "../common/labels";
 
 interface PresetCardProps {
   catalogue: Catalogue;

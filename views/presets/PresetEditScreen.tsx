@@ -8,11 +8,11 @@ import { MAX_TEXT_LENGTHS } from "../../models/limits";
 import { getLoadout } from "../../models/loadout";
 import { parseName } from "../../models/validation";
 import { changes } from "../../store/changes";
-import { FormScreen } from "../shared/FormScreen";
-import { LoadoutFields } from "../shared/LoadoutFields";
-import { getFieldError } from "../shared/labels";
-import { useActivePlayer, useCommitChange } from "../shared/storeHooks";
-import { useFormRoute } from "../shared/useFormRoute";
+import { FormScreen } from "../common/FormScreen";
+import { LoadoutFields } from "../common/LoadoutFields";
+import { getFieldError } from "../common/labels";
+import { useActivePlayer, useCommitChange } from "../common/storeHooks";
+import { useFormRoute } from "../common/useFormRoute";
 import { ConfirmationSheet } from "../shell/ConfirmationSheet";
 import { useServices } from "../shell/services";
 

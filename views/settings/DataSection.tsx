@@ -18,7 +18,7 @@ import { selectAllMatches } from "../../stats/selection";
 import { changes } from "../../store/changes";
 import { writeCsv } from "../../transfer/csv/writeCsv";
 import { writeBackup } from "../../transfer/writeBackup";
-import { useCommitChange, useDatabase } from "../shared/storeHooks";
+import { useCommitChange, useDatabase } from "../common/storeHooks";
 import { ConfirmationSheet } from "../shell/ConfirmationSheet";
 import { useServices } from "../shell/services";
 import { describeContents, useBackupImport } from "../transfer/useBackupImport";

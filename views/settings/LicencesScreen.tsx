@@ -11,8 +11,8 @@ import {
   usePalette,
 } from "../../components";
 import { translate } from "../../i18n";
-import { Screen } from "../shared/Screen";
-import { createCardRows } from "../shared/cardRows";
+import { Screen } from "../common/Screen";
+import { createCardRows } from "../common/cardRows";
 
 export const LicencesScreen = () => {
   const palette = usePalette();

@@ -7,10 +7,10 @@ import { PLAYER_SLOTS } from "../../models/entities";
 import { countMatches } from "../../models/matchHistory";
 import { createPlayer, parsePlayerName } from "../../models/player";
 import { changes } from "../../store/changes";
-import { FormScreen } from "../shared/FormScreen";
-import { getFieldError } from "../shared/labels";
-import { useCommitChange, useInitialDatabase } from "../shared/storeHooks";
-import { useFormRoute } from "../shared/useFormRoute";
+import { FormScreen } from "../common/FormScreen";
+import { getFieldError } from "../common/labels";
+import { useCommitChange, useInitialDatabase } from "../common/storeHooks";
+import { useFormRoute } from "../common/useFormRoute";
 import { ConfirmationSheet } from "../shell/ConfirmationSheet";
 import { useServices } from "../shell/services";
 

@@ -12,7 +12,7 @@ import { formatMatchCount, joinDetails, translate } from "../../i18n";
 import { getHistory } from "../../models/database";
 import { PLAYER_SLOTS, type PlayerSlot } from "../../models/entities";
 import { countMatches } from "../../models/matchHistory";
-import { useDatabase } from "../shared/storeHooks";
+import { useDatabase } from "../common/storeHooks";
 
 export const PlayersSection = () => {
   const palette = usePalette();

@@ -1,6 +1,6 @@
 import { ScrollBody } from "../../components";
 import { translate } from "../../i18n";
-import { Screen } from "../shared/Screen";
+import { Screen } from "../common/Screen";
 import { AboutSection } from "./AboutSection";
 import { DataSection } from "./DataSection";
 import { PlayersSection } from "./PlayersSection";

@@ -2,7 +2,7 @@ import { useEffect, useLayoutEffect } from "react";
 import { useAnnouncement } from "../../components";
 import { translate } from "../../i18n";
 import { UNDO_TIMEOUT_MS, type UndoableMatch, undoDismissed } from "../../store/undoSlice";
-import { useAppDispatch, useAppSelector } from "../shared/storeHooks";
+import { useAppDispatch, useAppSelector } from "../common/storeHooks";
 import { useInputBlock } from "./DoubleTapGuard";
 
 const MatchFeedback = ({ id, status, savedAt }: UndoableMatch) => {

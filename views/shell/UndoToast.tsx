@@ -19,7 +19,7 @@ import {
 import { translate } from "../../i18n";
 import { undoLoggedMatch } from "../../store/matchThunks";
 import { undoDismissed } from "../../store/undoSlice";
-import { useAppDispatch, useAppSelector } from "../shared/storeHooks";
+import { useAppDispatch, useAppSelector } from "../common/storeHooks";
 import { SaveError } from "./SaveError";
 
 const SAVED_ANIMATION = {

@@ -2,7 +2,7 @@ import { StyleSheet, View } from "react-native";
 import { AppText, SPACING, layout } from "../../components";
 import { translate } from "../../i18n";
 import { TABLE_METRICS, type Totals, getTableAverage } from "../../stats/totals";
-import { formatAverage } from "../shared/figures";
+import { formatAverage } from "../common/figures";
 
 /** "Splats avg 7.0 (n=2)", for each of splats and deaths that any match records. */
 export const listAverages = (totals: Totals): string[] =>

@@ -1,7 +1,7 @@
 import { ActionRow, RowGroup, TrendingDownIcon, TrendingUpIcon } from "../../components";
 import { formatLabelled, formatMatchCount, joinDetails, translate } from "../../i18n";
+import { formatWinRate } from "../common/figures";
 import type { FilteredMatches } from "../filters/useFilteredMatches";
-import { formatWinRate } from "../shared/figures";
 import { formatLikelyRange } from "./RecordBar";
 import { type TableEntry, describeSubject, openBreakdown } from "./subjects";
 

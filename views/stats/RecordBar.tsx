@@ -1,7 +1,7 @@
 import { WinRateBar } from "../../components";
 import { formatLabelled, joinList, translate } from "../../i18n";
 import { MIN_SAMPLE_SIZE, type WinRecord, getWilsonInterval } from "../../stats/winRecord";
-import { describeRecord, formatWilsonRange, formatWinRate } from "../shared/figures";
+import { describeRecord, formatWilsonRange, formatWinRate } from "../common/figures";
 
 export const formatLikelyRange = (record: WinRecord) =>
   translate("stats.likelyRange", { range: formatWilsonRange(record) });

@@ -5,9 +5,9 @@ import type { CatalogueItem } from "../../models/entities";
 import { type ItemTotals, rankItems } from "../../stats/ranking";
 import { getStageRuleGrid } from "../../stats/stageRuleGrid";
 import { type WinRecord, createWinRecord, getLossCount } from "../../stats/winRecord";
+import { describeRecord, formatWinRate } from "../common/figures";
+import { getRuleColor } from "../common/labels";
 import type { FilteredMatches } from "../filters/useFilteredMatches";
-import { describeRecord, formatWinRate } from "../shared/figures";
-import { getRuleColor } from "../shared/labels";
 import { StatsCard } from "./StatsCard";
 
 interface StageRuleCardProps {

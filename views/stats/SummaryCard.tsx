@@ -2,7 +2,7 @@ import { StyleSheet, View } from "react-native";
 import { AppText, Card, SPACING, layout } from "../../components";
 import { formatMatchCount, joinList } from "../../i18n";
 import type { WinRecord } from "../../stats/winRecord";
-import { describeRecord, formatOutcomeCounts, formatWinRate } from "../shared/figures";
+import { describeRecord, formatOutcomeCounts, formatWinRate } from "../common/figures";
 
 interface SummaryCardProps {
   record: WinRecord;

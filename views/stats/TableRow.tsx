@@ -2,8 +2,8 @@ import { StyleSheet, View } from "react-native";
 import { AppText, Dot, SPACING, TableColumns, Touchable, layout } from "../../components";
 import { formatLabelled, joinDetails, joinList, translate } from "../../i18n";
 import { getLossCount } from "../../stats/winRecord";
+import { describeRecord, formatWinRate } from "../common/figures";
 import type { FilteredMatches } from "../filters/useFilteredMatches";
-import { describeRecord, formatWinRate } from "../shared/figures";
 import { Averages, listAverages } from "./Averages";
 import { type TableEntry, describeSubject, openBreakdown } from "./subjects";
 

@@ -6,13 +6,13 @@ import { getPeriodRange } from "../../stats/period";
 import { type PeriodTotals, getTableAverage } from "../../stats/totals";
 import { MAX_CHART_DAYS, TREND_MEASURES, type TrendMeasure, getTrend } from "../../stats/trend";
 import { type CalendarUnit, DAY_MS } from "../../utils/calendar";
-import type { FilteredMatches } from "../filters/useFilteredMatches";
 import {
   formatAverage,
   formatPercentage,
   formatShortRecord,
   formatWinRate,
-} from "../shared/figures";
+} from "../common/figures";
+import type { FilteredMatches } from "../filters/useFilteredMatches";
 import { describeSubject } from "./subjects";
 
 interface TrendCardProps {

@@ -8,8 +8,8 @@ import type { Totals } from "../../stats/totals";
 import { CALENDAR_UNITS, getCalendarRange } from "../../utils/calendar";
 import { createRecord } from "../../utils/collections";
 import { parseJson } from "../../utils/text";
+import { formatGearSlot, getRuleColor } from "../common/labels";
 import type { FilteredMatches } from "../filters/useFilteredMatches";
-import { formatGearSlot, getRuleColor } from "../shared/labels";
 
 const itemIdSchema = z.string().nullable();
 const timeSchema = z.number().refine((time) => !Number.isNaN(new Date(time).getTime()));

@@ -3,8 +3,8 @@ import { AppText, type ListRow, SPACING, TableColumns, createSingleRow } from ".
 import { translate } from "../../i18n";
 import type { CatalogueList } from "../../models/catalogue";
 import type { ItemTotals, Ranking } from "../../stats/ranking";
+import { createCardRows, createHeadingRow } from "../common/cardRows";
 import type { FilteredMatches } from "../filters/useFilteredMatches";
-import { createCardRows, createHeadingRow } from "../shared/cardRows";
 import { TableRow, listColumnHeadings } from "./TableRow";
 import { type TableEntry, getSubjectKey } from "./subjects";
 
