@@ -6,6 +6,10 @@ import type { TranslationArguments, TranslationKey, Translations } from "./types
 const TRANSLATIONS: Record<string, Translations> = { en, ja };
 
 const i18n = new I18n(TRANSLATIONS);
+// The default replaces placeholders one by one, and so also those inside a name it has inserted.
+i18n.interpolate = (_i18n, message, values) =>
+  message.replace(/%\{(\w+)\}/g, (_placeholder, name: string) => String(values[name]));
+
 let languageTag = "en";
 
 /** Uses the first of the device's `locales` that has a translation, or English. */

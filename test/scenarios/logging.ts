@@ -40,6 +40,17 @@ export const loggingScenarios = {
     await app.expectStoredMatches([]);
   },
 
+  "the error of a failed hold is gone after the next save": async (app) => {
+    await app.launch(buildBackup({ rotation: ROTATION }));
+    await app.setWritesFailing(true);
+    await app.hold("Win");
+    await app.expectText(SAVE_FAILED);
+    await app.setWritesFailing(false);
+    await logMatch(app, "Win");
+    await app.expectText("Saved");
+    await app.expectNoText(SAVE_FAILED);
+  },
+
   "Undo after two saves deletes only the second": async (app) => {
     await app.launch(buildBackup({ rotation: ROTATION }));
     await logMatch(app, "Win");

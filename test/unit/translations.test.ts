@@ -40,3 +40,8 @@ test("times follow a change of the device's time zone", () => {
   globalThis.setTimeZone("America/Chicago");
   expect(formatDate(Date.UTC(2026, 6, 1), "time")).toBe("19:00");
 });
+
+test.each(["%{value}", "$&", "_#$#_"])("a name such as %s is inserted as typed", (name) => {
+  selectLocale([createLocale("en-US")]);
+  expect(translate("common.labelled", { label: name, value: 1 })).toBe(`${name}: 1`);
+});

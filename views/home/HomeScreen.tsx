@@ -22,20 +22,22 @@ import { OutcomePair } from "./OutcomePair";
 import { PlayerSwitcher } from "./PlayerSwitcher";
 import { RecentActivity } from "./RecentActivity";
 
-const openQuickEntry = (outcome: Outcome, stageId: string | undefined) =>
-  router.navigate({ pathname: "/match/new", params: { outcome, ...(stageId && { stageId }) } });
-
 export const HomeScreen = () => {
   const { createId } = useServices();
   const { database, player, history } = useActivePlayer();
   const dispatch = useAppDispatch();
   const commitChange = useCommitChange();
-  const { runSave, hasFailed } = useSaveAction();
+  const { runSave, hasFailed, clearFailure } = useSaveAction();
   const isLargeText = useIsLargeText();
   const now = useCurrentMinute();
   const rotation = useMemo(() => getRotation(database, player.id), [database, player]);
   const stages = getRotationStageIds(rotation).flatMap((id) => findItem(database.stages, id) ?? []);
   const summary = useMemo(() => getHomeSummary(history, rotation, now), [history, rotation, now]);
+
+  const openQuickEntry = (outcome: Outcome, stageId: string | undefined) => {
+    clearFailure();
+    router.navigate({ pathname: "/match/new", params: { outcome, ...(stageId && { stageId }) } });
+  };
 
   const saveWithDefaults = (outcome: Outcome, stageId: string | undefined) => {
     const { values } = parseMatchDraft(createDefaultDraft(database, player, outcome, stageId));

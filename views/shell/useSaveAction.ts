@@ -16,5 +16,5 @@ export const useSaveAction = () => {
     setHasFailed(!isSaved);
     return isSaved;
   };
-  return { runSave, hasFailed };
+  return { runSave, hasFailed, clearFailure: () => setHasFailed(false) };
 };
