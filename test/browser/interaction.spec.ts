@@ -45,6 +45,13 @@ test("a double tap on Close does not reach the player chip behind it", async ({ 
   await app.expectText(NO_MATCHES);
 });
 
+test("a double tap on a match row does not reach the form", async ({ app }) => {
+  await app.launch(buildBackup({ matches: [{}] }), "/history");
+  await app.locate("button", /^Win:/).dblclick();
+  await app.expectText("Match Edit");
+  await expect(app.page.locator("[aria-expanded=true]")).toHaveCount(0);
+});
+
 test("a confirmation takes no tap while it opens", async ({ app, page }) => {
   await app.setClock(Date.now());
   await app.launch(buildBackup({ matches: [{}] }), "/settings");

@@ -20,6 +20,7 @@ import { translate } from "../../i18n";
 import { undoLoggedMatch } from "../../store/matchThunks";
 import { undoDismissed } from "../../store/undoSlice";
 import { useAppDispatch, useAppSelector } from "../common/storeHooks";
+import { useInputBlock } from "./DoubleTapGuard";
 import { SaveError } from "./SaveError";
 
 const SAVED_ANIMATION = {
@@ -36,10 +37,16 @@ export const UndoToast = () => {
   const palette = usePalette();
   const gutter = useGutter();
   const dispatch = useAppDispatch();
+  const blockInput = useInputBlock();
   const isMotionReduced = useReducedMotion();
   const isFocused = useIsFocused();
   const undo = useAppSelector((state) => (isFocused ? state.undo : null));
   if (!undo) return null;
+
+  const undoMatch = () => {
+    blockInput();
+    dispatch(undoLoggedMatch());
+  };
 
   const isWin = undo.outcome === "win";
   const hasFailed = undo.status === "failed";
@@ -70,7 +77,7 @@ export const UndoToast = () => {
           </AppText>
         </>
       )}
-      <GestureButton onPress={() => dispatch(undoLoggedMatch())} style={styles.undo}>
+      <GestureButton onPress={undoMatch} style={styles.undo}>
         <AppText
           variant="strong"
           tone="accent"
