@@ -127,6 +127,7 @@ export const en = {
     edit: "Match Edit",
     addPast: "Add a past match",
     owner: "%{name}'s match",
+    rotationStages: "Stages in your rotation",
     saveAndAdd: "Save and add another",
     more: "More",
     specialsShort: "Specials",

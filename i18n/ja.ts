@@ -123,6 +123,7 @@ export const ja: Translations = {
     edit: "試合の編集",
     addPast: "過去の試合を追加",
     owner: "%{name}の試合",
+    rotationStages: "スケジュールのステージ",
     saveAndAdd: "保存して次を追加",
     more: "くわしく",
     specialsShort: "SP",

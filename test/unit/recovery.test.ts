@@ -1,6 +1,7 @@
 import * as fc from "fast-check";
 import { EMPTY_DATABASE, countAllMatches } from "../../models/database";
 import { openStore } from "../../store/openStore";
+import { DOCUMENT_NAMES } from "../../store/persistence/keys";
 import { salvageDatabase } from "../../store/persistence/salvage";
 import { readBackup } from "../../transfer/readBackup";
 import { writeBackup } from "../../transfer/writeBackup";
@@ -15,16 +16,10 @@ import { openTestStore } from "../support/storeHarness";
 
 const MATCH_COUNT = 303;
 const PLACEHOLDERS = { createId: createTestId, getName: (list, ordinal) => `${list} ${ordinal}` };
-const DOCUMENT_KEYS = [
-  "appState",
-  "players",
-  "rules",
-  "stages",
-  "weapons",
-  "gear",
-  "currentSetups",
-  "presets",
-].map((name) => `blotbook:${name}:a`);
+// The seeded data has no preferences, so that document is not stored.
+const DOCUMENT_KEYS = DOCUMENT_NAMES.filter((name) => name !== "preferences").map(
+  (name) => `blotbook:${name}:a`,
+);
 const ALL_KEYS = [
   "blotbook:root",
   ...DOCUMENT_KEYS,

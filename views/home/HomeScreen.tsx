@@ -2,11 +2,10 @@ import { router } from "expo-router";
 import { useMemo } from "react";
 import { AppText, ScrollBody, layout, useIsLargeText } from "../../components";
 import { translate } from "../../i18n";
-import { findItem } from "../../models/catalogue";
 import { findActivePreset, getRotation } from "../../models/database";
 import type { CatalogueItem, Outcome } from "../../models/entities";
 import { createDefaultDraft, createMatch, parseMatchDraft } from "../../models/matchDraft";
-import { getRotationStageIds } from "../../models/rotation";
+import { getRotationStages } from "../../models/rotation";
 import { getHomeSummary } from "../../stats/homeSummary";
 import { changes } from "../../store/changes";
 import { logMatch } from "../../store/matchThunks";
@@ -31,7 +30,7 @@ export const HomeScreen = () => {
   const isLargeText = useIsLargeText();
   const now = useCurrentMinute();
   const rotation = useMemo(() => getRotation(database, player.id), [database, player]);
-  const stages = getRotationStageIds(rotation).flatMap((id) => findItem(database.stages, id) ?? []);
+  const stages = getRotationStages(database, rotation);
   const summary = useMemo(() => getHomeSummary(history, rotation, now), [history, rotation, now]);
 
   const openQuickEntry = (outcome: Outcome, stageId: string | undefined) => {

@@ -8,6 +8,7 @@ import { ItemField } from "../common/ItemField";
 import { LoadoutFields } from "../common/LoadoutFields";
 import { MoreSection } from "./MoreSection";
 import { PlayedField } from "./PlayedField";
+import { RotationStageChips } from "./RotationStageChips";
 
 interface MatchFieldsProps {
   draft: MatchDraft;
@@ -69,6 +70,12 @@ export const MatchFields = ({
             onChange={(id) => setReference("ruleId", id)}
           />
         </RowGroup>
+        {isPastMatch && (
+          <RotationStageChips
+            stageId={draft.references.stageId}
+            onSelect={(id) => setReference("stageId", id)}
+          />
+        )}
         <PlayedField
           draft={draft.played}
           isInitiallyOpen={isPastMatch}

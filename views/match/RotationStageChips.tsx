@@ -1,0 +1,28 @@
+import { translate } from "../../i18n";
+import { getRotation } from "../../models/database";
+import { getRotationStages } from "../../models/rotation";
+import { ChipGroup } from "../common/ChipGroup";
+import { useActivePlayer } from "../common/storeHooks";
+
+interface RotationStageChipsProps {
+  stageId: string | null;
+  onSelect: (stageId: string) => void;
+}
+
+/** One-tap choices for a rotation of two stages, neither of which the form prefills. */
+export const RotationStageChips = ({ stageId, onSelect }: RotationStageChipsProps) => {
+  const { database, player } = useActivePlayer();
+  const stages = getRotationStages(database, getRotation(database, player.id)).filter(
+    (stage) => !stage.archived,
+  );
+  if (stages.length < 2) return null;
+
+  return (
+    <ChipGroup
+      label={translate("match.rotationStages")}
+      options={stages.map((stage) => ({ value: stage.id, label: stage.name }))}
+      selectedValue={stageId ?? undefined}
+      onSelect={onSelect}
+    />
+  );
+};
