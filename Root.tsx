@@ -1,13 +1,19 @@
 import { ExpoRoot } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 import { setBackgroundColorAsync } from "expo-system-ui";
-import { useEffect } from "react";
+import { memo, useEffect, useState } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider, initialWindowMetrics } from "react-native-safe-area-context";
-import { SheetHost, layout, usePalette } from "./components";
+import {
+  SheetHost,
+  TapGuard,
+  TapGuardArea,
+  TapGuardContext,
+  layout,
+  usePalette,
+} from "./components";
 import type { Services } from "./models/services";
 import { CrashBoundary } from "./views/shell/CrashBoundary";
-import { DoubleTapGuard } from "./views/shell/DoubleTapGuard";
 import { ProgressHost } from "./views/shell/ProgressHost";
 import { StoreLoader } from "./views/shell/StoreLoader";
 import { ServicesContext } from "./views/shell/services";
@@ -15,9 +21,15 @@ import { useLanguageTag } from "./views/shell/useLanguageTag";
 
 const routes = require.context("./app");
 
+// Each render of `ExpoRoot` rebuilds the routes, which remounts every screen.
+const AppRouter = memo(function AppRouter() {
+  return <ExpoRoot context={routes} />;
+});
+
 export const Root = ({ services }: { services: Services }) => {
   const palette = usePalette();
   const languageTag = useLanguageTag();
+  const [tapGuard] = useState(() => new TapGuard());
   useEffect(() => {
     setBackgroundColorAsync(palette.page);
   }, [palette]);
@@ -27,17 +39,19 @@ export const Root = ({ services }: { services: Services }) => {
       <GestureHandlerRootView style={[layout.fill, { backgroundColor: palette.page }]}>
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <StatusBar style="auto" />
-          <DoubleTapGuard>
-            <ProgressHost>
-              <CrashBoundary>
-                <SheetHost>
-                  <StoreLoader>
-                    <ExpoRoot key={languageTag} context={routes} />
-                  </StoreLoader>
-                </SheetHost>
-              </CrashBoundary>
-            </ProgressHost>
-          </DoubleTapGuard>
+          <TapGuardContext value={tapGuard}>
+            <TapGuardArea>
+              <ProgressHost>
+                <CrashBoundary>
+                  <SheetHost>
+                    <StoreLoader>
+                      <AppRouter key={languageTag} />
+                    </StoreLoader>
+                  </SheetHost>
+                </CrashBoundary>
+              </ProgressHost>
+            </TapGuardArea>
+          </TapGuardContext>
         </SafeAreaProvider>
       </GestureHandlerRootView>
     </ServicesContext>

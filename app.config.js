@@ -72,5 +72,9 @@ module.exports = {
       },
     ],
     ["./plugins/withDatabaseSizeLimit", { megabytes: 256 }],
+    [
+      "./plugins/withHandledConfigChanges",
+      { changes: ["fontScale", "fontWeightAdjustment", "density"] },
+    ],
   ],
 };

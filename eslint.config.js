@@ -34,6 +34,21 @@ const MISSING_IN_HERMES = [
   })),
 ].map((restriction) => ({ ...restriction, message: "Hermes does not implement this." }));
 
+const UNGUARDED_CONTROLS = ["react-native", "react-native-gesture-handler"].map((name) => ({
+  name,
+  importNames: [
+    "Pressable",
+    "Button",
+    "BaseButton",
+    "RectButton",
+    "BorderlessButton",
+    "TouchableOpacity",
+    "TouchableHighlight",
+    "TouchableWithoutFeedback",
+  ],
+  message: "Use Touchable or GestureButton, which guard against double taps.",
+}));
+
 module.exports = defineConfig([
   { ignores: ["**/dist/", "**/.expo/", "android/", "ios/", "test-results/"] },
   expoConfig,
@@ -50,6 +65,11 @@ module.exports = defineConfig([
       "import/no-restricted-paths": ["error", { zones }],
       "import/no-cycle": ["error", { ignoreExternal: true }],
       "no-restricted-properties": ["error", ...MISSING_IN_HERMES],
+      "no-restricted-imports": ["error", { paths: UNGUARDED_CONTROLS }],
     },
+  },
+  {
+    files: ["components/**/{Touchable,GestureButton}.tsx"],
+    rules: { "no-restricted-imports": "off" },
   },
 ]);

@@ -6,6 +6,7 @@ const port = Number(process.env.PREVIEW_PORT ?? 4173);
 export default defineConfig({
   testDir: "test/browser",
   fullyParallel: true,
+  workers: "100%",
   forbidOnly: Boolean(process.env.CI),
   reporter: "list",
   timeout: 120_000,

@@ -7,9 +7,10 @@ import { MIN_TARGET_SIZE, layout, useIsLargeText, usePalette } from "./theme";
 interface ChipProps extends TouchableProps {
   label: string;
   isOn: boolean;
+  wrapsLabel?: boolean;
 }
 
-export const Chip = ({ label, isOn, role, style, ...props }: ChipProps) => {
+export const Chip = ({ label, isOn, wrapsLabel, role, style, ...props }: ChipProps) => {
   const palette = usePalette();
   const maxWidth = useIsLargeText() ? "100%" : 240;
   return (
@@ -27,7 +28,7 @@ export const Chip = ({ label, isOn, role, style, ...props }: ChipProps) => {
       <AppText
         variant={isOn ? "label" : "detail"}
         tone={isOn ? "accent" : "text"}
-        maxLines={1}
+        maxLines={wrapsLabel ? undefined : 1}
         style={layout.shrink}
       >
         {label}
@@ -42,7 +43,6 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
     gap: 5,
-
     paddingHorizontal: 10,
     borderRadius: MIN_TARGET_SIZE / 2,
   },

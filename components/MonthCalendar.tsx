@@ -1,7 +1,14 @@
 import dayjs from "dayjs";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { addDays, getCalendarRange, getWeekdayIndex } from "../utils/calendar";
+import {
+  DAY_MS,
+  type DayNumber,
+  getCalendarRange,
+  getDayNumber,
+  getDayNumberStart,
+  getWeekdayIndex,
+} from "../utils/calendar";
 import { AppText } from "./AppText";
 import { IconAction } from "./IconAction";
 import { Touchable } from "./Touchable";
@@ -16,10 +23,9 @@ import { LARGE_FONT_SCALE, RADIUS, SPACING, layout, usePalette } from "./theme";
 import { useAnnouncement } from "./useAnnouncement";
 
 export interface MonthCalendarProps {
-  /** Days are given as their local start times. */
-  selectedDays: { first: number; last: number } | undefined;
-  maxDay: number;
-  onSelect: (day: number) => void;
+  selectedDays: { first: DayNumber; last: DayNumber } | undefined;
+  maxDay: DayNumber;
+  onSelect: (day: DayNumber) => void;
   /** From Monday to Sunday. */
   weekdayLabels: string[];
   /** The index in `weekdayLabels` of the first column. */
@@ -29,7 +35,7 @@ export interface MonthCalendarProps {
   formatDay: (time: number) => string;
 }
 
-const MIN_YEAR = 2000;
+const MIN_DAY = Date.UTC(2000, 0) / DAY_MS;
 // Six weeks fit every month, and a constant height keeps the month buttons in place.
 const CELL_COUNT = 6 * 7;
 
@@ -45,8 +51,9 @@ export const MonthCalendar = ({
 }: MonthCalendarProps) => {
   const palette = usePalette();
   const [visibleDay, setVisibleDay] = useState(selectedDays?.last ?? maxDay);
-  const month = getCalendarRange(visibleDay, "month");
-  const minDay = new Date(MIN_YEAR, 0).getTime();
+  const month = getCalendarRange(getDayNumberStart(visibleDay), "month");
+  const firstDay = getDayNumber(month.start);
+  const lastDay = getDayNumber(month.end - 1);
 
   const leadingCellCount = (getWeekdayIndex(month.start) - firstWeekdayIndex + 7) % 7;
   const columnLabels = weekdayLabels.map(
@@ -55,20 +62,20 @@ export const MonthCalendar = ({
   useAnnouncement(formatMonth(month.start));
 
   const renderStep = (icon: IconComponent, label: string, monthCount: number) => {
-    const targetDay = dayjs(month.start).add(monthCount, "month").valueOf();
+    const targetDay = getDayNumber(dayjs(month.start).add(monthCount, "month").valueOf());
     return (
       <IconAction
         icon={icon}
         label={label}
-        disabled={monthCount > 0 ? month.end > maxDay : month.start <= minDay}
-        onPress={() => setVisibleDay(Math.max(Math.min(targetDay, maxDay), minDay))}
+        disabled={monthCount > 0 ? lastDay >= maxDay : firstDay <= MIN_DAY}
+        onPress={() => setVisibleDay(Math.max(Math.min(targetDay, maxDay), MIN_DAY))}
       />
     );
   };
 
   const renderCell = (cellIndex: number) => {
-    const day = addDays(month.start, cellIndex - leadingCellCount);
-    if (day < month.start || day >= month.end) return <View key={cellIndex} style={styles.cell} />;
+    const day = firstDay + cellIndex - leadingCellCount;
+    if (day < firstDay || day > lastDay) return <View key={cellIndex} style={styles.cell} />;
     const isEndpoint = day === selectedDays?.first || day === selectedDays?.last;
     const isSelected =
       selectedDays !== undefined && day >= selectedDays.first && day <= selectedDays.last;
@@ -76,7 +83,7 @@ export const MonthCalendar = ({
       <Touchable
         key={cellIndex}
         role="checkbox"
-        aria-label={formatDay(day)}
+        aria-label={formatDay(getDayNumberStart(day))}
         aria-checked={isSelected}
         disabled={day > maxDay}
         onPress={() => onSelect(day)}
@@ -91,7 +98,7 @@ export const MonthCalendar = ({
           tone={isEndpoint ? "onFill" : "text"}
           maxFontSizeMultiplier={LARGE_FONT_SCALE}
         >
-          {dayjs(day).date()}
+          {day - firstDay + 1}
         </AppText>
       </Touchable>
     );

@@ -12,6 +12,7 @@ import {
 import { usePressedSegment } from "./browserAccessibility";
 import { estimateTextWidth } from "./estimateTextWidth";
 import { LARGE_FONT_SCALE, MIN_TARGET_SIZE, RADIUS, SPACING, usePalette } from "./theme";
+import { useTapGuard } from "./useGuardedPress";
 
 export interface SegmentsProps<Value> {
   values: readonly Value[];
@@ -41,6 +42,7 @@ export const Segments = <Value,>({
 }: SegmentsProps<Value>) => {
   const palette = usePalette();
   const { fontScale } = useWindowDimensions();
+  const guard = useTapGuard();
   const scrollRef = useRef<ScrollView>(null);
   const containerRef = useRef<View>(null);
   const [visibleWidth, setVisibleWidth] = useState(Infinity);
@@ -78,8 +80,10 @@ export const Segments = <Value,>({
           // The library's types omit these. On Android they make the accessible names and hints.
           {...{ testIDS: labels, accessibilityHintSeperator: "/" }}
           selectedIndex={selectedIndex}
-
-          onChange={(event) => onSelect(values[event.nativeEvent.selectedSegmentIndex])}
+          onChange={({ nativeEvent: { selectedSegmentIndex } }) => {
+            guard.shieldLastTouch();
+            onSelect(values[selectedSegmentIndex]);
+          }}
           backgroundColor={palette.card}
           tintColor={palette.raised}
           fontStyle={{ color: palette.secondary, fontSize }}

@@ -11,6 +11,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useInertBackground } from "./SheetHost";
 import { SPACING, layout, useGutter, usePalette } from "./theme";
 import { useDismissRequest } from "./useDismissRequest";
+import { useGuardedLayer, useTapGuard } from "./useGuardedPress";
 
 interface SheetProps {
   label: string;
@@ -23,6 +24,7 @@ interface SheetProps {
 const ANIMATION = { duration: 200 };
 
 const Backdrop = (props: BottomSheetBackdropProps) => {
+  const { shieldLastTouch } = useTapGuard();
   const palette = usePalette();
   return (
     <View aria-hidden style={styles.backdrop}>
@@ -34,6 +36,7 @@ const Backdrop = (props: BottomSheetBackdropProps) => {
         appearsOnIndex={0}
         disappearsOnIndex={-1}
         opacity={1}
+        onPress={shieldLastTouch}
         style={[props.style, { backgroundColor: palette.scrim }]}
       />
     </View>
@@ -52,6 +55,7 @@ export const Sheet = ({ label, contentHeight, onClose, children }: SheetProps) =
   const sideMargin = useGutter() - SPACING.section;
   const modalRef = useRef<BottomSheetModal>(null);
   useInertBackground();
+  useGuardedLayer();
   useDismissRequest(onClose);
   useEffect(() => {
     Keyboard.dismiss();

@@ -25,6 +25,7 @@ export const en = {
     annotated: "%{name} (%{annotation})",
     listSeparator: ", ",
     sentenceSeparator: " ",
+    quoted: "“%{text}”",
   },
   count: {
     matches: { one: "1 match", other: "%{count} matches" },
@@ -75,6 +76,7 @@ export const en = {
     tooLong: "Use at most %{max} characters",
     outOfRange: "Enter a whole number from 0 to %{max}",
     listFull: "A list holds at most %{max} names",
+    duplicatePlayer: "Another player has that name",
   },
   form: {
     discardTitle: "Discard your changes?",
@@ -242,8 +244,8 @@ export const en = {
     added: "%{added} added, %{skipped} skipped",
     noneSkipped: "Every name was new.",
     duplicateName: "Already listed: %{count}.",
-    tooLong: "Too long: %{count}.",
-    listFull: "No room in the list: %{count}.",
+    tooLong: "Over %{max} characters: %{names}.",
+    listFull: "Past the limit of %{max} names in a list: %{count}.",
     empty: "Nothing here yet. Add names as you play, or paste a whole list.",
     archived: "Archived",
     rename: "Rename",
@@ -261,6 +263,7 @@ export const en = {
     mergeTitle: "Merge into “%{name}”?",
     mergeMessage:
       "%{matches}, %{presets} and %{rotations} will move from “%{name}”, for every player, and it will be archived. This can't be undone.",
+    restoreArchived: "Restore the archived names",
   },
   settings: {
     players: "Players",
@@ -308,6 +311,8 @@ export const en = {
     exportFailedTitle: "Couldn't export",
     exportFailedMessage:
       "The file couldn't be made or shared. Free some space and try again. Your data is unchanged.",
+    importedTitle: "Backup imported",
+    importedMessage: "Blotbook now has %{matches} for %{names}.",
   },
   fileError: {
     title: "File not recognised",

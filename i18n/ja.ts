@@ -27,6 +27,7 @@ export const ja: Translations = {
     annotated: "%{name}（%{annotation}）",
     listSeparator: "、",
     sentenceSeparator: "",
+    quoted: "「%{text}」",
   },
   count: {
     matches: "%{count}試合",
@@ -71,6 +72,7 @@ export const ja: Translations = {
     tooLong: "%{max}文字以内で入力してください",
     outOfRange: "0〜%{max}の整数を入力してください",
     listFull: "1つのリストに登録できるのは%{max}件までです",
+    duplicatePlayer: "ほかのプレイヤーと同じ名前です",
   },
   form: {
     discardTitle: "変更を破棄しますか？",
@@ -237,8 +239,8 @@ export const ja: Translations = {
     added: "%{added}件を追加、%{skipped}件をスキップ",
     noneSkipped: "すべて新しい名前でした。",
     duplicateName: "登録済み：%{count}件。",
-    tooLong: "長すぎる名前：%{count}件。",
-    listFull: "上限を超えた名前：%{count}件。",
+    tooLong: "%{max}文字を超える名前：%{names}。",
+    listFull: "上限の%{max}件を超えた名前：%{count}件。",
     empty: "まだ登録がありません。遊びながら追加するか、リストをまとめて貼り付けましょう。",
     archived: "アーカイブ済み",
     rename: "名前を変更",
@@ -256,6 +258,7 @@ export const ja: Translations = {
     mergeTitle: "「%{name}」に統合しますか？",
     mergeMessage:
       "全プレイヤーの%{matches}、%{presets}、%{rotations}を移し、「%{name}」をアーカイブします。この操作は取り消せません。",
+    restoreArchived: "アーカイブ済みの名前を復元する",
   },
   settings: {
     players: "プレイヤー",
@@ -302,6 +305,8 @@ export const ja: Translations = {
     exportFailedTitle: "書き出せませんでした",
     exportFailedMessage:
       "ファイルの作成か共有に失敗しました。空き容量を増やして、もう一度お試しください。データは変わっていません。",
+    importedTitle: "バックアップを読み込みました",
+    importedMessage: "%{names}の%{matches}が入りました。",
   },
   fileError: {
     title: "ファイルを認識できません",

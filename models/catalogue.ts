@@ -1,3 +1,4 @@
+import { groupItems } from "../utils/collections";
 import { memoizeByReference, memoizeByValue } from "../utils/memoize";
 import { type Result, createFailure } from "../utils/result";
 import { compareText, normalizeName, normalizeSearchText } from "../utils/text";
@@ -72,10 +73,16 @@ export const findFieldItem = (catalogue: Catalogue, field: ReferenceField, id: s
 export const getNameKey = memoizeByReference((item: CatalogueItem) => normalizeName(item.name));
 const getSearchKey = memoizeByReference((item: CatalogueItem) => normalizeSearchText(item.name));
 
-export const findItemByName = (catalogue: Catalogue, field: ReferenceField, name: string) => {
+/** The items whose name looks like `name`, unarchived ones first. */
+export const findItemsByName = (catalogue: Catalogue, field: ReferenceField, name: string) => {
   const nameKey = normalizeName(name);
-  return getFieldItems(catalogue, field).find((item) => getNameKey(item) === nameKey);
+  return getFieldItems(catalogue, field)
+    .filter((item) => nameKey !== "" && getNameKey(item) === nameKey)
+    .sort((left, right) => Number(left.archived) - Number(right.archived));
 };
+
+export const findItemByName = (catalogue: Catalogue, field: ReferenceField, name: string) =>
+  findItemsByName(catalogue, field, name).at(0);
 
 export const compareItemNames = (left: CatalogueItem, right: CatalogueItem): number =>
   compareText(getSearchKey(left), getSearchKey(right));
@@ -110,23 +117,31 @@ export const parseNewItemName = (
   return parseItemName(field, text);
 };
 
-/** Splits `text` at line ends and tabs into the names that can be added, and counts the rest. */
+/** Splits `text` at line ends and tabs into the names that can be added, and the rest. */
 export const parseNameList = (catalogue: Catalogue, field: ReferenceField, text: string) => {
-  const nameKeys = new Set(getFieldItems(catalogue, field).map(getNameKey));
+  const itemsByNameKey = groupItems(getFieldItems(catalogue, field), getNameKey);
+  const listedKeys = new Set<string>();
   const names: string[] = [];
-  const skippedCounts = { duplicateName: 0, tooLong: 0, listFull: 0 };
-  for (const entry of text.split(/[\r\n\t]+/).filter((line) => line.trim() !== "")) {
-    const name = parseItemName(field, entry);
+  const archivedItems: CatalogueItem[] = [];
+  const skippedNames: Record<"duplicateName" | "tooLong" | "listFull", string[]> = {
+    duplicateName: [],
+    tooLong: [],
+    listFull: [],
+  };
+  for (const entry of text.split(/[\r\n\t]+/).map((line) => line.trim())) {
     const nameKey = normalizeName(entry);
-    if (!name.ok) skippedCounts.tooLong++;
-    else if (nameKeys.has(nameKey)) skippedCounts.duplicateName++;
-    else if (names.length >= getRemainingCapacity(catalogue, field)) skippedCounts.listFull++;
-    else {
-      nameKeys.add(nameKey);
-      names.push(name.value);
-    }
+    if (nameKey === "") continue;
+    const items = itemsByNameKey.get(nameKey);
+    if (listedKeys.has(nameKey) || items?.some((item) => !item.archived))
+      skippedNames.duplicateName.push(entry);
+    else if (items) archivedItems.push(items[0]);
+    else if (!parseItemName(field, entry).ok) skippedNames.tooLong.push(entry);
+    else if (names.length >= getRemainingCapacity(catalogue, field))
+      skippedNames.listFull.push(entry);
+    else names.push(entry);
+    listedKeys.add(nameKey);
   }
-  return { names, skippedCounts };
+  return { names, archivedItems, skippedNames };
 };
 
 export const hasSelectableItems = (catalogue: Catalogue, field: ReferenceField): boolean =>

@@ -55,6 +55,14 @@ export const countAllMatches = (database: Database): number => countMatches(getA
 export const findPlayer = (documents: Documents, playerId: string | null): Player | undefined =>
   documents.players.find((player) => player.id === playerId);
 
+/** Throws before Player setup. */
+export const getActivePlayer = (documents: Documents): Player => {
+  const { activePlayerId } = documents.appState;
+  const player = findPlayer(documents, activePlayerId);
+  if (!player) throw new Error(`No player has activePlayerId ${activePlayerId}`);
+  return player;
+};
+
 export const getRotation = (documents: Documents, playerId: string): Rotation =>
   documents.currentSetups.find((setup) => setup.playerId === playerId) ?? EMPTY_ROTATION;
 

@@ -1,7 +1,9 @@
 import { createRecord } from "../utils/collections";
-import { CATALOGUE_LISTS, getFieldIds, getNameKey } from "./catalogue";
+import { memoizeByReference } from "../utils/memoize";
+import { foldCaseAndWidth } from "../utils/text";
+import { CATALOGUE_LISTS, getFieldIds } from "./catalogue";
 import { type Documents, findActivePreset, findPlayer } from "./database";
-import { REFERENCE_FIELDS, type References } from "./entities";
+import { type CatalogueItem, REFERENCE_FIELDS, type References } from "./entities";
 
 // The rules between entities. Backups, stored data and every change are held to them.
 
@@ -31,6 +33,11 @@ export const createReferenceChecker = (documents: Documents) => {
   };
 };
 
+// Looser than the rule for new names: format 1 allowed names that differ only in quotes or dashes.
+export const getStoredNameKey = memoizeByReference(
+  (item: CatalogueItem) => `${item.slot}:${foldCaseAndWidth(item.name)}`,
+);
+
 const findDuplicateIndex = (values: unknown[]): number => {
   const seenValues = new Set<unknown>();
   return values.findIndex((value) => {
@@ -56,7 +63,7 @@ const findDuplicateValue = (documents: Documents): IntegrityViolation | undefine
       {
         list,
         field: "name",
-        values: documents[list].map((item) => `${item.slot}:${getNameKey(item)}`),
+        values: documents[list].map(getStoredNameKey),
       },
     ]),
   ];

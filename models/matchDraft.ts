@@ -1,3 +1,4 @@
+import { getDayNumber } from "../utils/calendar";
 import { createRecord } from "../utils/collections";
 import { type Documents, findActivePreset, getRotation } from "./database";
 import {
@@ -16,7 +17,7 @@ import { getLoadout } from "./loadout";
 import {
   type PlayedDraft,
   type PlayedError,
-  advancePlayedTime,
+  createBlankPlayedDraft,
   createPlayedDraft,
   parsePlayedDraft,
 } from "./playedDraft";
@@ -28,8 +29,7 @@ export interface MatchDraft {
   playerId: string;
   outcome: Outcome | null;
   references: References;
-  /** Null means the moment of saving. */
-  played: PlayedDraft | null;
+  played: PlayedDraft;
   metrics: Record<Metric, string>;
   note: string;
 }
@@ -40,7 +40,7 @@ export interface MatchDraftErrors extends Partial<Record<Metric | "note", InputE
 
 const BLANK_DETAILS = { metrics: createRecord(METRICS, () => ""), note: "" };
 
-/** A draft that is prefilled from the rotation and the active preset of `player`. */
+/** A draft from the rotation and active preset of `player`. Without `outcome`, it is a past match. */
 export const createDefaultDraft = (
   documents: Documents,
   player: Player,
@@ -49,14 +49,15 @@ export const createDefaultDraft = (
 ): MatchDraft => {
   const rotation = getRotation(documents, player.id);
   const stageIds = getRotationStageIds(rotation);
-  // With two stages and no `stageId`, a prefill would be a guess.
+  // With two stages, of which `stageId` is neither, a prefill would be a guess.
   const onlyStageId = stageIds.length === 1 ? stageIds[0] : null;
   const references = {
     ruleId: rotation.ruleId,
-    stageId: stageId ?? onlyStageId,
+    stageId: stageIds.find((id) => id === stageId) ?? onlyStageId,
     ...getLoadout(findActivePreset(documents, player)),
   };
-  return { playerId: player.id, outcome, references, played: null, ...BLANK_DETAILS };
+  const played = createBlankPlayedDraft(outcome ? null : getDayNumber(Date.now()));
+  return { playerId: player.id, outcome, references, played, ...BLANK_DETAILS };
 };
 
 export const createEditDraft = (match: Match): MatchDraft => ({
@@ -69,10 +70,10 @@ export const createEditDraft = (match: Match): MatchDraft => ({
 });
 
 /** The draft after "Save and add another". */
-export const createNextDraft = (saved: Match, now = Date.now()): MatchDraft => ({
-  ...createEditDraft(saved),
+export const createNextDraft = (saved: MatchDraft): MatchDraft => ({
+  ...saved,
   outcome: null,
-  played: advancePlayedTime(saved, now),
+  played: createBlankPlayedDraft(saved.played.day),
   ...BLANK_DETAILS,
 });
 

@@ -1,17 +1,18 @@
-import { MINUTE_MS, setTimeOfDay } from "../utils/calendar";
+import { type DayNumber, getDayNumber, getDayNumberStart, setTimeOfDay } from "../utils/calendar";
 import { type Result, createFailure, createSuccess } from "../utils/result";
 import type { Match } from "./entities";
-import { getDateOnlyTimestamp } from "./playedTime";
 import { type InputError, parseOptionalNumber } from "./validation";
 
 export type PlayedTime = Pick<Match, "playedAt" | "dateOnly">;
 
 /** The "Played" field of the match form. Blank `hour` and `minute` mean a date-only match. */
 export interface PlayedDraft {
-  /** Gives the date. It is kept exactly, seconds included, unless the text below changes it. */
-  base: PlayedTime;
+  /** Null means the moment of saving. `hour` and `minute` are then kept, but unused. */
+  day: DayNumber | null;
   hour: string;
   minute: string;
+  /** The stored time of an edited match. It is kept exactly unless the fields above differ. */
+  original?: PlayedTime;
 }
 
 export interface PlayedError {
@@ -19,69 +20,58 @@ export interface PlayedError {
   error: InputError;
 }
 
-const NEXT_MATCH_OFFSET_MS = 5 * MINUTE_MS;
+export const createBlankPlayedDraft = (day: DayNumber | null): PlayedDraft => ({
+  day,
+  hour: "",
+  minute: "",
+});
 
 export const createPlayedDraft = ({ playedAt, dateOnly }: PlayedTime): PlayedDraft => {
   const date = new Date(playedAt);
   return {
-    base: { playedAt, dateOnly },
+    day: getDayNumber(playedAt),
     hour: dateOnly ? "" : String(date.getHours()),
     minute: dateOnly ? "" : String(date.getMinutes()).padStart(2, "0"),
+    original: { playedAt, dateOnly },
   };
 };
 
-/** Moves `draft` to `day` and keeps its time of day. A null `draft` stands for `now`. */
-export const changePlayedDay = (
-  draft: PlayedDraft | null,
-  day: number,
-  now = Date.now(),
-): PlayedDraft => ({
-  ...(draft ?? createPlayedDraft({ playedAt: now, dateOnly: false })),
-  base: { playedAt: day, dateOnly: false },
-});
-
-const resolveTime = (
-  base: PlayedTime,
-  hour: number | null,
-  minute: number | null,
-  now: number,
-): PlayedTime => {
-  if (hour === null || minute === null) {
-    return base.dateOnly
-      ? base
-      : { playedAt: getDateOnlyTimestamp(base.playedAt, now), dateOnly: true };
-  }
-  const date = new Date(base.playedAt);
-  const isUnchanged = !base.dateOnly && date.getHours() === hour && date.getMinutes() === minute;
-  return isUnchanged
-    ? base
-    : { playedAt: setTimeOfDay(base.playedAt, hour, minute), dateOnly: false };
+const getMinuteOfDay = ({ playedAt, dateOnly }: PlayedTime): number | null => {
+  const date = new Date(playedAt);
+  return dateOnly ? null : date.getHours() * 60 + date.getMinutes();
 };
 
-export const parsePlayedDraft = (
-  draft: PlayedDraft | null,
-  now = Date.now(),
-): Result<PlayedTime, PlayedError> => {
-  if (draft === null) return createSuccess({ playedAt: now, dateOnly: false });
+const parseMinuteOfDay = (draft: PlayedDraft): Result<number | null, PlayedError> => {
   const hour = parseOptionalNumber(draft.hour, 23);
   if (!hour.ok) return createFailure({ part: "hour", error: hour.error });
   const minute = parseOptionalNumber(draft.minute, 59);
   if (!minute.ok) return createFailure({ part: "minute", error: minute.error });
-  if ((hour.value === null) !== (minute.value === null)) {
+  if (hour.value === null && minute.value === null) return createSuccess(null);
+  if (hour.value === null || minute.value === null) {
     return createFailure({
       part: hour.value === null ? "hour" : "minute",
       error: { code: "required" },
     });
   }
-  const time = resolveTime(draft.base, hour.value, minute.value, now);
-  if (time.playedAt > now) return createFailure({ part: "whole", error: { code: "futureTime" } });
-  return createSuccess(time);
+  return createSuccess(hour.value * 60 + minute.value);
 };
 
-/** The draft for the match that follows one played at `previous`. */
-export const advancePlayedTime = (previous: PlayedTime, now: number): PlayedDraft =>
-  createPlayedDraft(
-    previous.dateOnly
-      ? previous
-      : { playedAt: Math.min(previous.playedAt + NEXT_MATCH_OFFSET_MS, now), dateOnly: false },
-  );
+export const parsePlayedDraft = (
+  draft: PlayedDraft,
+  now = Date.now(),
+): Result<PlayedTime, PlayedError> => {
+  const { day, original } = draft;
+  if (day === null) return createSuccess({ playedAt: now, dateOnly: false });
+  const minuteOfDay = parseMinuteOfDay(draft);
+  if (!minuteOfDay.ok) return minuteOfDay;
+  if (
+    original &&
+    getDayNumber(original.playedAt) === day &&
+    getMinuteOfDay(original) === minuteOfDay.value
+  ) {
+    return createSuccess(original);
+  }
+  const playedAt = setTimeOfDay(getDayNumberStart(day), 0, minuteOfDay.value ?? 0);
+  if (playedAt > now) return createFailure({ part: "whole", error: { code: "futureTime" } });
+  return createSuccess({ playedAt, dateOnly: minuteOfDay.value === null });
+};

@@ -1,8 +1,14 @@
+import { type Result, createFailure } from "../utils/result";
+import { normalizeName } from "../utils/text";
 import type { Player, PlayerSlot } from "./entities";
 import { MAX_TEXT_LENGTHS } from "./limits";
-import { parseName } from "./validation";
+import { type InputError, parseName } from "./validation";
 
-export const parsePlayerName = (text: string) => parseName(text, MAX_TEXT_LENGTHS.player);
+export const parsePlayerName = (text: string, otherNames: string[]): Result<string, InputError> => {
+  const name = parseName(text, MAX_TEXT_LENGTHS.player);
+  const isDuplicate = name.ok && otherNames.map(normalizeName).includes(normalizeName(text));
+  return isDuplicate ? createFailure({ code: "duplicatePlayer" }) : name;
+};
 
 export const createPlayer = (id: string, slot: PlayerSlot, name: string): Player => ({
   id,

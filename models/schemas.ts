@@ -2,7 +2,7 @@ import { z } from "zod";
 import { createRecord } from "../utils/collections";
 import { GEAR_SLOTS, LOADOUT_FIELDS, PLAYER_SLOTS } from "./entities";
 import { MAX_ITEMS_PER_LIST, MAX_TEXT_LENGTHS } from "./limits";
-import { isValidId, parseName } from "./validation";
+import { isValidId, parseText } from "./validation";
 
 export const idSchema = z.custom<string>(isValidId);
 const optionalIdSchema = idSchema.nullable().default(null);
@@ -12,7 +12,7 @@ const createNameSchema = (maxLength: number) =>
   z
     .string()
     .trim()
-    .refine((name) => parseName(name, maxLength).ok);
+    .refine((name) => parseText(name, maxLength).ok);
 
 const createItemSchema = (maxLength: number) =>
   z.object({ id: idSchema, name: createNameSchema(maxLength), archived: z.boolean() });

@@ -1,22 +1,27 @@
 import { type Result, createFailure, createSuccess } from "../utils/result";
-import { isWithinLength, parseWholeNumber } from "../utils/text";
+import { isWithinLength, normalizeName, parseWholeNumber } from "../utils/text";
 import { MAX_TEXT_LENGTHS, MAX_TIMESTAMP, MIN_TIMESTAMP } from "./limits";
 
 // The rules for single values, shared by forms and file readers.
 
 export type InputError =
-  | { code: "required" | "duplicateName" | "futureTime" }
+  | { code: "required" | "duplicateName" | "duplicatePlayer" | "futureTime" }
   | { code: "tooLong" | "outOfRange" | "listFull"; max: number };
 
-export const parseName = (text: string, maxLength: number): Result<string, InputError> => {
+/** The rule for stored text. */
+export const parseText = (text: string, maxLength: number): Result<string, InputError> => {
   const name = text.trim();
   if (name === "") return createFailure({ code: "required" });
   if (!isWithinLength(name, maxLength)) return createFailure({ code: "tooLong", max: maxLength });
   return createSuccess(name);
 };
 
+/** The rule for a new or changed name, which must also be visible. */
+export const parseName = (text: string, maxLength: number): Result<string, InputError> =>
+  normalizeName(text) === "" ? createFailure({ code: "required" }) : parseText(text, maxLength);
+
 export const parseNote = (text: string): Result<string | null, InputError> =>
-  text.trim() === "" ? createSuccess(null) : parseName(text, MAX_TEXT_LENGTHS.note);
+  text.trim() === "" ? createSuccess(null) : parseText(text, MAX_TEXT_LENGTHS.note);
 
 /** Blank text is null, never 0. */
 export const parseOptionalNumber = (

@@ -1,8 +1,9 @@
-import type { Rotation } from "../models/entities";
+import type { Match, Rotation } from "../models/entities";
 import type { MatchHistory } from "../models/matchHistory";
 import type { MatchPage } from "../models/matchPage";
 import { getRotationStageIds } from "../models/rotation";
-import { getCalendarRange } from "../utils/calendar";
+import { MINUTE_MS, getCalendarRange } from "../utils/calendar";
+import { findPartitionIndex } from "../utils/collections";
 import { memoizeByReference } from "../utils/memoize";
 import { filterByItems } from "./filter";
 import { listNewestMatches, selectAllMatches, selectTimeRange } from "./selection";
@@ -30,14 +31,28 @@ const getRotationRecords = (history: MatchHistory, rotation: Rotation) =>
     return record;
   });
 
-/** Every figure that Home shows. */
-export const getHomeSummary = (history: MatchHistory, rotation: Rotation, now: number) => {
+/** The newest matches. Those that lie ahead of the clock only fill the places that are left. */
+const listRecentMatches = (history: MatchHistory, now: number): Match[] => {
+  // `now` lags behind the clock by up to a minute.
+  const end = now + MINUTE_MS;
+  const pastPageCount = findPartitionIndex(history, (page) => page.playedAt[0] >= end);
   // No page is empty, so the newest N matches are within the last N pages.
-  const newestPages = selectAllMatches(history.slice(-RECENT_MATCH_COUNT));
-  return {
-    recentMatches: listNewestMatches(newestPages, RECENT_MATCH_COUNT),
-    today: getWinRecord(selectTimeRange(history, getCalendarRange(now, "day"))),
-    session: getCurrentSession(history, now),
-    stageRecords: getRotationRecords(history, rotation),
-  };
+  const pages = history.slice(Math.max(pastPageCount - RECENT_MATCH_COUNT, 0));
+  const pastMatches = listNewestMatches(
+    selectTimeRange(pages, { start: -Infinity, end }),
+    RECENT_MATCH_COUNT,
+  );
+  const futureMatches = listNewestMatches(
+    selectTimeRange(pages, { start: end, end: Infinity }),
+    RECENT_MATCH_COUNT - pastMatches.length,
+  );
+  return [...futureMatches, ...pastMatches];
 };
+
+/** Every figure that Home shows. */
+export const getHomeSummary = (history: MatchHistory, rotation: Rotation, now: number) => ({
+  recentMatches: listRecentMatches(history, now),
+  today: getWinRecord(selectTimeRange(history, getCalendarRange(now, "day"))),
+  session: getCurrentSession(history, now),
+  stageRecords: getRotationRecords(history, rotation),
+});

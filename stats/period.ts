@@ -1,12 +1,18 @@
-import { type TimeRange, addDays, getDayStart } from "../utils/calendar";
+import {
+  type DayNumber,
+  type TimeRange,
+  addDays,
+  getDayNumber,
+  getDayNumberStart,
+} from "../utils/calendar";
 
 export const RELATIVE_PERIODS = ["today", "last7Days", "last30Days", "all"] as const;
 export type RelativePeriod = (typeof RELATIVE_PERIODS)[number];
 
-/** Both days are included. Each is given as any time within that local day. */
+/** Both days are included. */
 export interface CustomPeriod {
-  firstDay: number;
-  lastDay: number;
+  firstDay: DayNumber;
+  lastDay: DayNumber;
 }
 
 export type Period = RelativePeriod | CustomPeriod;
@@ -18,7 +24,10 @@ const DAY_COUNTS = { today: 1, last7Days: 7, last30Days: 30 };
 export const getPeriodRange = (period: Period, now: number): TimeRange => {
   if (period === "all") return ALL_TIME;
   if (typeof period === "object") {
-    return { start: getDayStart(period.firstDay), end: addDays(period.lastDay, 1) };
+    return {
+      start: getDayNumberStart(period.firstDay),
+      end: getDayNumberStart(period.lastDay + 1),
+    };
   }
   return { start: addDays(now, 1 - DAY_COUNTS[period]), end: addDays(now, 1) };
 };
@@ -27,7 +36,7 @@ export const getPeriodRange = (period: Period, now: number): TimeRange => {
 export const intersectPeriod = (period: Period, range: TimeRange, now: number): CustomPeriod => {
   const { start, end } = getPeriodRange(period, now);
   return {
-    firstDay: Math.max(start, range.start),
-    lastDay: getDayStart(Math.min(end, range.end) - 1),
+    firstDay: getDayNumber(Math.max(start, range.start)),
+    lastDay: getDayNumber(Math.min(end, range.end) - 1),
   };
 };

@@ -1,7 +1,10 @@
-import { type PayloadAction, createSlice, isAnyOf } from "@reduxjs/toolkit";
-import { CATALOGUE_LISTS } from "../models/catalogue";
-import { EMPTY_FILTER, type MatchFilter } from "../stats/filter";
-import { changes } from "./changes";
+import { type PayloadAction, createSlice, original } from "@reduxjs/toolkit";
+import { shallowEqual } from "react-redux";
+import { CATALOGUE_LISTS, type CatalogueList, findItem } from "../models/catalogue";
+import type { Database } from "../models/database";
+import { EMPTY_FILTER, type ItemIds, type MatchFilter } from "../stats/filter";
+import { createRecord } from "../utils/collections";
+import { type Change, changes } from "./changes";
 import { changeCommitted } from "./committedSlice";
 
 export const STATS_TABS = [...CATALOGUE_LISTS, "periods"] as const;
@@ -19,14 +22,26 @@ const initialState: BrowsingState = {
   statsTab: "rules",
 };
 
-// After these changes, a filter could name an item that the active player has never played.
-const invalidatesFilters = isAnyOf(
-  changes.playerActivated,
-  changes.playerRemoved,
-  changes.itemDeleted,
-  changes.itemMerged,
-  changes.databaseReplaced,
-);
+/** `filter` with a merged item replaced by its target, and without items that no longer exist. */
+const updateFilterItems = (
+  filter: MatchFilter,
+  database: Database,
+  change: Change,
+): MatchFilter => {
+  const merge = changes.itemMerged.match(change) ? change.payload : undefined;
+  const updateIds = (list: CatalogueList, ids: ItemIds) => {
+    const updatedIds = Array.from(
+      new Set(ids.map((id) => (id === merge?.id ? merge.targetId : id))),
+    ).filter((id) => id === null || findItem(database[list], id));
+    return shallowEqual(ids, updatedIds) ? ids : updatedIds;
+  };
+  const updatedFilter = {
+    ...filter,
+    ...createRecord(CATALOGUE_LISTS, (list) => updateIds(list, filter[list])),
+    requiredGear: updateIds("gear", filter.requiredGear),
+  };
+  return shallowEqual(filter, updatedFilter) ? filter : updatedFilter;
+};
 
 /** What History and Stats show. It is in the store because other screens link into both. */
 export const browsingSlice = createSlice({
@@ -39,9 +54,14 @@ export const browsingSlice = createSlice({
     }),
   },
   extraReducers: (builder) =>
-    builder.addCase(changeCommitted, (state, { payload: { change } }) =>
-      invalidatesFilters(change) ? { ...initialState, statsTab: state.statsTab } : state,
-    ),
+    builder.addCase(changeCommitted, (draft, { payload: { previous, database, change } }) => {
+      const hasSamePlayer = previous.appState.activePlayerId === database.appState.activePlayerId;
+      for (const name of ["historyFilter", "statsFilter"] as const) {
+        draft[name] = hasSamePlayer
+          ? updateFilterItems(original(draft)[name], database, change)
+          : EMPTY_FILTER;
+      }
+    }),
 });
 
 export const { browsingChanged } = browsingSlice.actions;

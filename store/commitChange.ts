@@ -23,7 +23,7 @@ const assertIntegrity = (previous: Database, next: Database) => {
 export const commitChange =
   (source: Change | ChangeBuilder, onProgress?: ProgressListener): AppThunk<Promise<boolean>> =>
   (dispatch, getState, persistence) =>
-    persistence.enqueueTask(async () => {
+    persistence.queue.enqueue(async () => {
       const previous = getState().database;
       let change: Change;
       try {
@@ -38,6 +38,12 @@ export const commitChange =
         return false;
       }
       const { _persist, ...database } = getState().staged;
-      dispatch(changeCommitted({ database, change }));
+      dispatch(changeCommitted({ previous, database, change }));
       return true;
     });
+
+/** A promise for the end of the changes that are being committed, if there are any. */
+export const getPendingChanges =
+  (): AppThunk<Promise<void> | undefined> =>
+  (_dispatch, _getState, { queue }) =>
+    queue.pending;

@@ -7,8 +7,10 @@ export const committedSlice = createSlice({
   name: "database",
   initialState: EMPTY_DATABASE,
   reducers: {
-    changeCommitted: (_state, action: PayloadAction<{ database: Database; change: Change }>) =>
-      action.payload.database,
+    changeCommitted: (
+      _state,
+      action: PayloadAction<{ previous: Database; database: Database; change: Change }>,
+    ) => action.payload.database,
   },
 });
 

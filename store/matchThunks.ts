@@ -1,47 +1,75 @@
-import { getHistory } from "../models/database";
-import type { Match, Preset } from "../models/entities";
-import type { MatchHistory } from "../models/matchHistory";
+import { type Database, getActivePlayer, getHistory } from "../models/database";
+import type { Match, MatchValues, Outcome, Preset } from "../models/entities";
+import { type MatchDraft, createDefaultDraft } from "../models/matchDraft";
 import { listNewestMatches, selectTimeRange } from "../stats/selection";
+import { getCalendarRange } from "../utils/calendar";
 import { changes } from "./changes";
-import { commitChange } from "./commitChange";
+import { commitChange, getPendingChanges } from "./commitChange";
 import type { AppThunk } from "./types";
 import { UNDO_TIMEOUT_MS, undoDismissed, undoOffered, undoStatusChanged } from "./undoSlice";
 
-/** Raises `createdAt` if needed, so that `match` sorts after the matches with its `playedAt`. */
-const orderAfterTies = (history: MatchHistory, match: Match): Match => {
-  const ties = selectTimeRange(history, { start: match.playedAt, end: match.playedAt + 1 });
-  const [lastTie] = listNewestMatches(ties, 1);
-  if (!lastTie || lastTie.createdAt < match.createdAt) return match;
-  return { ...match, createdAt: lastTie.createdAt + 1, updatedAt: lastTie.createdAt + 1 };
+/**
+ * Sets the times of `match` so that it sorts after the matches that were entered before it: all of
+ * its day's if it is date-only, and otherwise those with its `playedAt`.
+ */
+const placeInEntryOrder = (database: Database, match: Match): Match => {
+  const now = Math.max(match.updatedAt, match.playedAt);
+  const end = match.dateOnly
+    ? Math.min(getCalendarRange(match.playedAt, "day").end, now + 1)
+    : match.playedAt + 1;
+  const history = getHistory(database, match.playerId);
+  const [previous] = listNewestMatches(selectTimeRange(history, { start: match.playedAt, end }), 1);
+  if (!previous) return match;
+  const createdAt = Math.max(match.createdAt, previous.createdAt + 1);
+  return {
+    ...match,
+    playedAt: previous.playedAt,
+    createdAt,
+    updatedAt: Math.max(match.updatedAt, createdAt),
+  };
 };
 
 /** Adds `match`, and offers Undo once it is in storage. */
 export const logMatch =
   (match: Match, preset?: Preset): AppThunk<Promise<boolean>> =>
   async (dispatch) => {
-    const { id, playerId, outcome } = match;
     const isSaved = await dispatch(
       commitChange(async (database) =>
-        changes.matchAdded({
-          match: orderAfterTies(getHistory(database, playerId), match),
-          preset,
-        }),
+        changes.matchAdded({ match: placeInEntryOrder(database, match), preset }),
       ),
     );
-    if (isSaved) dispatch(undoOffered({ id, playerId, outcome, savedAt: Date.now() }));
+    if (isSaved) dispatch(undoOffered({ match, savedAt: Date.now() }));
     return isSaved;
+  };
+
+export const editMatch = (previous: Match, values: MatchValues): AppThunk<Promise<boolean>> =>
+  commitChange(async (database) => {
+    const match = { ...previous, ...values, updatedAt: Date.now() };
+    return changes.matchEdited({
+      match: match.playedAt === previous.playedAt ? match : placeInEntryOrder(database, match),
+      previousPlayerId: previous.playerId,
+    });
+  });
+
+/** The draft for a held button, made once a pending switch of player has been committed. */
+export const getDefaultDraft =
+  (outcome: Outcome, stageId: string | undefined): AppThunk<Promise<MatchDraft>> =>
+  async (dispatch, getState) => {
+    await dispatch(getPendingChanges());
+    const { database } = getState();
+    return createDefaultDraft(database, getActivePlayer(database), outcome, stageId);
   };
 
 export const undoLoggedMatch = (): AppThunk<Promise<void>> => async (dispatch, getState) => {
   const { undo } = getState();
   if (!undo || undo.status === "pending") return;
-  const { id, playerId } = undo;
+  const { match } = undo;
   // Timers pause in the background, so the toast can outlast its timeout.
   if (undo.status === "offered" && Date.now() - undo.savedAt > UNDO_TIMEOUT_MS) {
-    dispatch(undoDismissed(id));
+    dispatch(undoDismissed());
     return;
   }
-  dispatch(undoStatusChanged({ id, status: "pending" }));
-  const isUndone = await dispatch(commitChange(changes.matchDeleted({ id, playerId })));
-  if (!isUndone) dispatch(undoStatusChanged({ id, status: "failed" }));
+  dispatch(undoStatusChanged({ match, status: "pending" }));
+  const isUndone = await dispatch(commitChange(changes.matchDeleted(match)));
+  if (!isUndone) dispatch(undoStatusChanged({ match, status: "failed" }));
 };

@@ -3,6 +3,7 @@ import { type Persistor, persistReducer, persistStore } from "redux-persist";
 import type { Database } from "../models/database";
 import { SCHEMA_VERSION } from "../models/limits";
 import type { KeyValueStorage } from "../models/services";
+import { TaskQueue } from "../utils/TaskQueue";
 import { memoizeByReference } from "../utils/memoize";
 import type { ProgressListener } from "../utils/progress";
 import { type Result, createSuccess } from "../utils/result";
@@ -18,26 +19,19 @@ import { undoSlice } from "./undoSlice";
 export type AppStore = Store<RootState> & { dispatch: AppDispatch };
 
 // Android can remount the app while a write is running, so every store on a storage shares a queue.
-const getTaskQueue = memoizeByReference((_storage: KeyValueStorage): Persistence["enqueueTask"] => {
-  let lastTask: Promise<unknown> = Promise.resolve();
-  return (task) => {
-    const result = lastTask.then(task);
-    lastTask = result.catch(() => undefined);
-    return result;
-  };
-});
+const getTaskQueue = memoizeByReference((_storage: KeyValueStorage) => new TaskQueue());
 
 const createStore = async (
   database: Database,
   engine: StorageEngine,
-  enqueueTask: Persistence["enqueueTask"],
+  queue: TaskQueue,
 ): Promise<AppStore> => {
   let persistor: Persistor;
   let onWriteProgress: ProgressListener | undefined;
   let lastWrite: Promise<void> | undefined;
 
   const persistence: Persistence = {
-    enqueueTask,
+    queue,
     flushStaged: async (onProgress) => {
       onWriteProgress = onProgress;
       lastWrite = undefined;
@@ -103,13 +97,13 @@ export const openStore = (
   deviceStorage: KeyValueStorage,
 ): Promise<Result<AppStore, LoadFailure>> => {
   const storage = trackFailedReads(deviceStorage);
-  const enqueueTask = getTaskQueue(storage);
-  return enqueueTask(async () => {
+  const queue = getTaskQueue(storage);
+  return queue.enqueue(async () => {
     const loaded = await loadDatabase(storage);
     if (!loaded.ok) return loaded;
     const engine = new StorageEngine(storage, loaded.value.snapshot);
     // If this fails, the engine tries again before its first write.
     await engine.finishErasure().catch(() => undefined);
-    return createSuccess(await createStore(loaded.value.database, engine, enqueueTask));
+    return createSuccess(await createStore(loaded.value.database, engine, queue));
   });
 };

@@ -1,20 +1,20 @@
 import type { ThunkAction, ThunkDispatch, UnknownAction } from "@reduxjs/toolkit";
 import type { PersistState } from "redux-persist";
 import type { Database } from "../models/database";
+import type { TaskQueue } from "../utils/TaskQueue";
 import type { ProgressListener } from "../utils/progress";
 import type { browsingSlice } from "./browsingSlice";
-import type { UndoableMatch } from "./undoSlice";
+import type { UndoOffer } from "./undoSlice";
 
 export interface RootState {
   database: Database;
   staged: Database & { _persist: PersistState };
-  undo: UndoableMatch | null;
+  undo: UndoOffer | null;
   browsing: ReturnType<typeof browsingSlice.reducer>;
 }
 
 export interface Persistence {
-  /** Runs `task` after every earlier task has settled. */
-  enqueueTask<Value>(task: () => Promise<Value>): Promise<Value>;
+  queue: TaskQueue;
   /** Writes the staged state, and rejects if the write fails. */
   flushStaged(onProgress?: ProgressListener): Promise<void>;
 }

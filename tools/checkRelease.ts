@@ -36,6 +36,7 @@ const checkReleaseManifests = (libraryManifests: string[]) => {
   assert.match(gradleBuild, /applicationId 'app\.blotbook'/);
   assert.match(gradleProperties, /^AsyncStorage_db_size_in_MB=256$/m);
   assert.match(androidManifest, /android:allowBackup="true"/);
+  assert.match(androidManifest, /android:configChanges="[^"]*uiMode[^"]*fontScale/);
   assert.match(infoPlist, /<key>RCTAsyncStorageExcludeFromBackup<\/key>\s*<false\/>/);
   // expo-dev-client adds this one key, and a build phase that strips it from release builds.
   assert.deepEqual(infoPlist.match(/\w+UsageDescription/g), ["NSLocalNetworkUsageDescription"]);

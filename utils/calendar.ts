@@ -41,6 +41,16 @@ export const getDayStart = (time: number): number => getCalendarRange(time, "day
 export const addDays = (time: number, dayCount: number): number =>
   getDayStart(dayjs(time).hour(12).add(dayCount, "day").valueOf());
 
+/** A calendar date, as days since 1 January 1970. Unlike a time, it is the same in every zone. */
+export type DayNumber = number;
+
+/** The local date of `time`. */
+export const getDayNumber = (time: number): DayNumber =>
+  Math.floor((time - new Date(time).getTimezoneOffset() * MINUTE_MS) / DAY_MS);
+
+/** The time at which `day` starts in the local zone. */
+export const getDayNumberStart = (day: DayNumber): number => new Date(1970, 0, 1 + day).getTime();
+
 export const setTimeOfDay = (time: number, hour: number, minute = 0): number =>
   new Date(time).setHours(hour, minute, 0, 0);
 

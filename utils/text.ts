@@ -19,9 +19,46 @@ export const truncateText = (text: string, maxLength: number): string => {
   return truncated;
 };
 
-/** The key under which two names are equal: letter case, width and extra spaces are ignored. */
+const MIN_ELIDED_LENGTH = 2;
+
+/** Replaces the start that a text shares with another of `texts` by an ellipsis. */
+export const elideSharedPrefixes = (texts: string[]): string[] => {
+  const graphemeLists = texts.map((text) => Array.from(splitGraphemes(text)));
+  return graphemeLists.map((graphemes) => {
+    const sharedLength = Math.max(
+      ...graphemeLists.map((others) =>
+        graphemes.findIndex((grapheme, index) => grapheme !== others[index]),
+      ),
+    );
+    if (sharedLength < MIN_ELIDED_LENGTH) return graphemes.join("");
+    const wordStart = graphemes.lastIndexOf(" ", sharedLength) + 1;
+    const start =
+      wordStart > 0 && sharedLength - wordStart <= MIN_ELIDED_LENGTH ? wordStart : sharedLength;
+    return `…${graphemes.slice(start).join("")}`;
+  });
+};
+
+/** Removes differences in letter case, width and spacing. */
+export const foldCaseAndWidth = (text: string): string =>
+  text.normalize("NFKC").toLowerCase().replace(/\s+/g, " ").trim();
+
+// Unicode's default-ignorable code points, control characters and the blank Braille pattern.
+const INVISIBLE_PATTERN =
+  /[\0-\x08\x0e-\x1f\x7f-\x9f\u00ad\u061c\u115f\u1160\u200b-\u200f\u202a-\u202e\u2060-\u206f\u2800\u3164\ufeff\uffa0]|[\u034f\u17b4\u17b5\u180b-\u180f\ufe00-\ufe0f]|\udb40[\udc00-\udfff]/g;
+const SINGLE_QUOTE_PATTERN = /[`´ʹʻʼ‘’‚‛′｀]/g;
+const DOUBLE_QUOTE_PATTERN = /[«»“”„‟″〝〞〟]/g;
+const DASH_PATTERN = /[\u2010-\u2015\u2212\ufe58]/g;
+
+/** The key under which two names look the same. Empty if `name` has no visible character. */
 export const normalizeName = (name: string): string =>
-  name.normalize("NFKC").toLowerCase().replace(/\s+/g, " ").trim();
+  foldCaseAndWidth(
+    name
+      .replace(INVISIBLE_PATTERN, "")
+      .replace(SINGLE_QUOTE_PATTERN, "'")
+      .replace(DOUBLE_QUOTE_PATTERN, '"')
+      .replace(DASH_PATTERN, "-")
+      .replaceAll("〜", "~"),
+  );
 
 const HIRAGANA_TO_KATAKANA_OFFSET = 0x60;
 

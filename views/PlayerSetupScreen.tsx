@@ -32,7 +32,12 @@ export const PlayerSetupScreen = () => {
     commitChange(changes.databaseReplaced(database), onProgress),
   );
   const [texts, setTexts] = useState(createRecord(PLAYER_SLOTS, () => ""));
-  const names = createRecord(PLAYER_SLOTS, (slot) => parsePlayerName(texts[slot]));
+  const names = createRecord(PLAYER_SLOTS, (slot) =>
+    parsePlayerName(
+      texts[slot],
+      PLAYER_SLOTS.slice(0, slot - 1).map((earlierSlot) => texts[earlierSlot]),
+    ),
+  );
   const canSave = names[1].ok && !PLAYER_SLOTS.some((slot) => getFieldError(names[slot]));
 
   const savePlayers = () => {

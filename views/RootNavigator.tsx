@@ -1,7 +1,8 @@
 import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from "expo-router";
-import { useMemo } from "react";
-import { PALETTES, usePalette } from "../components";
+import { type ReactElement, useMemo } from "react";
+import { PALETTES, usePalette, useTapGuard } from "../components";
 import { useAppSelector } from "./common/storeHooks";
+import { PendingChangesGate } from "./shell/PendingChangesGate";
 import { SaveFeedback } from "./shell/SaveFeedback";
 
 const PUSHED_ROUTES = ["presets/index", "breakdown", "licences"];
@@ -25,8 +26,22 @@ const MODAL_OPTIONS = {
   gestureEnabled: false,
 } as const;
 
+const renderScreenLayout = ({
+  route,
+  children,
+}: {
+  route: { name: string };
+  children: ReactElement;
+}) =>
+  MODAL_ROUTES.includes(route.name) ? (
+    <PendingChangesGate>{children}</PendingChangesGate>
+  ) : (
+    children
+  );
+
 export const RootNavigator = () => {
   const palette = usePalette();
+  const { stopForwarding } = useTapGuard();
   const hasPlayers = useAppSelector((state) => state.database.players.length > 0);
   const theme = useMemo(() => {
     const baseTheme = palette === PALETTES.dark ? DarkTheme : DefaultTheme;
@@ -37,7 +52,11 @@ export const RootNavigator = () => {
 
   return (
     <ThemeProvider value={theme}>
-      <Stack screenOptions={{ headerShown: false }}>
+      <Stack
+        screenOptions={{ headerShown: false }}
+        screenListeners={{ state: stopForwarding }}
+        screenLayout={renderScreenLayout}
+      >
         <Stack.Protected guard={hasPlayers}>
           <Stack.Screen name="(tabs)" />
           {PUSHED_ROUTES.map((name) => (

@@ -1,10 +1,11 @@
 import { type PayloadAction, original } from "@reduxjs/toolkit";
-import { LIST_BY_FIELD, findFieldItem } from "../../models/catalogue";
+import { LIST_BY_FIELD, findFieldItem, getFieldItems, getNameKey } from "../../models/catalogue";
 import { type Database, getAllPages } from "../../models/database";
 import type { CatalogueItem, ReferenceField } from "../../models/entities";
 import { MAX_ITEMS_PER_LIST } from "../../models/limits";
 import { collectReferencedIds, replaceReference } from "../../models/matchHistory";
 import { normalizeRotation } from "../../models/rotation";
+import { normalizeName } from "../../utils/text";
 
 export interface ItemKey {
   field: ReferenceField;
@@ -34,21 +35,43 @@ const redirectDefaults = (draft: Database, { field, id }: ItemKey, targetId: str
   }
 };
 
+const assertUniqueNames = (otherItems: CatalogueItem[], names: string[]) => {
+  const nameKeys = new Set(otherItems.map(getNameKey));
+  const duplicate = names.find((name) => nameKeys.has(normalizeName(name)));
+  if (duplicate !== undefined) throw new Error(`Name ${duplicate} is a duplicate`);
+};
+
 export const catalogueReducers = {
+  /** The archived items in `restoredIds` are restored in the same commit. */
   itemsAdded(
     draft: Database,
-    { payload }: PayloadAction<{ field: ReferenceField; items: CatalogueItem[] }>,
+    {
+      payload,
+    }: PayloadAction<{ field: ReferenceField; items: CatalogueItem[]; restoredIds?: string[] }>,
   ) {
+    assertUniqueNames(
+      getFieldItems(original(draft), payload.field),
+      payload.items.map((item) => item.name),
+    );
     const list = LIST_BY_FIELD[payload.field];
     const items = original(draft)[list].concat(payload.items);
     if (items.length > MAX_ITEMS_PER_LIST) {
       throw new RangeError(`List ${list} would have ${items.length} items > ${MAX_ITEMS_PER_LIST}`);
     }
-    draft[list] = items;
+    draft[list] = items.map((item) =>
+      payload.restoredIds?.includes(item.id) ? { ...item, archived: false } : item,
+    );
   },
 
   itemRenamed(draft: Database, { payload }: PayloadAction<ItemKey & { name: string }>) {
-    requireItem(draft, payload).name = payload.name;
+    const item = requireItem(draft, payload);
+    if (item.name === payload.name) return;
+    const items = getFieldItems(original(draft), payload.field);
+    assertUniqueNames(
+      items.filter((other) => other.id !== item.id),
+      [payload.name],
+    );
+    item.name = payload.name;
   },
 
   itemArchived(draft: Database, { payload }: PayloadAction<ItemKey>) {

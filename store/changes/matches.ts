@@ -3,7 +3,7 @@ import { type Database, getHistory } from "../../models/database";
 import type { Match, Preset } from "../../models/entities";
 import { createReferenceChecker } from "../../models/integrity";
 import { type MatchHistory, insertMatch, removeMatch } from "../../models/matchHistory";
-import { addActivePreset } from "./presets";
+import { saveActivePreset } from "./presets";
 
 export type MatchKey = Pick<Match, "id" | "playerId">;
 
@@ -25,13 +25,13 @@ const assertValidReferences = (database: Database, match: Match) => {
 };
 
 export const matchReducers = {
-  /** `preset`, if given, is added and activated in the same commit. */
+  /** `preset`, if given, is saved and activated in the same commit. */
   matchAdded(draft: Database, { payload }: PayloadAction<{ match: Match; preset?: Preset }>) {
     const { match, preset } = payload;
     const database = original(draft);
     assertValidReferences(database, match);
     setHistory(draft, match.playerId, insertMatch(getHistory(database, match.playerId), match));
-    if (preset) addActivePreset(draft, preset);
+    if (preset) saveActivePreset(draft, preset);
   },
 
   matchEdited(

@@ -3,18 +3,22 @@ import { type Database, getPlayerPresets } from "../../models/database";
 import type { Preset } from "../../models/entities";
 import { requirePlayer } from "./players";
 
-export const addActivePreset = (draft: Database, preset: Preset) => {
-  draft.presets.push(preset);
+const upsertPreset = (draft: Database, preset: Preset) => {
+  const index = draft.presets.findIndex((other) => other.id === preset.id);
+  if (index >= 0) draft.presets[index] = preset;
+  else draft.presets.push(preset);
+};
+
+export const saveActivePreset = (draft: Database, preset: Preset) => {
+  upsertPreset(draft, preset);
   requirePlayer(draft, preset.playerId).activePresetId = preset.id;
 };
 
 export const presetReducers = {
   /** Adds `preset`, or replaces the one with its id. A player's first preset becomes active. */
   presetSaved(draft: Database, { payload: preset }: PayloadAction<Preset>) {
-    const index = draft.presets.findIndex((other) => other.id === preset.id);
-    if (index >= 0) draft.presets[index] = preset;
-    else if (getPlayerPresets(draft, preset.playerId).length > 0) draft.presets.push(preset);
-    else addActivePreset(draft, preset);
+    if (getPlayerPresets(draft, preset.playerId).length > 0) upsertPreset(draft, preset);
+    else saveActivePreset(draft, preset);
   },
 
   presetActivated(draft: Database, { payload }: PayloadAction<Pick<Preset, "id" | "playerId">>) {

@@ -15,7 +15,7 @@ import {
   REFERENCE_FIELDS,
   type References,
 } from "../../models/entities";
-import { createReferenceChecker } from "../../models/integrity";
+import { createReferenceChecker, getStoredNameKey } from "../../models/integrity";
 import { createPlayer } from "../../models/player";
 import { createRecord } from "../../utils/collections";
 import { normalizeName } from "../../utils/text";
@@ -52,7 +52,7 @@ const restoreItems = (
   referrers: Partial<References>[],
   source: PlaceholderSource,
 ) => {
-  const items = dropDuplicates(dropDuplicateIds(stored), (item) => item.slot + getNameKey(item));
+  const items = dropDuplicates(dropDuplicateIds(stored), getStoredNameKey);
   const itemIds = new Set(items.map((item) => item.id));
   const nameKeys = new Set(items.map(getNameKey));
   let ordinal = 0;

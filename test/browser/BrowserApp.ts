@@ -11,7 +11,6 @@ import {
 /** Drives the app in Chromium by roles and names. `NativeApp` has the same methods. */
 export class BrowserApp {
   expect = expect;
-  tapCount = 0;
 
   constructor(readonly page) {}
 
@@ -25,6 +24,10 @@ export class BrowserApp {
         for (const [key, value] of entries) localStorage.setItem(key, value);
       }, Array.from(storage.values));
     }
+    await this.page.addInitScript(() => {
+      globalThis.tapCount = 0;
+      addEventListener("pointerdown", () => globalThis.tapCount++, true);
+    });
     await this.page.goto(path);
   }
 
@@ -72,14 +75,47 @@ export class BrowserApp {
       .filter({ visible: true });
   }
 
-  async tap(name, role = "button") {
-    this.tapCount++;
-    await this.locate(role, name).click();
+  pressControl(locator) {
+    return locator.click();
+  }
+
+  tap(name, role = "button") {
+    return this.pressControl(this.locate(role, name));
+  }
+
+  /** The number of touches that the page has received since it was loaded. */
+  countTaps() {
+    return this.page.evaluate(() => globalThis.tapCount);
+  }
+
+  /**
+   * Taps one point twice, with the clock stopped so that the interval is exact. Requires `setClock`.
+   * Returns what the app showed and stored before and after the second tap.
+   */
+  async doubleTap(locator, { intervalMs = 450, heightFraction = 0.5 } = {}) {
+    const { page } = this;
+    const readState = async () => ({
+      screen: await page.locator("body").ariaSnapshot(),
+      stored: await page.evaluate(() => JSON.stringify(Object.entries(localStorage).sort())),
+    });
+    await expect(page.getByTestId("tapShield")).toHaveCount(0);
+    await locator.hover();
+    const { x, y, width, height } = await locator.boundingBox();
+    const tapAndWait = async () => {
+      await page.mouse.click(x + width / 2, y + height * heightFraction);
+      await page.clock.runFor(intervalMs);
+      return readState();
+    };
+    await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 1000);
+    const states = { afterFirstTap: await tapAndWait(), afterSecondTap: await tapAndWait() };
+    await page.clock.resume();
+    return states;
   }
 
   async tapInGroup(groupName, name) {
-    this.tapCount++;
-    await this.locate("group", groupName).getByRole("button", { name, exact: true }).click();
+    await this.pressControl(
+      this.locate("group", groupName).getByRole("button", { name, exact: true }),
+    );
   }
 
   /** Taps a button that closes a sheet, and waits until the sheet is gone. */
@@ -89,7 +125,6 @@ export class BrowserApp {
   }
 
   async hold(name) {
-    this.tapCount++;
     await this.locate("button", name).click({ delay: 1200 });
   }
 
@@ -101,10 +136,11 @@ export class BrowserApp {
     return this.tap(name);
   }
 
-  /** Counts a tap unless the field already has the focus. */
+  /** Taps the field unless it already has the focus. */
   async type(label, text) {
     const field = this.locate("textbox", label);
-    if (!(await field.evaluate((element) => element === document.activeElement))) this.tapCount++;
+    if (!(await field.evaluate((element) => element === document.activeElement)))
+      await field.click();
     await field.fill(text);
   }
 
@@ -116,7 +152,7 @@ export class BrowserApp {
   /** Taps `buttonName` and answers the file picker that it opens. */
   async chooseFile(buttonName, text, name = "picked file") {
     const chooser = this.page.waitForEvent("filechooser");
-    await this.tap(buttonName);
+    await this.locate("button", buttonName).click();
     await (await chooser).setFiles({ name, mimeType: "text/plain", buffer: Buffer.from(text) });
   }
 

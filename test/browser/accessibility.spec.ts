@@ -3,6 +3,7 @@ import { expect } from "@playwright/test";
 import { selectLocale } from "../../i18n";
 import { test } from "./fixtures";
 import { TOURS } from "./scenes";
+import { waitForStablePage } from "./waitForStablePage";
 
 const WCAG_TAGS = ["wcag2a", "wcag2aa", "wcag21a", "wcag21aa", "wcag22aa"];
 
@@ -11,16 +12,6 @@ const CONFIGURATIONS = [
   { colorScheme: "dark", locale: "ja-JP", viewport: { width: 320, height: 568 }, fontScale: 1 },
   { colorScheme: "light", locale: "en-US", viewport: { width: 320, height: 568 }, fontScale: 2 },
 ];
-
-/** Resolves once the page has not changed for ten frames, so that no sheet is still moving. */
-const waitForStablePage = (page) =>
-  page.evaluate(async () => {
-    let stableFrameCount = 0;
-    const observer = new MutationObserver(() => (stableFrameCount = 0));
-    observer.observe(document.body, { subtree: true, childList: true, attributes: true });
-    while (stableFrameCount++ < 10) await new Promise(requestAnimationFrame);
-    observer.disconnect();
-  });
 
 const listAxeViolations = async (page) => {
   const { violations } = await new AxeBuilder({ page })

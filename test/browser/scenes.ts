@@ -62,11 +62,9 @@ win,New Quay,Paint Rush,250,2026-03-14 20:18`;
 const tapKey = (app, key, role = "button") => app.tap(translate(key), role);
 const tapChange = (app, cardKey) => app.tapInGroup(translate(cardKey), translate("common.change"));
 const tapFirst = (app, prefix) =>
-  app
-    .locate("button", new RegExp(`^${prefix}`))
-    .first()
-    .click();
+  app.pressControl(app.locate("button", new RegExp(`^${prefix}`)).first());
 const pressEscape = async (app) => {
+  await app.locate("dialog").first().waitFor();
   await app.page.keyboard.press("Escape");
   await app.locate("dialog").waitFor({ state: "detached" });
 };

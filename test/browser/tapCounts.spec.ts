@@ -10,14 +10,14 @@ for (const stage of ["Harbor Deck", "Kelp Market"]) {
     await app.launch(buildBackup({ rotation: TWO_STAGES }));
     await logMatch(app, `Win, ${stage}`);
     await app.expectStoredMatches([{ stage }]);
-    expect(app.tapCount).toBe(2);
+    expect(await app.countTaps()).toBe(2);
   });
 
   test(`${stage} takes 1 hold`, async ({ app }) => {
     await app.launch(buildBackup({ rotation: TWO_STAGES }));
     await app.hold(`Lose, ${stage}`);
     await app.expectStoredMatches([{ stage }]);
-    expect(app.tapCount).toBe(1);
+    expect(await app.countTaps()).toBe(1);
   });
 }
 
@@ -33,7 +33,7 @@ test("a first match with a full loadout, kept as a preset, takes 14 taps", async
   await app.tap("Save");
   await app.expectText("My Head · My Clothing · My Shoes");
   await app.expectStoredMatches([{ stage: "Harbor Deck", weapon: "My Weapon", shoes: "My Shoes" }]);
-  expect(app.tapCount).toBe(14);
+  expect(await app.countTaps()).toBe(14);
 });
 
 for (const [rotationName, rotation, selectStage] of [
@@ -48,7 +48,7 @@ for (const [rotationName, rotation, selectStage] of [
     await app.openTab("History");
     await app.tap("Add a past match");
     await app.selectSegment("Yesterday");
-    await app.type("Hour (0–23)", "20");
+
     for (const [index, stage] of stages.entries()) {
       await selectStage(app, stage, index);
       await app.tap("Win", "radio");
@@ -56,6 +56,6 @@ for (const [rotationName, rotation, selectStage] of [
     }
     await app.expectControl("Yesterday", "heading");
     await app.expectStoredMatches(stages.map((stage) => ({ stage })));
-    expect(app.tapCount).toBeLessThanOrEqual(22);
+    expect(await app.countTaps()).toBeLessThanOrEqual(22);
   });
 }

@@ -1,6 +1,6 @@
 import { DAY_MS } from "../../utils/calendar";
 import { buildBackup, describeMatches } from "../support/backupBuilder";
-import { ROTATION, openStatsTab } from "./steps";
+import { ROTATION, openCatalogueItem, openStatsTab } from "./steps";
 
 const MATCHES = [
   ...describeMatches("WWWWWWWWLL", { ...ROTATION, weapon: "Roller X", splats: 6, deaths: 4 }),
@@ -33,6 +33,40 @@ export const browsingScenarios = {
     await app.tap("Stage");
     await app.expectControl("Pier 9", "checkbox");
     await app.expectNoControl("Unplayed", "checkbox");
+  },
+
+  "a ticked value can be unticked after its last match is deleted": async (app) => {
+    await app.launch(buildBackup({ matches: [{}, { stage: "Pier 9" }] }));
+    await app.openTab("History");
+    await filterBy(app, "Stage", ["Pier 9"]);
+    await app.tap(/^Win: Pier 9/);
+    await app.tap("Delete");
+    await app.closeSheet("Delete");
+    await filterBy(app, "Stage: Pier 9", ["Pier 9"]);
+    await app.expectControl(/^Win: Harbor Deck/);
+  },
+
+  "deleting an unused stage keeps the filters": async (app) => {
+    await launchWithMatches(app);
+    await app.openTab("History");
+    await filterBy(app, "Weapon", ["Brush"]);
+    await openCatalogueItem(app, "Stages", "Unplayed");
+    await app.tap("Delete");
+    await app.expectNoControl("Archive");
+    await app.closeSheet("Delete");
+    await app.openTab("History");
+    await app.expectControl("Weapon: Brush");
+  },
+
+  "Clear filters in Stats keeps the period": async (app) => {
+    await app.launch(
+      buildBackup({ matches: [{ playedAt: Date.now() - 10 * DAY_MS }, {}, { stage: "Pier 9" }] }),
+    );
+    await app.openTab("Stats");
+    await app.selectSegment("7 days");
+    await filterBy(app, "Stage", ["Pier 9"]);
+    await app.tap("Clear filters");
+    await app.expectText("2 matches");
   },
 
   "a filter that matches nothing can be cleared": async (app) => {

@@ -34,7 +34,6 @@ export const catalogueScenarios = {
   "merging the two current stages leaves one pair of buttons": async (app) => {
     await app.launch(buildBackup(DUPLICATE_STAGES));
     await openCatalogueItem(app, "Stages", "Harbour Deck");
-    await app.closeSheet("Rename");
     await app.tap("Merge into…");
     await app.tap("Harbor Deck", "radio");
     await app.closeSheet("Merge");
@@ -85,6 +84,35 @@ export const catalogueScenarios = {
     await app.expectText("2 added, 3 skipped");
     await app.closeSheet("OK");
     await app.expectControl("Tide Mill");
+  },
+
+  "two stored names that look the same can be merged": async (app) => {
+    await app.launch(buildBackup({ matches: [{ stage: "Um'ami" }, { stage: "Um’ami" }] }));
+    await openCatalogueItem(app, "Stages", "Um’ami");
+    await app.tap("Merge into…");
+    await app.tap("Um'ami", "radio");
+    await app.closeSheet("Merge");
+    await app.expectStoredMatches([{ stage: "Um'ami" }, { stage: "Um'ami" }]);
+  },
+
+  "Paste names a line that is too long": async (app) => {
+    await app.launch(buildBackup());
+    await openCatalogueItem(app, "Stages", "Paste a list");
+    await app.type("Names, one on each line", "x".repeat(41));
+    await app.expectText(`Over 40 characters: “${"x".repeat(41)}”.`);
+  },
+
+  "Paste restores an archived name on request, and no old search hides it": async (app) => {
+    await app.launch(buildBackup({ items: [{ rule: "Relic Run" }], archived: ["Relic Run"] }));
+    await app.openTab("Catalogue");
+    await app.type("Search", "paint");
+    await app.tap("Paste a list");
+    await app.type("Names, one on each line", "relic run");
+    await app.tap("Restore the archived names", "checkbox");
+    await app.tap("Save");
+    await app.closeSheet("OK");
+    await app.expectControl("Relic Run");
+    await app.expectNoText("Archived");
   },
 
   "search narrows a section": async (app) => {

@@ -109,7 +109,8 @@ export const csvScenarios = {
     await app.tap("Stage");
     await app.tap("Pier 9", "checkbox");
     await app.closeSheet("Done");
-    const { text } = await app.exportFile("Export CSV");
+    const { name, text } = await app.exportFile("Export CSV");
+    app.expect(name).toMatch(/-player1-filtered\.csv$/);
     app.expect(text).toContain("Pier 9");
     app.expect(text).not.toContain("Tide Mill");
   },

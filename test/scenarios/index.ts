@@ -4,6 +4,7 @@ import { catalogueScenarios } from "./catalogue";
 import { csvScenarios } from "./csv";
 import { loggingScenarios } from "./logging";
 import { matchFormScenarios } from "./matchForm";
+import { pastMatchScenarios } from "./pastMatches";
 import { presetScenarios } from "./presets";
 import { settingsScenarios } from "./settings";
 import { writeFailureScenarios } from "./writeFailures";
@@ -13,6 +14,7 @@ export const SCENARIO_GROUPS = {
   "acceptance checks": acceptanceScenarios,
   logging: loggingScenarios,
   "match form": matchFormScenarios,
+  "past matches": pastMatchScenarios,
   presets: presetScenarios,
   catalogue: catalogueScenarios,
   "history and stats": browsingScenarios,

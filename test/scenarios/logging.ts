@@ -67,13 +67,10 @@ export const loggingScenarios = {
     await app.expectStoredMatches([]);
   },
 
-  "Undo closes Match Edit if it shows that match": async (app) => {
-    await app.launch(buildBackup({ rotation: ROTATION }));
-    await logMatch(app, "Win");
-    await app.tap(/^Win: Harbor Deck/);
-    await app.expectText("Match Edit");
-    await app.tap("Undo");
-    await app.expectText("0 wins · 0 losses");
+  "the toast names its match": async (app) => {
+    await app.launch(buildBackup({ players: ["Aoi", "Ben"], rotation: ROTATION }));
+    await app.hold("Lose");
+    await app.expectText("Lose · Harbor Deck · Aoi");
   },
 
   "a failed Undo can be retried after the timeout": async (app) => {
@@ -118,6 +115,14 @@ export const loggingScenarios = {
     await app.expectChecked("Ren");
     await app.restart();
     await app.expectChecked("Ren");
+  },
+
+  "two players cannot share a name": async (app) => {
+    await app.launch();
+    await app.type("Player 1", "Aoi");
+    await app.type("Player 2", "AOI ");
+    await app.expectText("Another player has that name");
+    await app.expectEnabled("Save", false);
   },
 
   "Player setup allows slot 3 without slot 2": async (app) => {

@@ -1,5 +1,6 @@
 import { buildBackup } from "../support/backupBuilder";
-import { ROTATION, addItem, openPresets } from "./steps";
+import { readStoredDatabase } from "../support/databases";
+import { ROTATION, addItem, openPresets, pickItem } from "./steps";
 
 const PRESETS = [
   { name: "Main", weapon: "Roller X" },
@@ -49,7 +50,20 @@ export const presetScenarios = {
     await app.expectSelection("Weapon", "Anniversary Custom Longshot");
   },
 
-  "a loadout that is already a preset is not offered again": async (app) => {
+  "keeping the loadout of an inactive preset activates that preset": async (app) => {
+    await app.launch(buildBackup({ rotation: ROTATION, presets: PRESETS }));
+    await app.tap("Win");
+    await pickItem(app, "Weapon", "Longshot");
+    await app.tap("Keep as my active preset", "checkbox");
+    await app.tap("Save");
+    await app.expectText("Saved");
+    const { players, presets } = await readStoredDatabase(await app.readStorage());
+    app
+      .expect(presets)
+      .toMatchObject([{ name: "Main" }, { name: "Backline", id: players[0].activePresetId }]);
+  },
+
+  "the active preset's loadout is not offered again": async (app) => {
     await app.launch(buildBackup({ rotation: ROTATION, presets: PRESETS }));
     await app.tap("Win");
     await app.expectSelection("Weapon", "Roller X");

@@ -57,7 +57,8 @@ export const settingsScenarios = {
       JSON.stringify(buildBackup({ players: ["Ren"], matches: [{}] })),
     );
     await app.expectText(/^It holds 1 match for Ren\. It will replace .*2 matches for Aoi/);
-    await app.closeSheet("Import");
+    await app.tap("Import");
+    await app.expectText("Backup imported");
     await app.expectStoredMatches([{ player: "Ren" }]);
   },
 

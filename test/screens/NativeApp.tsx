@@ -1,7 +1,7 @@
 import { act, fireEvent, render, screen, waitFor, within } from "@testing-library/react-native";
 import { Modal, Platform } from "react-native";
 import { Root } from "../../Root";
-import { PICKER_ROLE } from "../../components";
+import { PICKER_ROLE } from "../../components/SelectRow";
 import { readBackup } from "../../transfer/readBackup";
 import { TestFiles } from "../support/TestFiles";
 import { TestStorage } from "../support/TestStorage";

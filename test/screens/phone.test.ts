@@ -1,7 +1,6 @@
 // Behaviour that only a phone has, or that needs exact control of time and storage.
-import { act, fireEvent, screen } from "@testing-library/react-native";
-import { AccessibilityInfo, AppState, BackHandler, Platform } from "react-native";
-import { Dropdown } from "react-native-element-dropdown";
+import { act, fireEvent, screen, within } from "@testing-library/react-native";
+import { AccessibilityInfo, AppState, BackHandler, Modal, Platform } from "react-native";
 import * as filter from "../../stats/filter";
 import * as itemUsage from "../../stats/itemUsage";
 import { DAY_MS } from "../../utils/calendar";
@@ -49,6 +48,17 @@ describe("saving", () => {
     expect(screen.queryByText("Undo")).toBeNull();
   });
 
+  test.each([
+    ["opening a form", [["Win"], ["Close"]]],
+    ["switching player", [["Ben", "radio"]]],
+  ])("%s ends the toast", async (_name, targets) => {
+    const app = new NativeApp();
+    await app.launch(buildBackup({ players: ["Aoi", "Ben"], rotation: ROTATION }));
+    await app.hold("Lose");
+    for (const target of targets) await app.tap(...target);
+    expect(screen.queryByText("Undo")).toBeNull();
+  });
+
   test("tabs that are out of sight compute nothing", async () => {
     const app = await launchApp([{}]);
     const spies = [jest.spyOn(filter, "applyFilter"), jest.spyOn(itemUsage, "createUsageCounter")];
@@ -86,16 +96,20 @@ describe("screen readers", () => {
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(expected);
   });
 
-  if (Platform.OS === "ios") {
-    test("with VoiceOver, a picker's options are outside the dropdown's touchable", async () => {
-      const app = await launchApp();
-      await app.tap("Win");
-      AccessibilityInfo.isScreenReaderEnabled.mockResolvedValueOnce(true);
-      await app.tap("Stage", "combobox");
-      await app.expectChecked("Harbor Deck");
-      expect(screen.UNSAFE_queryByType(Dropdown)).toBeNull();
-    });
-  }
+  test("no single accessible element wraps a picker's options", async () => {
+    const app = await launchApp();
+    await app.tap("Win");
+    await app.tap("Stage", "combobox");
+    const wrappers = screen
+      .UNSAFE_getByType(Modal)
+      .findAll(
+        (node) =>
+          typeof node.type === "string" &&
+          node.props.accessible &&
+          within(node).queryByText("Harbor Deck"),
+      );
+    expect(wrappers.map((node) => node.props.role)).toEqual(["radio"]);
+  });
 });
 
 if (Platform.OS === "android") {

@@ -69,7 +69,7 @@ export const buildBackup = ({
     appState: { activePlayerId: playerEntities[0].id },
     players: playerEntities,
     ...catalogue,
-    currentSetups: rotation ? [resolveEntity(rotation)] : [],
+    currentSetups: [rotation ?? []].flat().map(resolveEntity),
     presets: presetEntities,
     matches: matches.map((match, index) => {
       const playedAt = formatTime(match.playedAt ?? now - matches.length + index);

@@ -32,8 +32,7 @@ export const countRecord = (matches) => ({
 const isInPeriod = (time, period, now) => {
   if (period === "all") return true;
   const day = getDayNumber(time);
-  if (period.firstDay)
-    return day >= getDayNumber(period.firstDay) && day <= getDayNumber(period.lastDay);
+  if (period.firstDay) return day >= period.firstDay && day <= period.lastDay;
   const age = getDayNumber(now) - day;
   return age >= 0 && age < { today: 1, last7Days: 7, last30Days: 30 }[period];
 };
@@ -67,7 +66,7 @@ const generateCase = async (seed, matchCount) => {
       "today",
       "last7Days",
       "last30Days",
-      { firstDay: now - 40 * DAY_MS, lastDay: now - DAY_MS },
+      { firstDay: getDayNumber(now) - 40, lastDay: getDayNumber(now) - 1 },
     ]),
   };
 

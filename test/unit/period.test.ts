@@ -1,5 +1,6 @@
 import { getPeriodRange } from "../../stats/period";
 import { HOUR_MS, getCalendarRange } from "../../utils/calendar";
+import { getDayNumber } from "../support/statsCases";
 
 test.each([
   [
@@ -76,9 +77,16 @@ test.each([
   });
 });
 
-test("a custom range of one day covers that whole day", () => {
-  const day = new Date(2026, 5, 10, 15).getTime();
-  expect(getPeriodRange({ firstDay: day, lastDay: day }, 0)).toEqual(getPeriodRange("today", day));
+test.each([
+  ["America/New_York", "-04:00"],
+  ["Asia/Tokyo", "+09:00"],
+])("a custom range covers the same dates in %s", (zone, offset) => {
+  const day = getDayNumber(new Date(2026, 5, 10).getTime());
+  globalThis.setTimeZone(zone);
+  expect(getPeriodRange({ firstDay: day, lastDay: day }, 0)).toEqual({
+    start: Date.parse(`2026-06-10T00:00${offset}`),
+    end: Date.parse(`2026-06-11T00:00${offset}`),
+  });
 });
 
 test("a week runs from Monday to Sunday", () => {

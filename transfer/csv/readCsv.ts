@@ -1,6 +1,6 @@
 import type { FileError } from "../../models/fileErrors";
 import { MAX_IMPORTED_MATCHES } from "../../models/limits";
-import { formatIsoDate } from "../../utils/calendar";
+import { formatIsoDate, getDayNumberStart } from "../../utils/calendar";
 import { createRecord } from "../../utils/collections";
 import { type ProgressListener, processInBatches, scaleProgress } from "../../utils/progress";
 import { type Result, createFailure, createSuccess } from "../../utils/result";
@@ -38,7 +38,8 @@ const readRecords = async (
   { columns, fallbackDay }: CsvOptions,
   onProgress?: ProgressListener,
 ): Promise<Result<CsvRecord[], FileError>> => {
-  const fallbackDate = fallbackDay === undefined ? "" : formatIsoDate(fallbackDay);
+  const fallbackDate =
+    fallbackDay === undefined ? "" : formatIsoDate(getDayNumberStart(fallbackDay));
   const records: CsvRecord[] = [];
   const rowKeys = new Set<string>();
   const addRow = (row: CsvRow): FileError | undefined => {

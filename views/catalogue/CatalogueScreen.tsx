@@ -73,6 +73,12 @@ export const CatalogueScreen = () => {
     setQuery("");
   };
 
+  const openForm = (pathname: "/items/new" | "/items/paste") => {
+    // The search would hide the names that the form adds.
+    setQuery("");
+    router.navigate({ pathname, params: { list } });
+  };
+
   const isListEmpty = database[list].length === 0;
   const header = (
     <View style={styles.header}>
@@ -86,13 +92,13 @@ export const CatalogueScreen = () => {
         <Button
           icon={PlusIcon}
           label={translate("catalogue.add")}
-          onPress={() => router.navigate({ pathname: "/items/new", params: { list } })}
+          onPress={() => openForm("/items/new")}
           style={styles.button}
         />
         <Button
           icon={ClipboardListIcon}
           label={translate("catalogue.paste")}
-          onPress={() => router.navigate({ pathname: "/items/paste", params: { list } })}
+          onPress={() => openForm("/items/paste")}
           style={styles.button}
         />
       </View>

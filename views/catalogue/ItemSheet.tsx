@@ -5,19 +5,23 @@ import {
   AppText,
   ArchiveIcon,
   ArchiveRestoreIcon,
+  MergeIcon,
   PencilIcon,
   RowGroup,
   Sheet,
   TrashIcon,
 } from "../../components";
 import { formatMatchCount, translate } from "../../i18n";
+import { getFieldItems } from "../../models/catalogue";
 import type { CatalogueItem, ReferenceField } from "../../models/entities";
 import { changes } from "../../store/changes";
 import { PanelTitle } from "../common/PanelTitle";
-import { useCommitChange } from "../common/storeHooks";
+import { useCommitChange, useDatabase } from "../common/storeHooks";
 import { SaveError } from "../shell/SaveError";
 import { useSaveAction } from "../shell/useSaveAction";
 import { DeleteItemSheet } from "./DeleteItemSheet";
+import { MergeSheet } from "./MergeSheet";
+import { MergeTargetPicker } from "./MergeTargetPicker";
 
 interface ItemSheetProps {
   field: ReferenceField;
@@ -30,8 +34,22 @@ interface ItemSheetProps {
 export const ItemSheet = ({ field, item, matchCount, onClose }: ItemSheetProps) => {
   const commitChange = useCommitChange();
   const { runSave, hasFailed } = useSaveAction();
-  const [isDeleting, setIsDeleting] = useState(false);
-  if (isDeleting) return <DeleteItemSheet field={field} item={item} onClose={onClose} />;
+  const database = useDatabase();
+  const [step, setStep] = useState<"delete" | "pickMergeTarget">();
+  const [mergeTarget, setMergeTarget] = useState<CatalogueItem>();
+  if (mergeTarget)
+    return <MergeSheet field={field} item={item} target={mergeTarget} onClose={onClose} />;
+  if (step === "delete") return <DeleteItemSheet field={field} item={item} onClose={onClose} />;
+  if (step === "pickMergeTarget") {
+    return (
+      <MergeTargetPicker
+        field={field}
+        item={item}
+        onSelect={setMergeTarget}
+        onClose={() => setStep(undefined)}
+      />
+    );
+  }
 
   const itemKey = { field, id: item.id };
   const openRename = () => {
@@ -54,6 +72,13 @@ export const ItemSheet = ({ field, item, matchCount, onClose }: ItemSheetProps) 
       {hasFailed && <SaveError />}
       <RowGroup>
         <ActionRow icon={PencilIcon} title={translate("catalogue.rename")} onPress={openRename} />
+        {getFieldItems(database, field).length > 1 && (
+          <ActionRow
+            icon={MergeIcon}
+            title={translate("catalogue.mergeInto")}
+            onPress={() => setStep("pickMergeTarget")}
+          />
+        )}
         <ActionRow
           icon={item.archived ? ArchiveRestoreIcon : ArchiveIcon}
           title={translate(item.archived ? "picker.restore" : "catalogue.archive")}
@@ -64,7 +89,7 @@ export const ItemSheet = ({ field, item, matchCount, onClose }: ItemSheetProps) 
             icon={TrashIcon}
             tone="danger"
             title={translate("common.delete")}
-            onPress={() => setIsDeleting(true)}
+            onPress={() => setStep("delete")}
           />
         )}
       </RowGroup>

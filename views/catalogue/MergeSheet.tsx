@@ -13,7 +13,7 @@ interface MergeSheetProps {
   field: ReferenceField;
   item: CatalogueItem;
   target: CatalogueItem;
-  onSuccess: () => void;
+  onSuccess?: () => void;
   onClose: () => void;
 }
 

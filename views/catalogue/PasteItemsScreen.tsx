@@ -1,9 +1,11 @@
 import { useMemo, useState } from "react";
 import { View } from "react-native";
-import { AppText, ClipboardListIcon, TextField } from "../../components";
-import { joinSentences, translate } from "../../i18n";
-import { createItem, parseNameList } from "../../models/catalogue";
+import { AppText, ChoiceRow, ClipboardListIcon, RowGroup, TextField } from "../../components";
+import { joinList, joinSentences, translate } from "../../i18n";
+import { LIST_BY_FIELD, createItem, parseNameList } from "../../models/catalogue";
+import { MAX_ITEMS_PER_LIST, MAX_TEXT_LENGTHS } from "../../models/limits";
 import { changes } from "../../store/changes";
+import { createExcerpt } from "../../utils/text";
 import { FormScreen } from "../common/FormScreen";
 import { useCommitChange, useInitialDatabase } from "../common/storeHooks";
 import { useFormRoute } from "../common/useFormRoute";
@@ -11,7 +13,15 @@ import { AlertSheet } from "../shell/AlertSheet";
 import { useServices } from "../shell/services";
 import { useTargetField } from "./useTargetField";
 
-const SKIP_REASONS = ["duplicateName", "tooLong", "listFull"] as const;
+const MAX_QUOTED_NAMES = 5;
+
+const quoteNames = (names: string[]) =>
+  joinList([
+    ...names
+      .slice(0, MAX_QUOTED_NAMES)
+      .map((name) => translate("common.quoted", { text: createExcerpt(name) })),
+    names.length > MAX_QUOTED_NAMES && "…",
+  ]);
 
 export const PasteItemsScreen = () => {
   const { createId } = useServices();
@@ -21,27 +31,34 @@ export const PasteItemsScreen = () => {
   const [text, setText] = useState("");
   const [isSaved, setIsSaved] = useState(false);
   const form = useFormRoute(text !== "" && !isSaved);
-  const { names, skippedCounts } = useMemo(
+  const [restoresArchived, setRestoresArchived] = useState(false);
+  const { names, archivedItems, skippedNames } = useMemo(
     () => parseNameList(database, field, text),
     [database, field, text],
   );
 
+  const { duplicateName, tooLong, listFull } = skippedNames;
+  const restoredIds = restoresArchived ? archivedItems.map((item) => item.id) : [];
+  const duplicateCount = duplicateName.length + archivedItems.length - restoredIds.length;
   const counts = {
-    added: names.length,
-    skipped: SKIP_REASONS.reduce((sum, reason) => sum + skippedCounts[reason], 0),
+    added: names.length + restoredIds.length,
+    skipped: duplicateCount + tooLong.length + listFull.length,
   };
-  const skipReasons = joinSentences(
-    SKIP_REASONS.map(
-      (reason) =>
-        skippedCounts[reason] > 0 &&
-        translate(`catalogue.${reason}`, { count: skippedCounts[reason] }),
-    ),
-  );
+  const skipReasons = joinSentences([
+    duplicateCount > 0 && translate("catalogue.duplicateName", { count: duplicateCount }),
+    tooLong.length > 0 &&
+      translate("catalogue.tooLong", {
+        max: MAX_TEXT_LENGTHS[LIST_BY_FIELD[field]],
+        names: quoteNames(tooLong),
+      }),
+    listFull.length > 0 &&
+      translate("catalogue.listFull", { count: listFull.length, max: MAX_ITEMS_PER_LIST }),
+  ]);
 
   const addItems = async () => {
     const items = names.map((name) => createItem(field, createId(), name));
-    if (await form.saveForm(() => commitChange(changes.itemsAdded({ field, items }))))
-      setIsSaved(true);
+    const change = changes.itemsAdded({ field, items, restoredIds });
+    if (await form.saveForm(() => commitChange(change))) setIsSaved(true);
   };
 
   return (
@@ -49,7 +66,7 @@ export const PasteItemsScreen = () => {
       form={form}
       title={translate("catalogue.paste")}
       subtitle={listName}
-      onSave={names.length > 0 && !isSaved ? addItems : undefined}
+      onSave={counts.added > 0 && !isSaved ? addItems : undefined}
     >
       {slotChooser}
       <TextField
@@ -60,6 +77,17 @@ export const PasteItemsScreen = () => {
         value={text}
         onChangeText={setText}
       />
+      {archivedItems.length > 0 && (
+        <RowGroup>
+          <ChoiceRow
+            role="checkbox"
+            title={translate("catalogue.restoreArchived")}
+            subtitle={quoteNames(archivedItems.map((item) => item.name))}
+            isChecked={restoresArchived}
+            onPress={() => setRestoresArchived(!restoresArchived)}
+          />
+        </RowGroup>
+      )}
       <View>
         <AppText variant="label">{translate("catalogue.toAdd", counts)}</AppText>
         <AppText variant="detail" tone="secondary">

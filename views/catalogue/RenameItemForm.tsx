@@ -1,16 +1,16 @@
-import { useMemo, useState } from "react";
+import { useState } from "react";
 import { View } from "react-native";
 import { AppText, Button, MergeIcon, TextField, layout } from "../../components";
 import { translate } from "../../i18n";
-import { findItemByName, getSortedFieldItems, parseItemName } from "../../models/catalogue";
+import { findItemsByName, getFieldItems, parseItemName } from "../../models/catalogue";
 import type { CatalogueItem, ReferenceField } from "../../models/entities";
 import { changes } from "../../store/changes";
 import { FormScreen } from "../common/FormScreen";
-import { SearchPicker } from "../common/SearchPicker";
-import { formatItemName, getFieldError } from "../common/labels";
+import { getFieldError } from "../common/labels";
 import { useCommitChange, useInitialDatabase } from "../common/storeHooks";
 import { useFormRoute } from "../common/useFormRoute";
 import { MergeSheet } from "./MergeSheet";
+import { MergeTargetPicker } from "./MergeTargetPicker";
 
 export const RenameItemForm = ({ field, item }: { field: ReferenceField; item: CatalogueItem }) => {
   const database = useInitialDatabase();
@@ -20,16 +20,7 @@ export const RenameItemForm = ({ field, item }: { field: ReferenceField; item: C
   const [mergeTarget, setMergeTarget] = useState<CatalogueItem>();
   const form = useFormRoute(text !== item.name);
   const name = parseItemName(field, text);
-  const namedItem = findItemByName(database, field, text);
-  const collidingItem = namedItem === item ? undefined : namedItem;
-
-  const targetOptions = useMemo(
-    () =>
-      getSortedFieldItems(database, field)
-        .filter((other) => other !== item)
-        .map((other) => ({ value: other, title: formatItemName(other) })),
-    [database, field, item],
-  );
+  const collidingItem = findItemsByName(database, field, text).find((other) => other !== item);
 
   const renameItem =
     name.ok && !collidingItem
@@ -54,7 +45,7 @@ export const RenameItemForm = ({ field, item }: { field: ReferenceField; item: C
         onChangeText={setText}
         onSubmitEditing={renameItem}
       />
-      {targetOptions.length > 0 && (
+      {getFieldItems(database, field).length > 1 && (
         <View style={layout.stack}>
           <AppText variant="detail" tone="secondary">
             {translate("catalogue.mergeHint")}
@@ -71,9 +62,9 @@ export const RenameItemForm = ({ field, item }: { field: ReferenceField; item: C
             }
           />
           {isPickingTarget && (
-            <SearchPicker
-              label={translate("catalogue.mergeInto")}
-              options={targetOptions}
+            <MergeTargetPicker
+              field={field}
+              item={item}
               onSelect={setMergeTarget}
               onClose={() => setIsPickingTarget(false)}
             />

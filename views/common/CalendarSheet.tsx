@@ -2,6 +2,7 @@ import { Weekday, useCalendars } from "expo-localization";
 import type { ReactNode } from "react";
 import { MonthCalendar, type MonthCalendarProps, Sheet } from "../../components";
 import { formatDate, listWeekdayNames, translate } from "../../i18n";
+import { getDayNumber } from "../../utils/calendar";
 import { PanelTitle } from "./PanelTitle";
 import { useToday } from "./clock";
 
@@ -25,7 +26,7 @@ export const CalendarSheet = ({
       <PanelTitle title={title} onClose={onClose} />
       <MonthCalendar
         {...calendarProps}
-        maxDay={today}
+        maxDay={getDayNumber(today)}
         firstWeekdayIndex={(firstWeekday - Weekday.MONDAY + 7) % 7}
         weekdayLabels={listWeekdayNames("shortWeekday")}
         stepLabels={{

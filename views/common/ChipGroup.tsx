@@ -24,6 +24,7 @@ export const ChipGroup = <Value,>({
         <Chip
           key={index}
           role="radio"
+          wrapsLabel
           label={option.label}
           isOn={option.value === selectedValue}
           onPress={() => onSelect(option.value)}

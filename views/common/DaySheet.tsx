@@ -1,9 +1,10 @@
 import { translate } from "../../i18n";
+import type { DayNumber } from "../../utils/calendar";
 import { CalendarSheet } from "./CalendarSheet";
 
 interface DaySheetProps {
-  day: number | undefined;
-  onSelect: (day: number) => void;
+  day: DayNumber | undefined;
+  onSelect: (day: DayNumber) => void;
   onClose: () => void;
 }
 

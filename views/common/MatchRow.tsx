@@ -4,7 +4,6 @@ import { GestureButton, MatchSummary, SwipeableRow } from "../../components";
 import { translate } from "../../i18n";
 import type { Catalogue } from "../../models/catalogue";
 import type { Match } from "../../models/entities";
-import { useInputBlock } from "../shell/DoubleTapGuard";
 import { describeMatch, getMatchSummary } from "./matchText";
 
 interface MatchRowProps {
@@ -23,11 +22,7 @@ export const MatchRow = memo(function MatchRow({
 }: MatchRowProps) {
   const label = describeMatch(catalogue, match);
   const summary = <MatchSummary {...getMatchSummary(catalogue, match)} time={time} />;
-  const blockInput = useInputBlock();
-  const openMatch = () => {
-    blockInput();
-    router.navigate({ pathname: "/match/[id]", params: { id: match.id } });
-  };
+  const openMatch = () => router.navigate({ pathname: "/match/[id]", params: { id: match.id } });
 
   if (!onDelete) {
     return (

@@ -12,7 +12,6 @@ import {
   useGutter,
 } from "../../components";
 import { translate } from "../../i18n";
-import { useInputBlock } from "../shell/DoubleTapGuard";
 import { UndoToast } from "../shell/UndoToast";
 import { navigateBack } from "./navigation";
 
@@ -21,22 +20,28 @@ export interface ScreenProps extends Partial<Omit<ScreenHeaderProps, "leading">>
   kind: "tab" | "pushed" | "modal" | "initial";
   /** Pinned below the content and above the keyboard. */
   footer?: ReactNode;
+  /** Whether the toast of a saved match may show. By default, it does on all but modal screens. */
+  hasToast?: boolean;
   children: ReactNode;
 }
 
-export const Screen = ({ kind, title, footer, children, ...headerProps }: ScreenProps) => {
+export const Screen = ({
+  kind,
+  title,
+  footer,
+  hasToast = kind !== "modal",
+  children,
+  ...headerProps
+}: ScreenProps) => {
   const insets = useSafeAreaInsets();
   const gutter = useGutter();
-  const blockInput = useInputBlock();
+
   const isModal = kind === "modal";
   const leading = (isModal || kind === "pushed") && (
     <IconAction
       icon={isModal ? XIcon : ChevronLeftIcon}
       label={translate(isModal ? "common.close" : "common.back")}
-      onPress={() => {
-        blockInput();
-        navigateBack();
-      }}
+      onPress={navigateBack}
     />
   );
 
@@ -46,7 +51,7 @@ export const Screen = ({ kind, title, footer, children, ...headerProps }: Screen
       <KeyboardAvoidingView behavior="padding" style={[layout.fill, { paddingTop: insets.top }]}>
         {title !== undefined && <ScreenHeader title={title} leading={leading} {...headerProps} />}
         <View style={layout.fill}>{children}</View>
-        <UndoToast />
+        {hasToast && <UndoToast />}
         {footer && <View style={[styles.footer, { paddingHorizontal: gutter }]}>{footer}</View>}
       </KeyboardAvoidingView>
     </View>

@@ -1,7 +1,7 @@
 import { useIsFocused } from "expo-router";
 import { useState } from "react";
 import { useDispatch, useSelector, useStore } from "react-redux";
-import { type Database, findPlayer, getHistory } from "../../models/database";
+import { type Database, getActivePlayer, getHistory } from "../../models/database";
 import { commitChange } from "../../store/commitChange";
 import type { AppDispatch, RootState } from "../../store/types";
 
@@ -25,9 +25,7 @@ export const useInitialDatabase = (): Database => {
 /** For the routes that exist only while there is a player. */
 export const useActivePlayer = () => {
   const database = useDatabase();
-  const { activePlayerId } = database.appState;
-  const player = findPlayer(database, activePlayerId);
-  if (!player) throw new Error(`No player has activePlayerId ${activePlayerId}`);
+  const player = getActivePlayer(database);
   return { database, player, history: getHistory(database, player.id) };
 };
 

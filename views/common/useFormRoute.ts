@@ -1,32 +1,39 @@
 import { useNavigation } from "expo-router";
 import { usePreventRemove } from "expo-router/react-navigation";
-import { useRef, useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import { Keyboard } from "react-native";
-import { useInputBlock } from "../shell/DoubleTapGuard";
 import { useSaveAction } from "../shell/useSaveAction";
 import { navigateBack } from "./navigation";
 
 /** Saving and leaving for a form that has its own route. Pass the result to `FormScreen`. */
 export const useFormRoute = (isDirty: boolean) => {
   const navigation = useNavigation();
-  const { runSave, hasFailed } = useSaveAction();
-  const blockInput = useInputBlock();
+  const { runSave, hasFailed, getPendingSave } = useSaveAction();
   const isClosingRef = useRef(false);
   const [blockedAction, setBlockedAction] = useState<Parameters<typeof navigation.dispatch>[0]>();
-
-  usePreventRemove(isDirty, ({ data: { action } }) => {
-    if (isClosingRef.current) navigation.dispatch(action);
-    else setBlockedAction(action);
-  });
 
   /** Leaves without asking. */
   const closeForm = () => {
     if (isClosingRef.current || !navigation.isFocused()) return;
     isClosingRef.current = true;
     Keyboard.dismiss();
-    blockInput();
     navigateBack();
   };
+
+  usePreventRemove(isDirty, ({ data: { action } }) => {
+    if (isClosingRef.current) navigation.dispatch(action);
+    else if (!getPendingSave()) setBlockedAction(action);
+  });
+
+  // A write cannot be discarded once it has started, and only this form can report its failure.
+  useEffect(() =>
+    navigation.addListener("beforeRemove", (event) => {
+      const pendingSave = getPendingSave();
+      if (!pendingSave) return;
+      event.preventDefault();
+      pendingSave.then((isSaved) => isSaved && closeForm());
+    }),
+  );
 
   /** Runs `write` and stays on the form. */
   const saveForm = async (write: () => Promise<boolean>) => !isClosingRef.current && runSave(write);

@@ -1,6 +1,7 @@
 import { useMemo, useState } from "react";
 import { ErrorMessage, RowGroup, SelectRow } from "../../components";
 import { formatDate, translate } from "../../i18n";
+import { getDayNumberStart } from "../../utils/calendar";
 import { createExcerpt } from "../../utils/text";
 import { ChipGroup } from "../common/ChipGroup";
 import { DaySheet } from "../common/DaySheet";
@@ -40,7 +41,7 @@ export const ImportQuestions = ({ preview }: { preview: CsvPreview }) => {
             value={
               options.fallbackDay === undefined
                 ? undefined
-                : formatDate(options.fallbackDay, "date")
+                : formatDate(getDayNumberStart(options.fallbackDay), "date")
             }
             placeholder={translate("picker.choose")}
             isRequired

@@ -14,8 +14,7 @@ import {
 import { formatMatchCount, joinDetails, translate } from "../../i18n";
 import { type CatalogueList, searchItems } from "../../models/catalogue";
 import type { ItemIds } from "../../stats/filter";
-import { rankItems } from "../../stats/ranking";
-import { selectAllMatches } from "../../stats/selection";
+import { listFilterOptions } from "../../stats/filterOptions";
 import { toggleItem } from "../../utils/collections";
 import { PanelTitle } from "../common/PanelTitle";
 import { createCardRows } from "../common/cardRows";
@@ -40,13 +39,15 @@ export const ItemFilterSheet = ({ list, selectedIds, onChange, onClose }: ItemFi
   const keyboardHeight = useKeyboardHeight();
   const ScrollComponent = useBottomSheetScrollableCreator();
   const [query, setQuery] = useState("");
+  // A ticked item stays listed while the sheet is open, even if no match has it any more.
+  const [initialIds] = useState(selectedIds);
   const options = useMemo(
-    () => rankItems(selectAllMatches(history), database, list, "matches").ranked,
-    [history, database, list],
+    () => listFilterOptions(history, database, list, initialIds),
+    [history, database, list, initialIds],
   );
   const foundItems = new Set(
     searchItems(
-      options.map((option) => option.item),
+      options.flatMap((option) => option.item ?? []),
       query,
     ),
   );
@@ -54,16 +55,16 @@ export const ItemFilterSheet = ({ list, selectedIds, onChange, onClose }: ItemFi
 
   const rows = createCardRows(
     "option",
-    options.filter((option) => foundItems.has(option.item)),
-    (option) => option.item.id,
-    ({ item, totals }) => (
+    options.filter(({ item }) => !item || foundItems.has(item)),
+    (option) => String(option.id),
+    ({ id, item, matchCount }) => (
       <ChoiceRow
         role="checkbox"
-        title={formatItemName(item)}
-        subtitle={joinDetails([formatGearSlot(item), formatMatchCount(totals.matchCount)])}
-        dotColor={getRuleColor(database, item.id)}
-        isChecked={selectedIds.includes(item.id)}
-        onPress={() => onChange(toggleItem(selectedIds, item.id))}
+        title={item ? formatItemName(item) : translate("common.notSet")}
+        subtitle={joinDetails([item && formatGearSlot(item), formatMatchCount(matchCount)])}
+        dotColor={getRuleColor(database, id)}
+        isChecked={selectedIds.includes(id)}
+        onPress={() => onChange(toggleItem(selectedIds, id))}
       />
     ),
   );

@@ -7,11 +7,12 @@ import {
 } from "../../models/catalogue";
 import type { ItemIds, MatchFilter } from "../../stats/filter";
 import type { Period } from "../../stats/period";
+import { getDayNumberStart } from "../../utils/calendar";
 
 export const formatPeriod = (period: Period): string =>
   typeof period === "string"
     ? translate(`filter.${period}`)
-    : formatDateRange(period.firstDay, period.lastDay);
+    : formatDateRange(getDayNumberStart(period.firstDay), getDayNumberStart(period.lastDay));
 
 export const listItemNames = (catalogue: Catalogue, list: CatalogueList, ids: ItemIds): string[] =>
   ids.map(

@@ -39,15 +39,20 @@ export const HistoryScreen = () => {
   const setFilter = (historyFilter: MatchFilter) => dispatch(browsingChanged({ historyFilter }));
   const clearFilter = () => setFilter(EMPTY_FILTER);
 
+  const exportShownMatches = () =>
+    exportFile(async (onProgress) => {
+      const file = await writeCsv(database, selection, Date.now(), onProgress);
+      const scope = `player${player.slot}${isFilterActive(filter) ? "-filtered" : ""}`;
+      return { ...file, name: file.name.replace(".csv", `-${scope}.csv`) };
+    });
+
   const actions = (
     <>
       <IconAction
         icon={ShareIcon}
         label={translate("transfer.exportCsv")}
         disabled={!hasMatches}
-        onPress={() =>
-          exportFile((onProgress) => writeCsv(database, selection, Date.now(), onProgress))
-        }
+        onPress={exportShownMatches}
       />
       <IconAction
         icon={PlusIcon}

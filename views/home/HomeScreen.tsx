@@ -4,11 +4,11 @@ import { AppText, ScrollBody, layout, useIsLargeText } from "../../components";
 import { translate } from "../../i18n";
 import { findActivePreset, getRotation } from "../../models/database";
 import type { CatalogueItem, Outcome } from "../../models/entities";
-import { createDefaultDraft, createMatch, parseMatchDraft } from "../../models/matchDraft";
+import { createMatch, parseMatchDraft } from "../../models/matchDraft";
 import { getRotationStages } from "../../models/rotation";
 import { getHomeSummary } from "../../stats/homeSummary";
 import { changes } from "../../store/changes";
-import { logMatch } from "../../store/matchThunks";
+import { getDefaultDraft, logMatch } from "../../store/matchThunks";
 import { Screen } from "../common/Screen";
 import { useCurrentMinute } from "../common/clock";
 import { useActivePlayer, useAppDispatch, useCommitChange } from "../common/storeHooks";
@@ -26,21 +26,19 @@ export const HomeScreen = () => {
   const { database, player, history } = useActivePlayer();
   const dispatch = useAppDispatch();
   const commitChange = useCommitChange();
-  const { runSave, hasFailed, clearFailure } = useSaveAction();
+  const { trackSave, hasFailed } = useSaveAction();
   const isLargeText = useIsLargeText();
   const now = useCurrentMinute();
   const rotation = useMemo(() => getRotation(database, player.id), [database, player]);
   const stages = getRotationStages(database, rotation);
   const summary = useMemo(() => getHomeSummary(history, rotation, now), [history, rotation, now]);
 
-  const openQuickEntry = (outcome: Outcome, stageId: string | undefined) => {
-    clearFailure();
+  const openQuickEntry = (outcome: Outcome, stageId: string | undefined) =>
     router.navigate({ pathname: "/match/new", params: { outcome, ...(stageId && { stageId }) } });
-  };
 
-  const saveWithDefaults = (outcome: Outcome, stageId: string | undefined) => {
-    const { values } = parseMatchDraft(createDefaultDraft(database, player, outcome, stageId));
-    if (values) runSave(() => dispatch(logMatch(createMatch(createId(), values))));
+  const saveWithDefaults = async (outcome: Outcome, stageId: string | undefined) => {
+    const { values } = parseMatchDraft(await dispatch(getDefaultDraft(outcome, stageId)));
+    if (values) trackSave(() => dispatch(logMatch(createMatch(createId(), values))));
     else openQuickEntry(outcome, stageId);
   };
 
@@ -67,7 +65,7 @@ export const HomeScreen = () => {
       <PlayerSwitcher
         players={database.players}
         activePlayerId={player.id}
-        onSelect={(playerId) => runSave(() => commitChange(changes.playerActivated(playerId)))}
+        onSelect={(playerId) => trackSave(() => commitChange(changes.playerActivated(playerId)))}
       />
       <ScrollBody contentContainerStyle={layout.stack}>
         <NowPlayingCard

@@ -1,7 +1,16 @@
-import { ScrollView, StyleSheet, View } from "react-native";
-import { Chip, SPACING, layout, useGutter, useIsLargeText } from "../../components";
+import { ScrollView, StyleSheet, View, useWindowDimensions } from "react-native";
+import {
+  Chip,
+  SPACING,
+  estimateTextWidth,
+  layout,
+  typography,
+  useGutter,
+  useIsLargeText,
+} from "../../components";
 import { translate } from "../../i18n";
 import type { Player } from "../../models/entities";
+import { elideSharedPrefixes } from "../../utils/text";
 
 interface PlayerSwitcherProps {
   players: Player[];
@@ -9,25 +18,45 @@ interface PlayerSwitcherProps {
   onSelect: (playerId: string) => void;
 }
 
+// A chip's padding and dot, and the gap after it.
+const CHIP_MARGIN_WIDTH = 42;
+
+/** The active player's name is always whole. The others give up what they share with a neighbour. */
 export const PlayerSwitcher = ({ players, activePlayerId, onSelect }: PlayerSwitcherProps) => {
   const gutter = useGutter();
   const isLargeText = useIsLargeText();
+  const { width, fontScale } = useWindowDimensions();
+  const names = players.map((player) => player.name);
+  const fullWidth =
+    estimateTextWidth(names.join(""), typography.label.fontSize * fontScale) +
+    names.length * CHIP_MARGIN_WIDTH;
+  const labels =
+    isLargeText || fullWidth <= width - 2 * gutter ? names : elideSharedPrefixes(names);
+
   const chips = (
     <View
       role="radiogroup"
       aria-label={translate("field.player")}
       style={[layout.row, styles.chips, { paddingHorizontal: gutter }]}
     >
-      {players.map(({ id, name }) => (
-        <Chip
-          key={id}
-          role="radio"
-          label={name}
-          isOn={id === activePlayerId}
-          onPress={() => id !== activePlayerId && onSelect(id)}
-          style={styles.chip}
-        />
-      ))}
+      {players.map(({ id, name }, index) => {
+        const isActive = id === activePlayerId;
+        return (
+          <Chip
+            key={id}
+            role="radio"
+            label={isActive ? name : labels[index]}
+            aria-label={name}
+            isOn={isActive}
+            wrapsLabel={isActive}
+            onPress={() => onSelect(id)}
+            style={[
+              isActive ? layout.shrink : styles.inactiveChip,
+              { maxWidth: width - 2 * gutter },
+            ]}
+          />
+        );
+      })}
     </View>
   );
   return isLargeText ? (
@@ -41,6 +70,6 @@ export const PlayerSwitcher = ({ players, activePlayerId, onSelect }: PlayerSwit
 
 const styles = StyleSheet.create({
   chips: { paddingVertical: SPACING.small },
-  chip: { flexShrink: 1, minWidth: 72 },
+  inactiveChip: { flexShrink: 1000, minWidth: 76 },
   scroller: { flexGrow: 0, flexShrink: 0 },
 });

@@ -1,22 +1,21 @@
-import { useEffect, useMemo, useState } from "react";
+import { useState } from "react";
 import { IconAction, TrashIcon } from "../../components";
 import { translate } from "../../i18n";
-import { findPlayer, getAllPages } from "../../models/database";
+import { findPlayer } from "../../models/database";
 import type { Match } from "../../models/entities";
 import { areDraftsEqual, createEditDraft, parseMatchDraft } from "../../models/matchDraft";
-import { findMatch } from "../../models/matchHistory";
-import { changes } from "../../store/changes";
+import { editMatch } from "../../store/matchThunks";
 import { ChipGroup } from "../common/ChipGroup";
 import { FormScreen } from "../common/FormScreen";
 import { useCurrentMinute } from "../common/clock";
-import { useCommitChange, useDatabase } from "../common/storeHooks";
+import { useAppDispatch, useDatabase } from "../common/storeHooks";
 import { useFormRoute } from "../common/useFormRoute";
 import { DeleteMatchSheet } from "./DeleteMatchSheet";
 import { MatchFields, listInvalidFieldLabels } from "./MatchFields";
 
 export const MatchEditForm = ({ match }: { match: Match }) => {
   const database = useDatabase();
-  const commitChange = useCommitChange();
+  const dispatch = useAppDispatch();
   const [draft, setDraft] = useState(() => createEditDraft(match));
   const [isDeleting, setIsDeleting] = useState(false);
   const form = useFormRoute(!areDraftsEqual(draft, createEditDraft(match)));
@@ -24,22 +23,10 @@ export const MatchEditForm = ({ match }: { match: Match }) => {
   useCurrentMinute();
   const { errors, values: currentValues } = parseMatchDraft(draft);
 
-  // Both Delete and the toast's Undo can remove the match.
-  const isDeleted = useMemo(() => !findMatch(getAllPages(database), match.id), [database, match]);
-  useEffect(() => {
-    if (isDeleted) form.closeForm();
-  }, [isDeleted, form]);
-
   const writeMatch = async () => {
-    const updatedAt = Date.now();
-    const { values } = parseMatchDraft(draft, updatedAt);
-    if (!values) return false;
-    return commitChange(
-      changes.matchEdited({
-        match: { ...match, ...values, updatedAt },
-        previousPlayerId: match.playerId,
-      }),
-    );
+    // Parsed again, so that "Now" is the moment of the tap.
+    const { values } = parseMatchDraft(draft);
+    return values !== undefined && dispatch(editMatch(match, values));
   };
 
   return (
@@ -73,7 +60,7 @@ export const MatchEditForm = ({ match }: { match: Match }) => {
       {isDeleting && (
         <DeleteMatchSheet
           match={match}
-
+          onSuccess={form.closeForm}
           onClose={() => setIsDeleting(false)}
         />
       )}

@@ -17,6 +17,7 @@ import { changes } from "../../store/changes";
 import { describeInputError } from "../common/labels";
 import { useActivePlayer, useCommitChange } from "../common/storeHooks";
 import { SaveError } from "../shell/SaveError";
+import { useSaveAction } from "../shell/useSaveAction";
 
 interface MoreSectionProps {
   draft: MatchDraft;
@@ -38,13 +39,13 @@ export const MoreSection = ({ draft, errors, onChangeMetric, onChangeNote }: Mor
     hasContent || database.preferences.expandedFormPlayerIds.includes(player.id),
   );
   const [wasToggled, setWasToggled] = useState(false);
-  const [hasFailed, setHasFailed] = useState(false);
+  const { trackSave, hasFailed } = useSaveAction();
 
-  const toggleExpansion = async () => {
+  const toggleExpansion = () => {
     setIsExpanded(!isExpanded);
     setWasToggled(true);
     const change = changes.formExpansionChanged({ playerId: player.id, isExpanded: !isExpanded });
-    setHasFailed(!(await commitChange(change)));
+    trackSave(() => commitChange(change));
   };
 
   const renderMetric = (metric: Metric) => {

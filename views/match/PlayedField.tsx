@@ -2,22 +2,17 @@ import { useState } from "react";
 import { View } from "react-native";
 import { AppText, ErrorMessage, RowGroup, SelectRow, TextField, layout } from "../../components";
 import { formatDate, formatLabelled, translate } from "../../i18n";
-import {
-  type PlayedDraft,
-  type PlayedError,
-  changePlayedDay,
-  parsePlayedDraft,
-} from "../../models/playedDraft";
-import { addDays, getDayStart } from "../../utils/calendar";
+import { type PlayedDraft, type PlayedError, parsePlayedDraft } from "../../models/playedDraft";
+import { type DayNumber, getDayNumber, getDayNumberStart } from "../../utils/calendar";
 import { DateSegments } from "../common/DateSegments";
 import { DaySheet } from "../common/DaySheet";
 import { useToday } from "../common/clock";
 import { describeInputError, formatPlayedTime } from "../common/labels";
 
 interface PlayedFieldProps {
-  draft: PlayedDraft | null;
+  draft: PlayedDraft;
   isInitiallyOpen: boolean;
-  onChange: (draft: PlayedDraft | null) => void;
+  onChange: (draft: PlayedDraft) => void;
 }
 
 const TIME_PARTS = ["hour", "minute"] as const;
@@ -30,20 +25,19 @@ const describePlayedError = ({ part, error }: PlayedError) =>
 export const PlayedField = ({ draft, isInitiallyOpen, onChange }: PlayedFieldProps) => {
   const [isOpen, setIsOpen] = useState(isInitiallyOpen);
   const [isCalendarOpen, setIsCalendarOpen] = useState(false);
-  const today = useToday();
+  const today = getDayNumber(useToday());
   const dayLabels = new Map([
-    [undefined, translate("match.now")],
+    [null, translate("match.now")],
     [today, translate("common.today")],
-    [addDays(today, -1), translate("common.yesterday")],
+    [today - 1, translate("common.yesterday")],
   ]);
-  const day = draft ? getDayStart(draft.base.playedAt) : undefined;
+  const { day } = draft;
   const played = parsePlayedDraft(draft);
-  const selectDay = (selectedDay: number) =>
-    selectedDay !== day && onChange(changePlayedDay(draft, selectedDay));
+  const selectDay = (selectedDay: DayNumber | null) => onChange({ ...draft, day: selectedDay });
 
   const formatValue = () => {
-    if (day === undefined) return translate("match.now");
-    return played.ok ? formatPlayedTime(played.value) : formatDate(day, "date");
+    if (day === null) return translate("match.now");
+    return played.ok ? formatPlayedTime(played.value) : formatDate(getDayNumberStart(day), "date");
   };
 
   return (
@@ -62,12 +56,12 @@ export const PlayedField = ({ draft, isInitiallyOpen, onChange }: PlayedFieldPro
           values={Array.from(dayLabels.keys())}
           selectedValue={day}
           getLabel={(option) => dayLabels.get(option) ?? ""}
-          onSelect={(option) => (option === undefined ? onChange(null) : selectDay(option))}
+          onSelect={selectDay}
           calendarLabel={translate("match.otherDay")}
           onOpenCalendar={() => setIsCalendarOpen(true)}
         />
       )}
-      {isOpen && draft && (
+      {isOpen && day !== null && (
         <>
           <View style={layout.fieldRow}>
             {TIME_PARTS.map((part) => (
@@ -92,7 +86,11 @@ export const PlayedField = ({ draft, isInitiallyOpen, onChange }: PlayedFieldPro
       )}
       {!played.ok && <ErrorMessage message={describePlayedError(played.error)} />}
       {isCalendarOpen && (
-        <DaySheet day={day} onSelect={selectDay} onClose={() => setIsCalendarOpen(false)} />
+        <DaySheet
+          day={day ?? undefined}
+          onSelect={selectDay}
+          onClose={() => setIsCalendarOpen(false)}
+        />
       )}
     </View>
   );

@@ -2,9 +2,8 @@ import { useLocalSearchParams } from "expo-router";
 import { useState } from "react";
 import { Button, ChoiceRow, RowGroup } from "../../components";
 import { translate } from "../../i18n";
-import { findItem } from "../../models/catalogue";
 import { type Match, OUTCOMES, type Preset } from "../../models/entities";
-import { getLoadout, suggestPresetName } from "../../models/loadout";
+import { getLoadout, suggestPreset } from "../../models/loadout";
 import {
   areDraftsEqual,
   createDefaultDraft,
@@ -30,12 +29,7 @@ export const QuickEntryScreen = () => {
   const isPastMatch = outcome === null;
 
   const [initialDraft, setInitialDraft] = useState(() =>
-    createDefaultDraft(
-      database,
-      player,
-      outcome,
-      findItem(database.stages, params.stageId ?? null)?.id,
-    ),
+    createDefaultDraft(database, player, outcome, params.stageId),
   );
   const [draft, setDraft] = useState(initialDraft);
   const [keepsPreset, setKeepsPreset] = useState(false);
@@ -43,31 +37,30 @@ export const QuickEntryScreen = () => {
   // A time that is in the future becomes valid as the clock moves on.
   useCurrentMinute();
   const { errors, values: currentValues } = parseMatchDraft(draft);
-  const presetName = suggestPresetName(database, player.id, draft.references);
+  const suggestedPreset = suggestPreset(database, player, draft.references);
 
   const createPreset = (match: Match): Preset | undefined => {
-    if (!keepsPreset || presetName === undefined) return undefined;
+    if (!keepsPreset || !suggestedPreset) return undefined;
     return {
-      id: createId(),
-      playerId: player.id,
-      name: presetName,
+      id: suggestedPreset.id ?? createId(),
+      playerId: match.playerId,
+      name: suggestedPreset.name,
       ...getLoadout(match),
       updatedAt: match.createdAt,
     };
   };
 
-  const writeMatch = async (onSaved?: (match: Match) => void) => {
+  const writeMatch = async () => {
     // Parsed again, so that "Now" is the moment of the tap.
     const { values } = parseMatchDraft(draft);
     if (!values) return false;
     const match = createMatch(createId(), values);
-    const isSaved = await dispatch(logMatch(match, createPreset(match)));
-    if (isSaved) onSaved?.(match);
-    return isSaved;
+    return dispatch(logMatch(match, createPreset(match)));
   };
 
-  const startNextDraft = (saved: Match) => {
-    const nextDraft = createNextDraft(saved);
+  const saveAndStartNext = async () => {
+    if (!(await form.saveForm(writeMatch))) return;
+    const nextDraft = createNextDraft(draft);
     setInitialDraft(nextDraft);
     setDraft(nextDraft);
     setKeepsPreset(false);
@@ -75,6 +68,7 @@ export const QuickEntryScreen = () => {
 
   return (
     <FormScreen
+      hasToast={isPastMatch}
       form={form}
       invalidFieldLabels={listInvalidFieldLabels(errors)}
       title={translate(isPastMatch ? "match.addPast" : "match.quickEntry")}
@@ -86,18 +80,18 @@ export const QuickEntryScreen = () => {
           <Button
             label={translate("match.saveAndAdd")}
             disabled={!currentValues}
-            onPress={() => form.saveForm(() => writeMatch(startNextDraft))}
+            onPress={saveAndStartNext}
           />
         )
       }
     >
       <MatchFields draft={draft} errors={errors} setDraft={setDraft} isPastMatch={isPastMatch}>
-        {presetName !== undefined && (
+        {suggestedPreset && (
           <RowGroup>
             <ChoiceRow
               role="checkbox"
               title={translate("match.keepPreset")}
-              subtitle={translate("match.keepPresetName", { name: presetName })}
+              subtitle={translate("match.keepPresetName", { name: suggestedPreset.name })}
               isChecked={keepsPreset}
               onPress={() => setKeepsPreset(!keepsPreset)}
             />

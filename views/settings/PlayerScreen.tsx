@@ -25,7 +25,10 @@ export const PlayerScreen = () => {
   const [text, setText] = useState(player?.name ?? "");
   const [isRemoving, setIsRemoving] = useState(false);
   const form = useFormRoute(text !== (player?.name ?? ""));
-  const name = parsePlayerName(text);
+  const otherNames = database.players
+    .filter((other) => other !== player)
+    .map((other) => other.name);
+  const name = parsePlayerName(text, text === player?.name ? [] : otherNames);
 
   const createChange = (playerName: string) =>
     player

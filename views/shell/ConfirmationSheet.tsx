@@ -1,7 +1,6 @@
-import { useLayoutEffect, useRef } from "react";
+import { useRef } from "react";
 import { Button, MessageSheet, type MessageSheetProps } from "../../components";
 import { translate } from "../../i18n";
-import { useInputBlock } from "./DoubleTapGuard";
 import { SaveError } from "./SaveError";
 import { useSaveAction } from "./useSaveAction";
 
@@ -13,9 +12,6 @@ interface ConfirmationSheetProps extends MessageSheetProps {
   onSuccess?: () => void;
 }
 
-// The confirming button can slide under the second tap of even a slow double tap.
-const OPENING_BLOCK_MS = 550;
-
 export const ConfirmationSheet = ({
   confirmLabel,
   confirmVariant = "danger",
@@ -24,13 +20,13 @@ export const ConfirmationSheet = ({
   children,
   ...sheetProps
 }: ConfirmationSheetProps) => {
-  const { runSave, hasFailed } = useSaveAction();
+  const { runSave, hasFailed, getPendingSave } = useSaveAction();
   // The buttons can still be tapped while the sheet slides away.
   const isClosedRef = useRef(false);
-  const blockInput = useInputBlock();
-  useLayoutEffect(() => blockInput(OPENING_BLOCK_MS), [blockInput]);
 
   const closeSheet = () => {
+    // A write that has started cannot be cancelled.
+    if (getPendingSave()) return;
     isClosedRef.current = true;
     sheetProps.onClose();
   };

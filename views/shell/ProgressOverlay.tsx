@@ -7,6 +7,7 @@ import {
   SPACING,
   useAnnouncement,
   useDismissRequest,
+  useGuardedLayer,
   useGutter,
   usePalette,
 } from "../../components";
@@ -25,6 +26,7 @@ export const ProgressOverlay = ({ label, fraction }: { label: string; fraction: 
   const palette = usePalette();
   const gutter = useGutter();
   useAnnouncement(label);
+  useGuardedLayer();
   useDismissRequest(ignoreDismissRequest);
   return (
     <InputBlocker>

@@ -1,6 +1,7 @@
 import { useIsFocused } from "expo-router";
 import { StyleSheet, View } from "react-native";
 import Animated, { useReducedMotion } from "react-native-reanimated";
+import { useStore } from "react-redux";
 import {
   AppText,
   CheckIcon,
@@ -16,11 +17,13 @@ import {
   useGutter,
   usePalette,
 } from "../../components";
-import { translate } from "../../i18n";
+import { joinDetails, translate } from "../../i18n";
+import { findPlayer } from "../../models/database";
 import { undoLoggedMatch } from "../../store/matchThunks";
+import type { RootState } from "../../store/types";
 import { undoDismissed } from "../../store/undoSlice";
+import { getReferenceName } from "../common/matchText";
 import { useAppDispatch, useAppSelector } from "../common/storeHooks";
-import { useInputBlock } from "./DoubleTapGuard";
 import { SaveError } from "./SaveError";
 
 const SAVED_ANIMATION = {
@@ -37,77 +40,92 @@ export const UndoToast = () => {
   const palette = usePalette();
   const gutter = useGutter();
   const dispatch = useAppDispatch();
-  const blockInput = useInputBlock();
+  const store = useStore<RootState>();
   const isMotionReduced = useReducedMotion();
   const isFocused = useIsFocused();
   const undo = useAppSelector((state) => (isFocused ? state.undo : null));
   if (!undo) return null;
 
-  const undoMatch = () => {
-    blockInput();
-    dispatch(undoLoggedMatch());
-  };
-
-  const isWin = undo.outcome === "win";
+  const { match } = undo;
+  const { database } = store.getState();
   const hasFailed = undo.status === "failed";
+  const undoLabel = (
+    <AppText
+      variant="strong"
+      tone="accent"
+      maxFontSizeMultiplier={LARGE_FONT_SCALE}
+      style={styles.undoLabel}
+    >
+      {translate("toast.undo")}
+    </AppText>
+  );
+  const undoMatch = () => dispatch(undoLoggedMatch());
+
   return (
     <View
       role="status"
-      style={[styles.toast, { backgroundColor: palette.accentTint, marginHorizontal: gutter }]}
+      style={[
+        layout.row,
+        styles.toast,
+        { backgroundColor: palette.accentTint, marginHorizontal: gutter },
+      ]}
     >
       {hasFailed ? (
-        <View style={[layout.fill, styles.leading]}>
-          <SaveError />
-        </View>
+        <>
+          <View style={layout.fill}>
+            <SaveError />
+          </View>
+          <GestureButton onPress={undoMatch} style={[styles.undo, styles.retry]}>
+            {undoLabel}
+          </GestureButton>
+          <IconAction
+            icon={XIcon}
+            label={translate("common.close")}
+            onPress={() => dispatch(undoDismissed())}
+          />
+        </>
       ) : (
         <>
-          <Animated.View
-            key={undo.id}
-            style={[styles.leading, !isMotionReduced && SAVED_ANIMATION]}
-          >
-            <InkBlot size={34} color={isWin ? palette.accent : palette.lose}>
+          <Animated.View key={match.id} style={!isMotionReduced && SAVED_ANIMATION}>
+            <InkBlot size={34} color={match.outcome === "win" ? palette.accent : palette.lose}>
               <CheckIcon size={14} strokeWidth={4} color={palette.onFill} />
             </InkBlot>
           </Animated.View>
-          <AppText maxFontSizeMultiplier={LARGE_FONT_SCALE} style={layout.shrink}>
-            {translate("toast.saved")}
-          </AppText>
-          <AppText aria-hidden maxFontSizeMultiplier={LARGE_FONT_SCALE}>
-            {" · "}
-          </AppText>
+          <View style={layout.fill}>
+            <View style={styles.firstLine}>
+              <AppText maxFontSizeMultiplier={LARGE_FONT_SCALE} style={styles.saved}>
+                {translate("toast.saved")}
+              </AppText>
+              <AppText aria-hidden maxFontSizeMultiplier={LARGE_FONT_SCALE} style={styles.saved}>
+                {" · "}
+              </AppText>
+              <GestureButton onPress={undoMatch} style={styles.undo}>
+                {undoLabel}
+              </GestureButton>
+            </View>
+            <View style={styles.secondLine}>
+              <AppText variant="caption" maxLines={1} maxFontSizeMultiplier={1.1}>
+                {joinDetails([
+                  translate(`outcome.${match.outcome}`),
+                  getReferenceName(database, match, "stageId"),
+                  database.players.length > 1 && findPlayer(database, match.playerId)?.name,
+                ])}
+              </AppText>
+            </View>
+          </View>
         </>
-      )}
-      <GestureButton onPress={undoMatch} style={styles.undo}>
-        <AppText
-          variant="strong"
-          tone="accent"
-          maxFontSizeMultiplier={LARGE_FONT_SCALE}
-          style={styles.undoLabel}
-        >
-          {translate("toast.undo")}
-        </AppText>
-      </GestureButton>
-      {hasFailed && (
-        <IconAction
-          icon={XIcon}
-          label={translate("common.close")}
-          onPress={() => dispatch(undoDismissed(undo.id))}
-        />
       )}
     </View>
   );
 };
 
 const styles = StyleSheet.create({
-  toast: {
-    flexDirection: "row",
-    alignItems: "center",
-    justifyContent: "center",
-    marginVertical: SPACING.tight,
-    paddingLeft: SPACING.row,
-    borderRadius: RADIUS,
-  },
-  leading: { marginRight: SPACING.small },
-  undo: { minHeight: MIN_TARGET_SIZE, justifyContent: "center", paddingRight: SPACING.section },
+  toast: { marginVertical: SPACING.tight, paddingHorizontal: SPACING.row, borderRadius: RADIUS },
+  firstLine: { flexDirection: "row" },
+  saved: { paddingTop: 3 },
+  // It lies over the lower half of Undo's touch target.
+  secondLine: { marginTop: -19, paddingBottom: 3, pointerEvents: "none" },
+  undo: { minHeight: MIN_TARGET_SIZE + 2, paddingTop: 3.5, paddingRight: SPACING.loose },
+  retry: { justifyContent: "center", paddingTop: 0, paddingRight: SPACING.small },
   undoLabel: { textDecorationLine: "underline" },
 });

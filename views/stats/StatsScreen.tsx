@@ -38,6 +38,10 @@ export const StatsScreen = () => {
   }, [matches, tab, options]);
 
   const setFilter = (statsFilter: MatchFilter) => dispatch(browsingChanged({ statsFilter }));
+  const hasItemFilter = isFilterActive({ ...filter, period: "all" });
+  // The period has its own control, so it is cleared only once nothing else is left to clear.
+  const clearFilter = () =>
+    setFilter({ ...EMPTY_FILTER, period: hasItemFilter ? filter.period : "all" });
   const selectTab = (statsTab: StatsTab) => {
     updateOptions(COLLAPSED_LISTS);
     dispatch(browsingChanged({ statsTab }));
@@ -56,11 +60,11 @@ export const StatsScreen = () => {
         onChange={(period) => setFilter({ ...filter, period })}
       />
       <FilterStrip filter={filter} hasPeriodChip={false} onChange={setFilter} />
-      {totals.matchCount > 0 && isFilterActive({ ...filter, period: "all" }) && (
+      {totals.matchCount > 0 && hasItemFilter && (
         <Button
           variant="plain"
           label={translate("filter.clear")}
-          onPress={() => setFilter(EMPTY_FILTER)}
+          onPress={clearFilter}
           style={styles.clear}
         />
       )}
@@ -75,7 +79,7 @@ export const StatsScreen = () => {
         <NoMatches
           icon={ChartColumnIcon}
           hasHistory={matches.history.length > 0}
-          onClearFilter={() => setFilter(EMPTY_FILTER)}
+          onClearFilter={clearFilter}
         />
       )}
     </View>

@@ -1,7 +1,9 @@
-import { DownloadIcon } from "../../components";
+import { useState } from "react";
+import { CircleCheckIcon, DownloadIcon } from "../../components";
 import { formatMatchCount, joinList, joinSentences, translate } from "../../i18n";
 import { type Database, countAllMatches } from "../../models/database";
 import type { ProgressListener } from "../../utils/progress";
+import { AlertSheet } from "../shell/AlertSheet";
 import { ConfirmationSheet } from "../shell/ConfirmationSheet";
 import { useProgressRunner } from "../shell/ProgressHost";
 import { useServices } from "../shell/services";
@@ -20,6 +22,16 @@ export const useBackupImport = (
   const runWithProgress = useProgressRunner();
   const { file, chooseFile, clearFile, errorSheet } = useFileReader(useServices().readBackup);
 
+  const [importedContents, setImportedContents] = useState<ReturnType<typeof describeContents>>();
+
+  const successSheet = importedContents && (
+    <AlertSheet
+      icon={CircleCheckIcon}
+      title={translate("transfer.importedTitle")}
+      message={translate("transfer.importedMessage", importedContents)}
+      onClose={() => setImportedContents(undefined)}
+    />
+  );
   const confirmationSheet = file && (
     <ConfirmationSheet
       icon={DownloadIcon}
@@ -35,8 +47,9 @@ export const useBackupImport = (
           replaceDatabase(file.content, onProgress),
         )
       }
+      onSuccess={() => setImportedContents(describeContents(file.content))}
       onClose={clearFile}
     />
   );
-  return { importBackup: chooseFile, importSheet: confirmationSheet ?? errorSheet };
+  return { importBackup: chooseFile, importSheet: confirmationSheet ?? successSheet ?? errorSheet };
 };
