@@ -3,6 +3,7 @@ import { StatusBar } from "expo-status-bar";
 import { setBackgroundColorAsync } from "expo-system-ui";
 import { memo, useEffect, useState } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { KeyboardProvider } from "react-native-keyboard-controller";
 import { SafeAreaProvider, initialWindowMetrics } from "react-native-safe-area-context";
 import {
   SheetHost,
@@ -13,6 +14,7 @@ import {
   usePalette,
 } from "./components";
 import type { Services } from "./models/services";
+import { ClockProvider } from "./views/common/clock";
 import { CrashBoundary } from "./views/shell/CrashBoundary";
 import { ProgressHost } from "./views/shell/ProgressHost";
 import { StoreLoader } from "./views/shell/StoreLoader";
@@ -39,19 +41,23 @@ export const Root = ({ services }: { services: Services }) => {
       <GestureHandlerRootView style={[layout.fill, { backgroundColor: palette.page }]}>
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <StatusBar style="auto" />
-          <TapGuardContext value={tapGuard}>
-            <TapGuardArea>
-              <ProgressHost>
-                <CrashBoundary>
-                  <SheetHost>
-                    <StoreLoader>
-                      <AppRouter key={languageTag} />
-                    </StoreLoader>
-                  </SheetHost>
-                </CrashBoundary>
-              </ProgressHost>
-            </TapGuardArea>
-          </TapGuardContext>
+          <KeyboardProvider>
+            <TapGuardContext value={tapGuard}>
+              <TapGuardArea>
+                <ProgressHost>
+                  <CrashBoundary>
+                    <SheetHost>
+                      <ClockProvider>
+                        <StoreLoader>
+                          <AppRouter key={languageTag} />
+                        </StoreLoader>
+                      </ClockProvider>
+                    </SheetHost>
+                  </CrashBoundary>
+                </ProgressHost>
+              </TapGuardArea>
+            </TapGuardContext>
+          </KeyboardProvider>
         </SafeAreaProvider>
       </GestureHandlerRootView>
     </ServicesContext>

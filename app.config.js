@@ -1,6 +1,6 @@
 const { version } = require("./package.json");
 
-// The Expo template and expo-file-system declare these, though the app uses none of them.
+// The Expo template, expo-file-system and expo-haptics declare these, but none is used.
 const UNUSED_PERMISSIONS = [
   "android.permission.READ_EXTERNAL_STORAGE",
   "android.permission.WRITE_EXTERNAL_STORAGE",
@@ -60,6 +60,8 @@ module.exports = {
   },
   plugins: [
     ["expo-router", { sitemap: false }],
+    // Without a scene manifest, an app that is built with Xcode 27 closes at launch on iOS 27.
+    ["expo-build-properties", { ios: { enableSceneSupport: true } }],
     ["expo-dev-client", { addGeneratedScheme: variant === DEVELOPMENT }],
     ["expo-localization", { supportedLocales: ["en", "ja"] }],
     [

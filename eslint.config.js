@@ -49,6 +49,24 @@ const UNGUARDED_CONTROLS = ["react-native", "react-native-gesture-handler"].map(
   message: "Use Touchable or GestureButton, which guard against double taps.",
 }));
 
+const BROWSER_MESSAGE = "Browser code belongs in dev/.";
+const BROWSER_GLOBALS = [
+  "window",
+  "document",
+  "navigator",
+  "location",
+  "localStorage",
+  "indexedDB",
+  "HTMLElement",
+  "Worker",
+].map((name) => ({ name, message: BROWSER_MESSAGE }));
+const BROWSER_SYNTAX = [
+  "Literal[value='web']",
+  "Literal[value=/^react-(dom|native-web)/]",
+  "JSXAttribute[name.name=/^(tabIndex|inert|dataSet|onClick|aria-(level|controls|pressed))$/]",
+  "Property[key.name=/^(web|inert|base64|cursor|userSelect|outline[A-Z].*)$/]",
+].map((selector) => ({ selector, message: BROWSER_MESSAGE }));
+
 module.exports = defineConfig([
   { ignores: ["**/dist/", "**/.expo/", "android/", "ios/", "test-results/"] },
   expoConfig,
@@ -66,6 +84,8 @@ module.exports = defineConfig([
       "import/no-cycle": ["error", { ignoreExternal: true }],
       "no-restricted-properties": ["error", ...MISSING_IN_HERMES],
       "no-restricted-imports": ["error", { paths: UNGUARDED_CONTROLS }],
+      "no-restricted-globals": ["error", ...BROWSER_GLOBALS],
+      "no-restricted-syntax": ["error", ...BROWSER_SYNTAX],
     },
   },
   {

@@ -1,10 +1,8 @@
 import { registerRootComponent } from "expo";
 import { Root } from "./Root";
-import { deviceFiles } from "./device/files";
-import { createId } from "./device/ids";
-import { deviceStorage } from "./device/storage";
+import { deviceServices } from "./device/services";
 import { readBackup } from "./transfer/readBackup";
 
-const services = { storage: deviceStorage, files: deviceFiles, readBackup, createId };
+const services = { ...deviceServices, readBackup };
 
 registerRootComponent(() => <Root services={services} />);

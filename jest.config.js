@@ -20,6 +20,7 @@ const createPlatformProject = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ["<rootDir>/test/screens/*.test.{ts,tsx}"],
+  testEnvironment: "<rootDir>/test/screens/environment.js",
   setupFilesAfterEnv: ["<rootDir>/test/screens/setup.ts"],
   transform: {
     "\\.[jt]sx?$": [
@@ -45,7 +46,7 @@ module.exports = {
     {
       displayName: "unit",
       testMatch: ["<rootDir>/test/unit/*.test.ts"],
-      testEnvironment: "<rootDir>/test/unit/TimeZoneEnvironment.js",
+      testEnvironment: "<rootDir>/test/unit/environment.js",
       setupFilesAfterEnv: ["<rootDir>/test/unit/setup.ts"],
     },
     createPlatformProject("ios"),

@@ -35,7 +35,7 @@ export const OutcomeButton = ({
         <InkBlot size={1.3 * height} color={palette.onFill} style={[styles.blot, blotPosition]} />
       )}
       <OutcomeMark isWin={isWin} size={26} color={palette[tone]} />
-      <AppText variant="title" tone={tone} selectable={false}>
+      <AppText variant="title" tone={tone}>
         {label}
       </AppText>
     </Touchable>

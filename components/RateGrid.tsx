@@ -92,7 +92,7 @@ export const RateGrid = ({ columns, rows }: RateGridProps) => {
           </Fragment>
         ))}
       </View>
-      <ScrollView horizontal tabIndex={0} style={layout.fill}>
+      <ScrollView horizontal focusable style={layout.fill}>
         <View style={styles.lines}>
           {rows.map((row, index) => (
             <Fragment key={index}>

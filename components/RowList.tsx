@@ -1,6 +1,8 @@
 import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
-import { type ReactElement, useCallback, useEffect, useRef } from "react";
+import { type ReactElement, useCallback, useRef } from "react";
+import { useKeyboardState } from "react-native-keyboard-controller";
 import { SPACING, useGutter } from "./theme";
+import { useChangeEffect } from "./useChangeEffect";
 
 export interface ListRow {
   key: string;
@@ -11,10 +13,12 @@ export interface ListRow {
 
 interface RowListProps extends Pick<
   FlashListProps<ListRow>,
-  "onEndReached" | "renderScrollComponent" | "contentContainerStyle"
+  "onEndReached" | "renderScrollComponent"
 > {
   rows: ListRow[];
   header?: ReactElement;
+  /** False inside a container that has its own padding. */
+  hasGutter?: boolean;
   /** The list scrolls to its top when this changes. */
   scrollResetKey?: unknown;
 }
@@ -33,12 +37,17 @@ const getRowType = (row: ListRow) => row.type;
 const NO_SCROLL_ANCHORING = { disabled: true };
 
 /** A virtualised list of mixed rows. */
-export const RowList = ({ rows, header, scrollResetKey, ...props }: RowListProps) => {
+export const RowList = ({
+  rows,
+  header,
+  hasGutter = true,
+  scrollResetKey,
+  ...props
+}: RowListProps) => {
   const gutter = useGutter();
+  const keyboardHeight = useKeyboardState((state) => state.height);
   const listRef = useRef<FlashListRef<ListRow>>(null);
-  useEffect(() => {
-    listRef.current?.scrollToTop({ animated: false });
-  }, [scrollResetKey]);
+  useChangeEffect(scrollResetKey, () => listRef.current?.scrollToTop({ animated: false }));
 
   const renderRow = useCallback(
     ({ item }: { item: ListRow }) =>
@@ -60,7 +69,10 @@ export const RowList = ({ rows, header, scrollResetKey, ...props }: RowListProps
       maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
       onEndReachedThreshold={2}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{ paddingHorizontal: gutter, paddingBottom: SPACING.section }}
+      contentContainerStyle={{
+        paddingHorizontal: hasGutter ? gutter : 0,
+        paddingBottom: keyboardHeight + (hasGutter ? SPACING.section : 0),
+      }}
       {...props}
     />
   );

@@ -11,7 +11,7 @@ interface SectionHeadingProps {
 
 export const SectionHeading = ({ title, trailing, style }: SectionHeadingProps) => (
   <View style={[layout.wrappingRow, layout.spaceBetween, styles.heading, style]}>
-    <AppText role="heading" aria-level={2} variant="label" tone="secondary" style={layout.shrink}>
+    <AppText role="heading" variant="label" tone="secondary" style={layout.shrink}>
       {title}
     </AppText>
     {trailing}

@@ -9,7 +9,6 @@ import {
   type ViewStyle,
   useWindowDimensions,
 } from "react-native";
-import { usePressedSegment } from "./browserAccessibility";
 import { estimateTextWidth } from "./estimateTextWidth";
 import { LARGE_FONT_SCALE, MIN_TARGET_SIZE, RADIUS, SPACING, usePalette } from "./theme";
 import { useTapGuard } from "./useGuardedPress";
@@ -17,7 +16,7 @@ import { useTapGuard } from "./useGuardedPress";
 export interface SegmentsProps<Value> {
   values: readonly Value[];
   /** No segment is selected if this is not among `values`. */
-  selectedValue: Value;
+  selectedValue: NoInfer<Value> | null;
   getLabel: (value: Value) => string;
   onSelect: (value: Value) => void;
   style?: StyleProp<ViewStyle>;
@@ -44,10 +43,9 @@ export const Segments = <Value,>({
   const { fontScale } = useWindowDimensions();
   const guard = useTapGuard();
   const scrollRef = useRef<ScrollView>(null);
-  const containerRef = useRef<View>(null);
   const [visibleWidth, setVisibleWidth] = useState(Infinity);
   const labels = values.map(getLabel);
-  const selectedIndex = values.indexOf(selectedValue);
+  const selectedIndex = values.findIndex((value) => value === selectedValue);
 
   const displayedFontSize = getBaseFontSize(values.length) * Math.min(fontScale, LARGE_FONT_SCALE);
   // The native iOS control ignores the font scale. Elsewhere the library applies it without a cap.
@@ -57,7 +55,6 @@ export const Segments = <Value,>({
 
   const segmentWidth = getSegmentWidth(minSegmentWidth, labels.length, visibleWidth);
 
-  usePressedSegment(containerRef, selectedIndex);
   useEffect(() => {
     const centredOffset = (selectedIndex + 0.5) * segmentWidth - visibleWidth / 2;
     scrollRef.current?.scrollTo({ x: Math.max(centredOffset, 0), animated: false });
@@ -74,7 +71,7 @@ export const Segments = <Value,>({
       style={[styles.scroller, style]}
       contentContainerStyle={styles.grow}
     >
-      <View ref={containerRef} style={[styles.grow, { minWidth: segmentWidth * labels.length }]}>
+      <View style={[styles.grow, { minWidth: segmentWidth * labels.length }]}>
         <SegmentedControl
           values={labels}
           // The library's types omit these. On Android they make the accessible names and hints.

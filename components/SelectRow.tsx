@@ -1,7 +1,6 @@
 import { Platform, StyleSheet, View } from "react-native";
 import { AppText } from "./AppText";
 import { Touchable, type TouchableProps } from "./Touchable";
-import { getComboboxProps } from "./browserAccessibility";
 import { ChevronDownIcon, ChevronUpIcon } from "./icons";
 import { SPACING, layout, useIsLargeText, usePalette } from "./theme";
 
@@ -34,7 +33,6 @@ export const SelectRow = ({
   return (
     <Touchable
       role={role}
-      {...getComboboxProps(role === "combobox" && isOpen)}
       aria-label={label}
       aria-expanded={isOpen}
       accessibilityValue={{ text: value ?? placeholder }}

@@ -9,12 +9,11 @@ import {
   useState,
 } from "react";
 import { View } from "react-native";
-import { getInertProps } from "./browserAccessibility";
 import { layout } from "./theme";
 
 const OverlayCountContext = createContext<Dispatch<SetStateAction<number>>>(() => undefined);
 
-/** While the caller is mounted, hides the screens from screen readers and the keyboard. */
+/** While the caller is mounted, hides the screens from screen readers. */
 export const useInertBackground = () => {
   const setOverlayCount = use(OverlayCountContext);
   useEffect(() => {
@@ -29,7 +28,12 @@ export const SheetHost = ({ children }: { children: ReactNode }) => {
   return (
     <OverlayCountContext value={setOverlayCount}>
       <BottomSheetModalProvider>
-        <View collapsable={false} style={layout.fill} {...getInertProps(overlayCount > 0)}>
+        <View
+          collapsable={false}
+          style={layout.fill}
+          testID="coverableLayer"
+          aria-hidden={overlayCount > 0}
+        >
           {children}
         </View>
       </BottomSheetModalProvider>

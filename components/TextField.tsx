@@ -1,5 +1,6 @@
 import { type Ref, useState } from "react";
 import {
+  Platform,
   type StyleProp,
   StyleSheet,
   TextInput,
@@ -52,6 +53,8 @@ export const TextField = ({
           placeholder={hasInnerLabel ? label : undefined}
           placeholderTextColor={palette.secondary}
           autoCorrect={false}
+          // Android selects again at the field's next layout, so that a second digit replaces the first.
+          selectTextOnFocus={props.inputMode === "numeric" && Platform.OS !== "android"}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
           style={[
@@ -79,9 +82,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: 10,
     paddingVertical: SPACING.small,
     fontSize: 16,
-    // The frame's border shows the focus.
-    outlineStyle: "solid",
-    outlineWidth: 0,
   },
   multiline: { minHeight: 88, textAlignVertical: "top" },
   scrolling: { height: 160 },

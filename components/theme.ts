@@ -30,6 +30,7 @@ export const layout = StyleSheet.create({
   spaceBetween: { justifyContent: "space-between" },
   stack: { gap: SPACING.small },
   sections: { gap: SPACING.section },
+  footer: { gap: SPACING.small, paddingVertical: SPACING.small },
   centredText: { textAlign: "center" },
   tabularFigures: { fontVariant: ["tabular-nums"] },
 });

@@ -1,16 +1,15 @@
-import { useEffect } from "react";
-import { BackHandler, Platform } from "react-native";
-import { useEscapeKey } from "./browserAccessibility";
+import { useEffect, useEffectEvent } from "react";
+import { BackHandler } from "react-native";
 
-/** While mounted, sends Android's Back and the Escape key to `onRequest`, not to the router. */
+/** While mounted, sends Android's Back to `onRequest`, not to the router. */
 export const useDismissRequest = (onRequest: () => void) => {
-  useEscapeKey(onRequest);
+  const handleRequest = useEffectEvent(onRequest);
+  // Subscribes only once, because the newest subscription gets the event and must be the top layer's.
   useEffect(() => {
-    if (Platform.OS !== "android") return undefined;
     const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-      onRequest();
+      handleRequest();
       return true;
     });
     return () => subscription.remove();
-  }, [onRequest]);
+  }, []);
 };

@@ -1,5 +1,6 @@
-import { pickDocument } from "../device/documentPicker";
+import { getDocumentAsync } from "expo-document-picker";
 import type { FileService } from "../models/services";
+import { createBlobFile } from "./blobFile";
 
 let downloadUrl: string | undefined;
 
@@ -10,15 +11,10 @@ const revokeDownloadUrl = () => {
 /** A download stands in for the share sheet, and the picker's own `File` for the file system. */
 export const browserFiles: FileService = {
   pickFile: async () => {
-    const asset = await pickDocument();
-    if (!asset?.file) return null;
-    const { file, uri } = asset;
-    return {
-      name: file.name,
-      byteCount: file.size,
-      readBytes: async () => new Uint8Array(await file.arrayBuffer()),
-      dispose: () => URL.revokeObjectURL(uri),
-    };
+    const { assets } = await getDocumentAsync({ type: "*/*", base64: false });
+    const file = assets?.[0]?.file;
+    assets?.forEach((asset) => URL.revokeObjectURL(asset.uri));
+    return file ? createBlobFile(file.name, file) : null;
   },
 
   isSharingAvailable: async () => true,

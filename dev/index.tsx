@@ -2,13 +2,13 @@ import "@expo/metro-runtime";
 import { registerRootComponent } from "expo";
 import { Platform } from "react-native";
 import { Root } from "../Root";
-import { deviceFiles } from "../device/files";
-import { createId } from "../device/ids";
-import { deviceStorage } from "../device/storage";
+import { deviceServices } from "../device/services";
 import type { Services } from "../models/services";
 import { readBackup } from "../transfer/readBackup";
+import { emulateBackButton } from "./backButton";
+import { addBrowserAccessibility } from "./browserAccessibility";
 import { browserFiles } from "./browserFiles";
-import { hideCoveredScreens } from "./coveredScreens";
+import { addBrowserStyles } from "./browserStyles";
 import { emulateFontScale } from "./fontScale";
 import { createMemoryStorage } from "./memoryStorage";
 import { createSampleStorage } from "./sampleStorage";
@@ -23,16 +23,19 @@ const selectBrowserStorage = (query: URLSearchParams) => {
   }
   return query.get("storage") === "memory"
     ? createMemoryStorage()
-    : guardAgainstOtherTabs(deviceStorage);
+    : guardAgainstOtherTabs(deviceServices.storage);
 };
 
-const services: Services = { storage: deviceStorage, files: deviceFiles, readBackup, createId };
+const services: Services = { ...deviceServices, readBackup };
 
 if (Platform.OS === "web") {
   const query = new URLSearchParams(window.location.search);
   services.storage = selectBrowserStorage(query);
   services.files = browserFiles;
-  hideCoveredScreens();
+  services.playHapticTick = () => undefined;
+  addBrowserStyles();
+  addBrowserAccessibility();
+  emulateBackButton();
   if (query.has("fontScale")) emulateFontScale(Number(query.get("fontScale")));
 }
 

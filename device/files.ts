@@ -1,11 +1,14 @@
-import { Directory, File, Paths } from "expo-file-system";
+import { type DocumentPickerAsset, getDocumentAsync } from "expo-document-picker";
+import { Directory, File, FileMode, Paths } from "expo-file-system";
 import { isAvailableAsync, shareAsync } from "expo-sharing";
-import type { FileService } from "../models/services";
-import { pickDocument } from "./documentPicker";
+import type { FileService, PickedFile } from "../models/services";
 
 const EXPORT_DIRECTORY_NAME = "exports";
-// Where expo-document-picker puts its copies, on both platforms.
-const PICKER_DIRECTORY_NAME = "DocumentPicker";
+const IMPORT_DIRECTORY_NAME = "imports";
+// The iOS picker hands over a copy in the app's own inbox. Any other address is the user's file.
+const IOS_INBOX_PATTERN = /^file:.*\/tmp\/[^/]+-Inbox\//;
+
+let importCount = 0;
 
 const deleteCacheEntry = (entry: File | Directory) => {
   try {
@@ -15,18 +18,46 @@ const deleteCacheEntry = (entry: File | Directory) => {
   }
 };
 
+const readFileRange = async (file: File, offset: number, length: number) => {
+  const handle = file.open(FileMode.ReadOnly);
+  try {
+    handle.offset = offset;
+    return handle.readBytes(length);
+  } finally {
+    handle.close();
+  }
+};
+
+const createPickedFile = ({ name, size, uri }: DocumentPickerAsset): PickedFile => {
+  const directory = new Directory(Paths.cache, IMPORT_DIRECTORY_NAME);
+  const copy = new File(directory, String(++importCount));
+  return {
+    name,
+    declaredByteCount: size ?? undefined,
+    open: async () => {
+      // A provider's stream may have no size and no seeking, so it is copied, off the UI thread.
+      directory.create({ idempotent: true });
+      const source = new File(uri);
+      if (IOS_INBOX_PATTERN.test(uri)) await source.move(copy, { overwrite: true });
+      else await source.copy(copy, { overwrite: true });
+      return {
+        byteCount: copy.size,
+        readBytes: (offset, length) => readFileRange(copy, offset, length),
+      };
+    },
+    dispose: () => deleteCacheEntry(copy),
+  };
+};
+
 export const deviceFiles: FileService = {
   pickFile: async () => {
-    const asset = await pickDocument();
-    if (!asset) return null;
-    const copy = new File(asset.uri);
-    return {
-      name: asset.name,
-      // Android's providers may omit `asset.size`, but the cached copy always has a size.
-      byteCount: copy.size,
-      readBytes: () => copy.bytes(),
-      dispose: () => deleteCacheEntry(copy),
-    };
+    const { assets } = await getDocumentAsync({
+      // Android reports JSON and CSV under several MIME types, so a narrower type would hide files.
+      type: "*/*",
+      // The picker's own copy blocks Android's UI thread, before the size can be checked.
+      copyToCacheDirectory: false,
+    });
+    return assets && createPickedFile(assets[0]);
   },
 
   isSharingAvailable: () => isAvailableAsync(),
@@ -45,6 +76,6 @@ export const deviceFiles: FileService = {
 
   deleteCachedFiles: () => {
     deleteCacheEntry(new Directory(Paths.cache, EXPORT_DIRECTORY_NAME));
-    deleteCacheEntry(new Directory(Paths.cache, PICKER_DIRECTORY_NAME));
+    deleteCacheEntry(new Directory(Paths.cache, IMPORT_DIRECTORY_NAME));
   },
 };

@@ -5,6 +5,7 @@ const TIME_OPTIONS = { hour: "numeric", minute: "2-digit" } as const;
 
 const DATE_STYLES = {
   time: TIME_OPTIONS,
+  hour: { hour: "numeric" },
   date: DATE_OPTIONS,
   dateAndTime: { ...DATE_OPTIONS, ...TIME_OPTIONS },
   dateAndWeekday: { ...DATE_OPTIONS, weekday: "short" },
@@ -17,17 +18,45 @@ const DATE_STYLES = {
 // Creating a formatter is slow. Each one keeps the time zone in which it was created.
 const formatters = new Map<string, Intl.DateTimeFormat>();
 
-/** The UTC offsets of January and July, which change if the device's time zone does. */
-const getTimeZoneKey = () =>
-  [0, 6].map((month) => new Date(2025, month).getTimezoneOffset()).join();
+export interface ClockSettings {
+  /** Changes with the device's time zone. */
+  timeZoneKey: string;
+  /** Null if the device does not say, which leaves it to the locale. */
+  uses24HourClock: boolean | null;
+}
+
+let clockSettings: ClockSettings = { timeZoneKey: "", uses24HourClock: null };
+
+/** Returns the same object for as long as the settings are the same. */
+export const applyClockSettings = (settings: ClockSettings): ClockSettings => {
+  if (JSON.stringify(settings) !== JSON.stringify(clockSettings)) {
+    clockSettings = settings;
+    formatters.clear();
+  }
+  return clockSettings;
+};
+
+const createFormatter = (options: Intl.DateTimeFormatOptions) => {
+  const { uses24HourClock } = clockSettings;
+  const hourCycle = uses24HourClock ? "h23" : "h12";
+  return new Intl.DateTimeFormat(getLanguageTag(), {
+    ...options,
+    ...(uses24HourClock !== null && { hourCycle }),
+  });
+};
 
 export const formatDate = (time: number, style: keyof typeof DATE_STYLES): string => {
-  const key = `${getLanguageTag()}:${style}:${getTimeZoneKey()}`;
-  const formatter =
-    formatters.get(key) ?? new Intl.DateTimeFormat(getLanguageTag(), DATE_STYLES[style]);
+  const key = `${getLanguageTag()}:${style}`;
+  const formatter = formatters.get(key) ?? createFormatter(DATE_STYLES[style]);
   formatters.set(key, formatter);
   return formatter.format(time);
 };
+
+export const formatHour = (hour: number): string =>
+  formatDate(new Date(2024, 0, 1, hour).getTime(), "hour");
+
+export const is24HourClock = (): boolean =>
+  clockSettings.uses24HourClock ?? formatHour(13).includes("13");
 
 export const formatDateRange = (firstDay: number, lastDay: number): string =>
   Array.from(new Set([formatDate(firstDay, "date"), formatDate(lastDay, "date")])).join(" – ");

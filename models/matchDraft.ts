@@ -1,4 +1,3 @@
-import { getDayNumber } from "../utils/calendar";
 import { createRecord } from "../utils/collections";
 import { type Documents, findActivePreset, getRotation } from "./database";
 import {
@@ -40,12 +39,13 @@ export interface MatchDraftErrors extends Partial<Record<Metric | "note", InputE
 
 const BLANK_DETAILS = { metrics: createRecord(METRICS, () => ""), note: "" };
 
-/** A draft from the rotation and active preset of `player`. Without `outcome`, it is a past match. */
+/** A draft from the rotation and active preset of `player`. */
 export const createDefaultDraft = (
   documents: Documents,
   player: Player,
   outcome: Outcome | null,
-  stageId?: string,
+  stageId: string | undefined,
+  played: PlayedDraft = createBlankPlayedDraft(null, true),
 ): MatchDraft => {
   const rotation = getRotation(documents, player.id);
   const stageIds = getRotationStageIds(rotation);
@@ -56,15 +56,15 @@ export const createDefaultDraft = (
     stageId: stageIds.find((id) => id === stageId) ?? onlyStageId,
     ...getLoadout(findActivePreset(documents, player)),
   };
-  const played = createBlankPlayedDraft(outcome ? null : getDayNumber(Date.now()));
+
   return { playerId: player.id, outcome, references, played, ...BLANK_DETAILS };
 };
 
-export const createEditDraft = (match: Match): MatchDraft => ({
+export const createEditDraft = (match: Match, is24HourClock: boolean): MatchDraft => ({
   playerId: match.playerId,
   outcome: match.outcome,
   references: createRecord(REFERENCE_FIELDS, (field) => match[field]),
-  played: createPlayedDraft(match),
+  played: createPlayedDraft(match, is24HourClock),
   metrics: createRecord(METRICS, (metric) => String(match[metric] ?? "")),
   note: match.note ?? "",
 });
@@ -73,7 +73,7 @@ export const createEditDraft = (match: Match): MatchDraft => ({
 export const createNextDraft = (saved: MatchDraft): MatchDraft => ({
   ...saved,
   outcome: null,
-  played: createBlankPlayedDraft(saved.played.day),
+  played: createBlankPlayedDraft(saved.played.day, saved.played.meridiem === undefined),
   ...BLANK_DETAILS,
 });
 

@@ -5,12 +5,16 @@ import { type InputError, parseOptionalNumber } from "./validation";
 
 export type PlayedTime = Pick<Match, "playedAt" | "dateOnly">;
 
+export const MERIDIEMS = ["am", "pm"] as const;
+
 /** The "Played" field of the match form. Blank `hour` and `minute` mean a date-only match. */
 export interface PlayedDraft {
   /** Null means the moment of saving. `hour` and `minute` are then kept, but unused. */
   day: DayNumber | null;
   hour: string;
   minute: string;
+  /** On a 12-hour clock, the half of the day, or null until it is chosen. Absent on a 24-hour clock. */
+  meridiem?: (typeof MERIDIEMS)[number] | null;
   /** The stored time of an edited match. It is kept exactly unless the fields above differ. */
   original?: PlayedTime;
 }
@@ -20,20 +24,25 @@ export interface PlayedError {
   error: InputError;
 }
 
-export const createBlankPlayedDraft = (day: DayNumber | null): PlayedDraft => ({
-  day,
-  hour: "",
-  minute: "",
-});
+export const createBlankPlayedDraft = (
+  day: DayNumber | null,
+  is24HourClock: boolean,
+): PlayedDraft => ({ day, hour: "", minute: "", meridiem: is24HourClock ? undefined : null });
 
-export const createPlayedDraft = ({ playedAt, dateOnly }: PlayedTime): PlayedDraft => {
-  const date = new Date(playedAt);
-  return {
-    day: getDayNumber(playedAt),
-    hour: dateOnly ? "" : String(date.getHours()),
-    minute: dateOnly ? "" : String(date.getMinutes()).padStart(2, "0"),
+export const createPlayedDraft = (
+  { playedAt, dateOnly }: PlayedTime,
+  is24HourClock: boolean,
+): PlayedDraft => {
+  const draft = {
+    ...createBlankPlayedDraft(getDayNumber(playedAt), is24HourClock),
     original: { playedAt, dateOnly },
   };
+  if (dateOnly) return draft;
+  const date = new Date(playedAt);
+  const hour = date.getHours();
+  const minute = String(date.getMinutes()).padStart(2, "0");
+  if (is24HourClock) return { ...draft, hour: String(hour), minute };
+  return { ...draft, hour: String(hour % 12 || 12), minute, meridiem: hour < 12 ? "am" : "pm" };
 };
 
 const getMinuteOfDay = ({ playedAt, dateOnly }: PlayedTime): number | null => {
@@ -53,7 +62,13 @@ const parseMinuteOfDay = (draft: PlayedDraft): Result<number | null, PlayedError
       error: { code: "required" },
     });
   }
-  return createSuccess(hour.value * 60 + minute.value);
+  // On a 12-hour clock too, 0 and 13 to 23 can mean only one thing.
+  const isFullHour = draft.meridiem === undefined || hour.value === 0 || hour.value > 12;
+  if (isFullHour) return createSuccess(hour.value * 60 + minute.value);
+  if (!draft.meridiem) return createFailure({ part: "whole", error: { code: "missingMeridiem" } });
+  return createSuccess(
+    ((hour.value % 12) + (draft.meridiem === "pm" ? 12 : 0)) * 60 + minute.value,
+  );
 };
 
 export const parsePlayedDraft = (

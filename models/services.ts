@@ -9,11 +9,17 @@ export interface KeyValueStorage {
   removeItem(key: string): Promise<void>;
 }
 
+export interface ByteSource {
+  byteCount: number;
+  readBytes(offset: number, length: number): Promise<Uint8Array>;
+}
+
 export interface PickedFile {
   name: string;
-  byteCount: number;
-  readBytes(): Promise<Uint8Array>;
-  /** Deletes the app's temporary copy of the file. */
+  /** The size that the picker reports, if it does. */
+  declaredByteCount?: number;
+  open(): Promise<ByteSource>;
+  /** Deletes the app's temporary copy of the file, and never the user's own. */
   dispose(): void;
 }
 
@@ -42,6 +48,7 @@ export interface Services {
   storage: KeyValueStorage;
   files: FileService;
   readBackup: BackupReader;
+  playHapticTick(): void;
   /** Returns a new UUID. */
   createId(): string;
 }

@@ -5,7 +5,7 @@ import { MAX_TEXT_LENGTHS, MAX_TIMESTAMP, MIN_TIMESTAMP } from "./limits";
 // The rules for single values, shared by forms and file readers.
 
 export type InputError =
-  | { code: "required" | "duplicateName" | "duplicatePlayer" | "futureTime" }
+  | { code: "required" | "duplicateName" | "duplicatePlayer" | "futureTime" | "missingMeridiem" }
   | { code: "tooLong" | "outOfRange" | "listFull"; max: number };
 
 /** The rule for stored text. */

@@ -2,7 +2,7 @@ import type { Match, Rotation } from "../models/entities";
 import type { MatchHistory } from "../models/matchHistory";
 import type { MatchPage } from "../models/matchPage";
 import { getRotationStageIds } from "../models/rotation";
-import { MINUTE_MS, getCalendarRange } from "../utils/calendar";
+import { MINUTE_MS, getCalendarRange, getDayStart } from "../utils/calendar";
 import { findPartitionIndex } from "../utils/collections";
 import { memoizeByReference } from "../utils/memoize";
 import { filterByItems } from "./filter";
@@ -50,9 +50,14 @@ const listRecentMatches = (history: MatchHistory, now: number): Match[] => {
 };
 
 /** Every figure that Home shows. */
-export const getHomeSummary = (history: MatchHistory, rotation: Rotation, now: number) => ({
+export const getHomeSummary = (
+  history: MatchHistory,
+  rotation: Rotation,
+  now: number,
+  today = getDayStart(now),
+) => ({
   recentMatches: listRecentMatches(history, now),
-  today: getWinRecord(selectTimeRange(history, getCalendarRange(now, "day"))),
+  today: getWinRecord(selectTimeRange(history, getCalendarRange(today, "day"))),
   session: getCurrentSession(history, now),
   stageRecords: getRotationRecords(history, rotation),
 });

@@ -5,7 +5,7 @@ import { type WinRecord, addWinRecord, createWinRecord } from "./winRecord";
 
 /** The four six-hour parts of a local day, from midnight. */
 export const DAY_PARTS = ["night", "morning", "afternoon", "evening"] as const;
-const HOURS_PER_PART = 6;
+export const HOURS_PER_PART = 6;
 
 const getPartEnd = (day: TimeRange, partIndex: number): number => {
   if (partIndex === DAY_PARTS.length - 1) return day.end;

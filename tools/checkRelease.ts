@@ -4,6 +4,7 @@ import licences from "../assets/licences.json";
 import { exportBundles } from "./release/bundles";
 import { LICENCES_PATH, findBundledPackages } from "./release/licences";
 import { generateManifests, listPermissions, readLibraryManifests } from "./release/manifests";
+import { runProductionBundle } from "./release/productionRun";
 
 const formatMegabytes = (byteCount: number) => `${(byteCount / 1e6).toFixed(2)} MB`;
 
@@ -38,10 +39,13 @@ const checkReleaseManifests = (libraryManifests: string[]) => {
   assert.match(androidManifest, /android:allowBackup="true"/);
   assert.match(androidManifest, /android:configChanges="[^"]*uiMode[^"]*fontScale/);
   assert.match(infoPlist, /<key>RCTAsyncStorageExcludeFromBackup<\/key>\s*<false\/>/);
+  assert.match(infoPlist, /<key>UIApplicationSceneManifest<\/key>/);
   // expo-dev-client adds this one key, and a build phase that strips it from release builds.
   assert.deepEqual(infoPlist.match(/\w+UsageDescription/g), ["NSLocalNetworkUsageDescription"]);
   assert.match(xcodeProject, /Delete :NSLocalNetworkUsageDescription/);
-  console.log("release: no permissions, 256 MB database limit, included in device backups");
+  console.log(
+    "release: no permissions, scene support, 256 MB database limit, included in device backups",
+  );
 };
 
 const checkDevelopmentManifests = (libraryManifests: string[]) => {
@@ -58,3 +62,4 @@ const libraryManifests = readLibraryManifests();
 checkReleaseManifests(libraryManifests);
 checkDevelopmentManifests(libraryManifests);
 checkBundles();
+console.log(`Hermes: ${runProductionBundle()}`);

@@ -1,6 +1,7 @@
 // Runs the app's own readers on a CSV file or a backup, and prints one JSON line per match.
-import { readFile, stat } from "node:fs/promises";
+import { openAsBlob } from "node:fs";
 import { parseArgs } from "node:util";
+import { createBlobFile } from "../dev/blobFile";
 import { findFieldItem } from "../models/catalogue";
 import { getAllPages } from "../models/database";
 import { METRICS, REFERENCE_FIELDS } from "../models/entities";
@@ -79,14 +80,7 @@ const printFile = async () => {
   });
   if (positionals.length !== 1) throw new Error(USAGE);
   const [path] = positionals;
-  const text = unwrapFileResult(
-    await readFileText({
-      name: path,
-      byteCount: (await stat(path)).size,
-      readBytes: () => readFile(path),
-      dispose: () => undefined,
-    }),
-  );
+  const text = unwrapFileResult(await readFileText(createBlobFile(path, await openAsBlob(path))));
   const isBackup = /\.json$/i.test(path) || /^\s*\{/.test(text);
   const matches = await (isBackup
     ? readBackupMatches(text)

@@ -15,8 +15,10 @@ const decodeUtf8 = (bytes: Uint8Array): Result<string, FileError> => {
 /** Reads `file` as UTF-8 and then disposes of it. An oversized file is refused unread. */
 export const readFileText = async (file: PickedFile): Promise<Result<string, FileError>> => {
   try {
-    if (file.byteCount > MAX_FILE_BYTES) return createFailure({ code: "tooLarge" });
-    return decodeUtf8(await file.readBytes());
+    if ((file.declaredByteCount ?? 0) > MAX_FILE_BYTES) return createFailure({ code: "tooLarge" });
+    const source = await file.open();
+    if (source.byteCount > MAX_FILE_BYTES) return createFailure({ code: "tooLarge" });
+    return decodeUtf8(await source.readBytes(0, source.byteCount));
   } catch {
     return createFailure({ code: "unreadable" });
   } finally {

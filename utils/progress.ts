@@ -1,6 +1,9 @@
 /** Receives the completed fraction of a task, from 0 to 1. */
 export type ProgressListener = (fraction: number) => void;
 
+/** Thrown by a `ProgressListener` to stop its task at the next checkpoint. */
+export const TASK_CANCELLED = new Error("Task was cancelled");
+
 const TIME_SLICE_MS = 40;
 const BATCH_SIZE = 250;
 

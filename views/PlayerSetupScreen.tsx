@@ -3,9 +3,9 @@ import { StyleSheet, View } from "react-native";
 import {
   AppText,
   Button,
+  FormBody,
   InkBlot,
   SPACING,
-  ScrollBody,
   TextField,
   layout,
   usePalette,
@@ -49,21 +49,21 @@ export const PlayerSetupScreen = () => {
   };
 
   return (
-    <Screen
-      kind="initial"
-      footer={
-        <>
-          {hasFailed && <SaveError />}
-          <Button
-            variant="primary"
-            label={translate("common.save")}
-            disabled={!canSave}
-            onPress={savePlayers}
-          />
-        </>
-      }
-    >
-      <ScrollBody contentContainerStyle={styles.content}>
+    <Screen kind="initial">
+      <FormBody
+        contentStyle={styles.content}
+        footer={
+          <>
+            {hasFailed && <SaveError />}
+            <Button
+              variant="primary"
+              label={translate("common.save")}
+              disabled={!canSave}
+              onPress={savePlayers}
+            />
+          </>
+        }
+      >
         <View style={styles.brand}>
           <View style={layout.row}>
             <InkBlot size={64} color={palette.accent} />
@@ -97,7 +97,7 @@ export const PlayerSetupScreen = () => {
             onPress={importBackup}
           />
         </View>
-      </ScrollBody>
+      </FormBody>
       {importSheet}
     </Screen>
   );

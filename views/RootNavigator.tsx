@@ -23,7 +23,7 @@ const MODAL_ROUTES = [
 const MODAL_OPTIONS = {
   animation: "slide_from_bottom",
   animationDuration: 200,
-  gestureEnabled: false,
+  animationMatchesGesture: true,
 } as const;
 
 const renderScreenLayout = ({

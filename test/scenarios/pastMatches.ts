@@ -2,7 +2,7 @@ import { DAY_MS } from "../../utils/calendar";
 import { buildBackup, describeMatches } from "../support/backupBuilder";
 import { ROTATION, logMatch } from "./steps";
 
-const HOUR_LABEL = "Hour (0–23)";
+const HOUR_LABEL = "Hour (1–12)";
 
 const openPastMatchForm = async (app, dayName) => {
   await app.tap("Add a past match");
@@ -34,8 +34,10 @@ export const pastMatchScenarios = {
   "the match after one at 23:59 follows it on the same day": async (app) => {
     await launchOnHistory(app);
     await openPastMatchForm(app, "Yesterday");
-    await app.type(HOUR_LABEL, "23");
+    await app.type(HOUR_LABEL, "11");
     await app.type("Minute", "59");
+    await app.expectText("Choose AM or PM");
+    await app.selectSegment("PM");
     await enterMatch(app, "Win", "Save and add another");
     await enterMatch(app, "Lose");
     await app.expectStoredMatches([{ dateOnly: false }, { outcome: "lose", dateOnly: true }]);

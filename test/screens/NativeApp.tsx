@@ -3,9 +3,10 @@ import { Modal, Platform } from "react-native";
 import { Root } from "../../Root";
 import { PICKER_ROLE } from "../../components/SelectRow";
 import { readBackup } from "../../transfer/readBackup";
+import { ROTATION } from "../scenarios/steps";
 import { TestFiles } from "../support/TestFiles";
 import { TestStorage } from "../support/TestStorage";
-import { createTestId } from "../support/backupBuilder";
+import { buildBackup, createTestId } from "../support/backupBuilder";
 import {
   createSeededStorage,
   listNamedMatches,
@@ -23,6 +24,7 @@ export class NativeApp {
     storage: new TestStorage(),
     files: new TestFiles(),
     readBackup,
+    playHapticTick: jest.fn(),
     createId: createTestId,
   };
 
@@ -151,3 +153,10 @@ export class NativeApp {
     );
   }
 }
+
+/** Launches the app with a rotation, and whatever else `description` gives to `buildBackup`. */
+export const launchApp = async (description = {}) => {
+  const app = new NativeApp();
+  await app.launch(buildBackup({ rotation: ROTATION, ...description }));
+  return app;
+};

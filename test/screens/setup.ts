@@ -1,11 +1,21 @@
 import "expo-router/testing-library";
-import { Dimensions, View } from "react-native";
+import { View } from "react-native";
+import { device } from "./device";
 
 jest.mock("react-native-worklets", () => jest.requireActual("react-native-worklets/src/mock"));
 jest.mock(
   "react-native-safe-area-context",
   () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
 );
+
+jest.mock("react-native-keyboard-controller", () =>
+  jest.requireActual("react-native-keyboard-controller/jest"),
+);
+jest.mock("expo-localization", () => ({
+  ...jest.requireActual("expo-localization"),
+  useLocales: jest.fn(),
+  getCalendars: jest.fn(),
+}));
 
 // expo-router's testing library installs this mock, which lacks one hook.
 jest.mock("react-native-reanimated/mock", () => ({
@@ -16,10 +26,10 @@ jest.mock("react-native-reanimated", () => jest.requireMock("react-native-reanim
 
 // The library's own mock renders a sheet in place, not through a portal as the real one does.
 jest.mock("@gorhom/bottom-sheet", () => {
-  const { Portal, PortalProvider } = jest.requireActual("@gorhom/portal");
+  const { PortalProvider } = jest.requireActual("@gorhom/portal");
   return {
     ...jest.requireActual("@gorhom/bottom-sheet/mock"),
-    BottomSheetModal: Portal,
+    BottomSheetModal: jest.requireActual("./MockSheet").MockSheet,
     BottomSheetModalProvider: PortalProvider,
     useBottomSheetScrollableCreator: () => undefined,
   };
@@ -38,7 +48,7 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
 
 beforeEach(() => {
   jest.useFakeTimers();
-  Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
+  device.reset();
   // The dropdown opens only after it has measured itself.
   View.prototype.measureInWindow = (callback) => callback(0, 0, 390, 48);
 });

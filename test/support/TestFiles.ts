@@ -1,3 +1,15 @@
+export const createTestFile = (content, name = "picked file") => {
+  const bytes = new Uint8Array(Buffer.from(content));
+  return {
+    name,
+    open: async () => ({
+      byteCount: bytes.length,
+      readBytes: async (offset, length) => bytes.slice(offset, offset + length),
+    }),
+    dispose: () => undefined,
+  };
+};
+
 /** Stands in for the file picker and the share sheet. */
 export class TestFiles {
   /** The text of the next picked file. Null means that the user cancels. */
@@ -10,13 +22,12 @@ export class TestFiles {
 
   async pickFile() {
     if (this.pickedText === null) return null;
-    const bytes = Buffer.from(this.pickedText);
-    return {
-      name: "picked file",
-      byteCount: bytes.length,
-      readBytes: async () => bytes,
-      dispose: () => undefined,
-    };
+    const file = createTestFile(this.pickedText);
+    return { ...file, open: () => this.openFile(file) };
+  }
+
+  openFile(file) {
+    return file.open();
   }
 
   async isSharingAvailable() {

@@ -4,11 +4,16 @@ import path from "node:path";
 
 export const Paths = { cache: "" };
 
+export const FileMode = { ReadOnly: "r" };
+
+/** Maps both file:// and content:// addresses to paths. */
+const getPath = (uri) => uri.replace(/^(file|content):\/+/, "/");
+
 class Entry {
   uri;
 
   constructor(...segments) {
-    this.uri = path.join(...segments.map((segment) => segment.uri ?? segment));
+    this.uri = getPath(path.join(...segments.map((segment) => segment.uri ?? segment)));
   }
 
   get exists() {
@@ -39,7 +44,22 @@ export class File extends Entry {
     fs.writeFileSync(this.uri, text);
   }
 
-  async bytes() {
-    return fs.readFileSync(this.uri);
+  async copy(destination) {
+    fs.copyFileSync(this.uri, destination.uri);
+  }
+
+  async move(destination) {
+    fs.renameSync(this.uri, destination.uri);
+  }
+
+  open() {
+    const bytes = fs.readFileSync(this.uri);
+    return {
+      offset: 0,
+      readBytes(length) {
+        return bytes.subarray(this.offset, this.offset + length);
+      },
+      close: () => undefined,
+    };
   }
 }

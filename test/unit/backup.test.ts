@@ -3,6 +3,7 @@ import { MAX_FILE_BYTES } from "../../models/limits";
 import { readFileText } from "../../transfer/fileText";
 import { readBackup } from "../../transfer/readBackup";
 import { describeFileError } from "../../views/transfer/fileMessages";
+import { createTestFile } from "../support/TestFiles";
 import { buildBackup, createTestId } from "../support/backupBuilder";
 import { flattenDatabase, parseBackup, unwrapResult } from "../support/databases";
 
@@ -105,17 +106,12 @@ test("refuses a backup that is cut short at any point", () =>
   ));
 
 describe("readFileText", () => {
-  const createFile = (bytes, byteCount = bytes.length) => ({
-    name: "file",
-    byteCount,
-    readBytes: jest.fn(async () => bytes),
-    dispose: jest.fn(),
-  });
+  const createFile = (bytes) => ({ ...createTestFile(bytes), dispose: jest.fn() });
 
   test("refuses an oversized file without reading it", async () => {
-    const file = createFile(Buffer.from("{}"), MAX_FILE_BYTES + 1);
+    const file = { ...createFile("{}"), declaredByteCount: MAX_FILE_BYTES + 1, open: jest.fn() };
     expect((await readFileText(file)).error).toEqual({ code: "tooLarge" });
-    expect(file.readBytes).not.toHaveBeenCalled();
+    expect(file.open).not.toHaveBeenCalled();
   });
 
   test.each([

@@ -1,7 +1,15 @@
 import { getDocumentAsync } from "expo-document-picker";
 import { Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
-import { mkdirSync, mkdtempSync, readFileSync, readdirSync, rmSync, writeFileSync } from "node:fs";
+import {
+  existsSync,
+  mkdirSync,
+  mkdtempSync,
+  readFileSync,
+  readdirSync,
+  rmSync,
+  writeFileSync,
+} from "node:fs";
 import { tmpdir } from "node:os";
 import path from "node:path";
 import { deviceFiles } from "../../device/files";
@@ -12,22 +20,55 @@ jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
 jest.mock("expo-file-system", () => jest.requireActual("../support/nodeFileSystem"));
 
 const listCachedFiles = () =>
-  readdirSync(Paths.cache, { recursive: true })
-    .filter((name) => name.includes("."))
-    .map((name) => path.basename(name));
+  readdirSync(Paths.cache, { recursive: true, withFileTypes: true })
+    .filter((entry) => entry.isFile())
+    .map((entry) => entry.name);
 const shareText = (name) => deviceFiles.shareFile({ name, mimeType: "text/csv", text: "勝ち" });
 
-const prepareDocument = () => {
-  const uri = path.join(Paths.cache, "DocumentPicker", "copy.csv");
-  mkdirSync(path.dirname(uri));
-  writeFileSync(uri, "\uFEFF勝ち");
-  getDocumentAsync.mockResolvedValue({ canceled: false, assets: [{ uri, name: "log.csv" }] });
+let rootDirectory;
+
+/** Makes the picker answer with a file outside the cache, and returns that file's path. */
+const prepareDocument = (scheme = "content", directory = "Download") => {
+  const filePath = path.join(rootDirectory, directory, "log.csv");
+  mkdirSync(path.dirname(filePath), { recursive: true });
+  writeFileSync(filePath, "\uFEFF勝ち");
+  getDocumentAsync.mockResolvedValue({
+    canceled: false,
+    assets: [{ uri: `${scheme}://${filePath}`, name: "log.csv" }],
+  });
+  return filePath;
 };
 
 beforeEach(() => {
-  Paths.cache = mkdtempSync(path.join(tmpdir(), "blotbook-cache-"));
+  rootDirectory = mkdtempSync(path.join(tmpdir(), "blotbook-"));
+  Paths.cache = path.join(rootDirectory, "cache");
+  mkdirSync(Paths.cache);
 });
-afterEach(() => rmSync(Paths.cache, { recursive: true }));
+afterEach(() => rmSync(rootDirectory, { recursive: true }));
+
+test("picking copies nothing", async () => {
+  prepareDocument();
+  await deviceFiles.pickFile();
+  expect(getDocumentAsync.mock.lastCall[0].copyToCacheDirectory).toBe(false);
+  expect(listCachedFiles()).toEqual([]);
+});
+
+test.each(["content", "file"])(
+  "the user's own file at a %s address is never deleted",
+  async (scheme) => {
+    const filePath = prepareDocument(scheme);
+    await readFileText(await deviceFiles.pickFile());
+    (await deviceFiles.pickFile()).dispose();
+    deviceFiles.deleteCachedFiles();
+    expect(readFileSync(filePath, "utf8")).toBe("\uFEFF勝ち");
+  },
+);
+
+test("the copy that iOS puts in the app's inbox is deleted once it is read", async () => {
+  const filePath = prepareDocument("file", "tmp/app.blotbook-Inbox");
+  await readFileText(await deviceFiles.pickFile());
+  expect(existsSync(filePath)).toBe(false);
+});
 
 test("a cancelled picker gives null", async () => {
   getDocumentAsync.mockResolvedValue({ canceled: true, assets: null });
@@ -36,10 +77,10 @@ test("a cancelled picker gives null", async () => {
 
 test("a picked file has a size even if its provider reports none", async () => {
   prepareDocument();
-  expect((await deviceFiles.pickFile()).byteCount).toBe(9);
+  expect((await (await deviceFiles.pickFile()).open()).byteCount).toBe(9);
 });
 
-test("the picker's copy is deleted once it is read", async () => {
+test("the cached copy is deleted once it is read", async () => {
   prepareDocument();
   expect((await readFileText(await deviceFiles.pickFile())).value).toBe("勝ち");
   expect(listCachedFiles()).toEqual([]);
@@ -59,6 +100,7 @@ test("an export deletes the previous one", async () => {
 
 test("deleteCachedFiles removes exports and picked copies", async () => {
   prepareDocument();
+  await (await deviceFiles.pickFile()).open();
   await shareText("first.csv");
   deviceFiles.deleteCachedFiles();
   expect(listCachedFiles()).toEqual([]);

@@ -1,6 +1,7 @@
-import { formatDate, selectLocale, translate } from "../../i18n";
+import { applyClockSettings, formatDate, selectLocale, translate } from "../../i18n";
 import { en } from "../../i18n/en";
 import { ja } from "../../i18n/ja";
+import { refreshTimeZone } from "../../utils/timeZone";
 
 const createLocale = (languageTag) => ({ languageCode: languageTag.slice(0, 2), languageTag });
 
@@ -38,6 +39,7 @@ test("times follow a change of the device's time zone", () => {
   selectLocale([createLocale("ja-JP")]);
   formatDate(Date.UTC(2026, 0, 1), "time");
   globalThis.setTimeZone("America/Chicago");
+  applyClockSettings({ timeZoneKey: refreshTimeZone(), uses24HourClock: null });
   expect(formatDate(Date.UTC(2026, 6, 1), "time")).toBe("19:00");
 });
 

@@ -12,7 +12,7 @@ export const DateSegments = <Value,>({
   onOpenCalendar,
   ...segmentsProps
 }: DateSegmentsProps<Value>) => {
-  const isCustom = !segmentsProps.values.includes(segmentsProps.selectedValue);
+  const isCustom = !segmentsProps.values.some((value) => value === segmentsProps.selectedValue);
   return (
     <View style={layout.row}>
       <View style={layout.fill}>

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { AppText, Button, ScrollBody, layout } from "../../components";
+import { AppText, Button, FormBody, layout } from "../../components";
 import { joinList, translate } from "../../i18n";
 import { SaveError } from "../shell/SaveError";
 import { DiscardSheet } from "./DiscardSheet";
@@ -13,7 +13,7 @@ interface FormScreenProps extends Omit<ScreenProps, "kind" | "footer"> {
   /** The labels of the fields that block Save, whose own errors may be scrolled out of view. */
   invalidFieldLabels?: string[];
   /** Pinned above Save. */
-  secondaryButton?: ReactNode;
+  footer?: ReactNode;
   scrollResetKey?: unknown;
 }
 
@@ -21,35 +21,35 @@ export const FormScreen = ({
   form,
   onSave,
   invalidFieldLabels = [],
-  secondaryButton,
+  footer,
   scrollResetKey,
   children,
   ...screenProps
 }: FormScreenProps) => (
-  <Screen
-    {...screenProps}
-    kind="modal"
-    footer={
-      <>
-        {form.hasFailed && <SaveError />}
-        {invalidFieldLabels.length > 0 && (
-          <AppText variant="caption" tone="danger" style={layout.centredText}>
-            {translate("form.checkFields", { fields: joinList(invalidFieldLabels) })}
-          </AppText>
-        )}
-        {secondaryButton}
-        <Button
-          variant="primary"
-          label={translate("common.save")}
-          disabled={!onSave}
-          onPress={onSave}
-        />
-      </>
-    }
-  >
-    <ScrollBody scrollResetKey={scrollResetKey} contentContainerStyle={layout.sections}>
+  <Screen {...screenProps} kind="modal">
+    <FormBody
+      scrollResetKey={scrollResetKey}
+      contentStyle={layout.sections}
+      footer={
+        <>
+          {form.hasFailed && <SaveError />}
+          {invalidFieldLabels.length > 0 && (
+            <AppText variant="caption" tone="danger" style={layout.centredText}>
+              {translate("form.checkFields", { fields: joinList(invalidFieldLabels) })}
+            </AppText>
+          )}
+          {footer}
+          <Button
+            variant="primary"
+            label={translate("common.save")}
+            disabled={!onSave}
+            onPress={onSave}
+          />
+        </>
+      }
+    >
       {children}
-    </ScrollBody>
+    </FormBody>
     <DiscardSheet form={form} />
   </Screen>
 );

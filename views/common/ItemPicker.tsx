@@ -57,6 +57,12 @@ export const ItemPicker = ({
   const isNameMissing = wasNameRequested && query.trim() === "";
   const nameError = isNameMissing ? translate("picker.typeNameFirst") : getFieldError(newName);
 
+  // On Android, focusing a field that already has the focus does not raise the keyboard.
+  const focusInput = () => {
+    inputRef.current?.blur();
+    inputRef.current?.focus();
+  };
+
   const commitAndSelect = async (change: Change, id: string) => {
     if (await runSave(() => commitChange(change))) onSelect(id);
   };
@@ -71,7 +77,7 @@ export const ItemPicker = ({
       commitAndSelect(changes.itemsAdded({ field, items: [item] }), item.id);
     } else {
       setWasNameRequested(true);
-      inputRef.current?.focus();
+      focusInput();
     }
   };
 
@@ -95,7 +101,6 @@ export const ItemPicker = ({
         ref={inputRef}
         icon={SearchIcon}
         label={translate("picker.searchOrName")}
-        autoFocus={allOptions.length === 0}
         returnKeyType="done"
         value={query}
         error={namedItem ? undefined : nameError}
@@ -122,6 +127,8 @@ export const ItemPicker = ({
     <PickerPanel
       label={label}
       header={header}
+      // Inside a modal, Android's `autoFocus` comes before the window can show a keyboard.
+      onShow={allOptions.length === 0 ? focusInput : undefined}
       options={options}
       renderOption={(item) => (
         <ChoiceRow

@@ -4,12 +4,13 @@ import { GestureButton, MatchSummary, SwipeableRow } from "../../components";
 import { translate } from "../../i18n";
 import type { Catalogue } from "../../models/catalogue";
 import type { Match } from "../../models/entities";
+import { useClockSettings, useToday } from "./clock";
 import { describeMatch, getMatchSummary } from "./matchText";
 
 interface MatchRowProps {
   catalogue: Catalogue;
   match: Match;
-  time: string;
+  formatTime: (match: Match, today: number) => string;
   /** Enables swipe to delete. */
   onDelete?: (match: Match) => void;
 }
@@ -17,9 +18,11 @@ interface MatchRowProps {
 export const MatchRow = memo(function MatchRow({
   catalogue,
   match,
-  time,
+  formatTime,
   onDelete,
 }: MatchRowProps) {
+  useClockSettings();
+  const time = formatTime(match, useToday());
   const label = describeMatch(catalogue, match);
   const summary = <MatchSummary {...getMatchSummary(catalogue, match)} time={time} />;
   const openMatch = () => router.navigate({ pathname: "/match/[id]", params: { id: match.id } });

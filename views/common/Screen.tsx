@@ -1,10 +1,9 @@
 import type { ReactNode } from "react";
-import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import {
   ChevronLeftIcon,
   IconAction,
-  SPACING,
   ScreenHeader,
   type ScreenHeaderProps,
   XIcon,
@@ -18,10 +17,8 @@ import { navigateBack } from "./navigation";
 export interface ScreenProps extends Partial<Omit<ScreenHeaderProps, "leading">> {
   /** Decides the header's leading button, and whether a tab bar covers the bottom inset. */
   kind: "tab" | "pushed" | "modal" | "initial";
-  /** Pinned below the content and above the keyboard. */
+  /** Pinned below the content. */
   footer?: ReactNode;
-  /** Whether the toast of a saved match may show. By default, it does on all but modal screens. */
-  hasToast?: boolean;
   children: ReactNode;
 }
 
@@ -29,7 +26,7 @@ export const Screen = ({
   kind,
   title,
   footer,
-  hasToast = kind !== "modal",
+
   children,
   ...headerProps
 }: ScreenProps) => {
@@ -46,18 +43,16 @@ export const Screen = ({
   );
 
   return (
-    <View style={[layout.fill, { paddingBottom: kind === "tab" ? 0 : insets.bottom }]}>
-      {/* It starts at the top of the window, so it needs no `keyboardVerticalOffset`. */}
-      <KeyboardAvoidingView behavior="padding" style={[layout.fill, { paddingTop: insets.top }]}>
-        {title !== undefined && <ScreenHeader title={title} leading={leading} {...headerProps} />}
-        <View style={layout.fill}>{children}</View>
-        {hasToast && <UndoToast />}
-        {footer && <View style={[styles.footer, { paddingHorizontal: gutter }]}>{footer}</View>}
-      </KeyboardAvoidingView>
+    <View
+      style={[
+        layout.fill,
+        { paddingTop: insets.top, paddingBottom: kind === "tab" ? 0 : insets.bottom },
+      ]}
+    >
+      {title !== undefined && <ScreenHeader title={title} leading={leading} {...headerProps} />}
+      <View style={layout.fill}>{children}</View>
+      {!isModal && <UndoToast style={{ marginHorizontal: gutter }} />}
+      {footer && <View style={[layout.footer, { paddingHorizontal: gutter }]}>{footer}</View>}
     </View>
   );
 };
-
-const styles = StyleSheet.create({
-  footer: { gap: SPACING.small, paddingVertical: SPACING.small },
-});

@@ -5,11 +5,15 @@ import { Keyboard } from "react-native";
 import { useSaveAction } from "../shell/useSaveAction";
 import { navigateBack } from "./navigation";
 
+// Shorter than any back gesture.
+const SLOW_WRITE_MS = 150;
+
 /** Saving and leaving for a form that has its own route. Pass the result to `FormScreen`. */
 export const useFormRoute = (isDirty: boolean) => {
   const navigation = useNavigation();
   const { runSave, hasFailed, getPendingSave } = useSaveAction();
   const isClosingRef = useRef(false);
+  const [isWriteSlow, setIsWriteSlow] = useState(false);
   const [blockedAction, setBlockedAction] = useState<Parameters<typeof navigation.dispatch>[0]>();
 
   /** Leaves without asking. */
@@ -20,7 +24,8 @@ export const useFormRoute = (isDirty: boolean) => {
     navigateBack();
   };
 
-  usePreventRemove(isDirty, ({ data: { action } }) => {
+  // Only this hook can stop the native back gesture of iOS.
+  usePreventRemove(isDirty || isWriteSlow, ({ data: { action } }) => {
     if (isClosingRef.current) navigation.dispatch(action);
     else if (!getPendingSave()) setBlockedAction(action);
   });
@@ -36,7 +41,14 @@ export const useFormRoute = (isDirty: boolean) => {
   );
 
   /** Runs `write` and stays on the form. */
-  const saveForm = async (write: () => Promise<boolean>) => !isClosingRef.current && runSave(write);
+  const saveForm = async (write: () => Promise<boolean>) => {
+    if (isClosingRef.current || getPendingSave()) return false;
+    const timer = setTimeout(() => setIsWriteSlow(true), SLOW_WRITE_MS);
+    const isSaved = await runSave(write);
+    clearTimeout(timer);
+    setIsWriteSlow(false);
+    return isSaved;
+  };
 
   /** Runs `write` and, if it succeeds, leaves. */
   const submitForm = async (write: () => Promise<boolean>) => {

@@ -55,7 +55,7 @@ export const ImportSummary = memo(function ImportSummary({
   return (
     <View>
       <Card>
-        <AppText role="heading" aria-level={2} variant="heading">
+        <AppText role="heading" variant="heading">
           {translate("csv.toAdd", { matches: formatMatchCount(newMatches.length) })}
         </AppText>
         {remarks.map((remark) => (

@@ -1,6 +1,6 @@
 import { useEffect, useState } from "react";
 import type { FileError } from "../../models/fileErrors";
-import type { ProgressListener } from "../../utils/progress";
+import { type ProgressListener, TASK_CANCELLED } from "../../utils/progress";
 import { type Result, createFailure } from "../../utils/result";
 
 type Task<Value> = (onProgress: ProgressListener) => Promise<Result<Value, FileError>>;
@@ -16,8 +16,7 @@ export const useTaskResult = <Value>(task: Task<Value>) => {
   useEffect(() => {
     let isCancelled = false;
     const reportProgress = (fraction: number) => {
-      // Throwing stops the task at its next checkpoint.
-      if (isCancelled) throw new Error("Task was cancelled");
+      if (isCancelled) throw TASK_CANCELLED;
       setProgress({ task, fraction });
     };
     task(reportProgress)

@@ -9,7 +9,6 @@ import {
   SearchIcon,
   Sheet,
   TextField,
-  useKeyboardHeight,
 } from "../../components";
 import { formatMatchCount, joinDetails, translate } from "../../i18n";
 import { type CatalogueList, searchItems } from "../../models/catalogue";
@@ -36,7 +35,6 @@ const OPTION_HEIGHT = 54;
 export const ItemFilterSheet = ({ list, selectedIds, onChange, onClose }: ItemFilterSheetProps) => {
   const { database, history } = useActivePlayer();
   const { fontScale } = useWindowDimensions();
-  const keyboardHeight = useKeyboardHeight();
   const ScrollComponent = useBottomSheetScrollableCreator();
   const [query, setQuery] = useState("");
   // A ticked item stays listed while the sheet is open, even if no match has it any more.
@@ -94,11 +92,7 @@ export const ItemFilterSheet = ({ list, selectedIds, onChange, onClose }: ItemFi
             : translate("common.noSearchResults", { query })}
         </AppText>
       )}
-      <RowList
-        rows={rows}
-        renderScrollComponent={ScrollComponent}
-        contentContainerStyle={{ paddingBottom: keyboardHeight }}
-      />
+      <RowList rows={rows} renderScrollComponent={ScrollComponent} hasGutter={false} />
     </Sheet>
   );
 };

@@ -21,6 +21,9 @@ interface MatchListProps {
 
 const INITIAL_LIMIT = 100;
 
+const formatTimeOfDay = (match: Match) =>
+  match.dateOnly ? "" : formatDate(match.playedAt, "time");
+
 /** Lists the newest matches first, and doubles their number whenever the end comes near. */
 export const MatchList = ({
   catalogue,
@@ -49,7 +52,7 @@ export const MatchList = ({
             <MatchRow
               catalogue={catalogue}
               match={match}
-              time={match.dateOnly ? "" : formatDate(match.playedAt, "time")}
+              formatTime={formatTimeOfDay}
               onDelete={setMatchToDelete}
             />
           ),

@@ -10,7 +10,7 @@ import { getHomeSummary } from "../../stats/homeSummary";
 import { changes } from "../../store/changes";
 import { getDefaultDraft, logMatch } from "../../store/matchThunks";
 import { Screen } from "../common/Screen";
-import { useCurrentMinute } from "../common/clock";
+import { useCurrentMinute, useToday } from "../common/clock";
 import { useActivePlayer, useAppDispatch, useCommitChange } from "../common/storeHooks";
 import { SaveError } from "../shell/SaveError";
 import { useServices } from "../shell/services";
@@ -29,9 +29,13 @@ export const HomeScreen = () => {
   const { trackSave, hasFailed } = useSaveAction();
   const isLargeText = useIsLargeText();
   const now = useCurrentMinute();
+  const today = useToday();
   const rotation = useMemo(() => getRotation(database, player.id), [database, player]);
   const stages = getRotationStages(database, rotation);
-  const summary = useMemo(() => getHomeSummary(history, rotation, now), [history, rotation, now]);
+  const summary = useMemo(
+    () => getHomeSummary(history, rotation, now, today),
+    [history, rotation, now, today],
+  );
 
   const openQuickEntry = (outcome: Outcome, stageId: string | undefined) =>
     router.navigate({ pathname: "/match/new", params: { outcome, ...(stageId && { stageId }) } });
@@ -79,7 +83,7 @@ export const HomeScreen = () => {
         <AppText variant="caption" tone="secondary" style={layout.centredText}>
           {translate("home.holdHint")}
         </AppText>
-        <RecentActivity catalogue={database} summary={summary} now={now} />
+        <RecentActivity catalogue={database} summary={summary} />
       </ScrollBody>
     </Screen>
   );

@@ -12,7 +12,6 @@ import { RecordCard } from "./RecordCard";
 interface RecentActivityProps {
   catalogue: Catalogue;
   summary: ReturnType<typeof getHomeSummary>;
-  now: number;
 }
 
 const formatStreak = ({ outcome, length }: CurrentSession["streak"]) =>
@@ -29,7 +28,6 @@ const formatRecentTime = ({ playedAt, dateOnly }: Match, now: number) => {
 export const RecentActivity = ({
   catalogue,
   summary: { today, session, recentMatches },
-  now,
 }: RecentActivityProps) => (
   <View>
     <View style={styles.records}>
@@ -53,7 +51,7 @@ export const RecentActivity = ({
           key={match.id}
           catalogue={catalogue}
           match={match}
-          time={formatRecentTime(match, now)}
+          formatTime={formatRecentTime}
         />
       ))}
     </RowGroup>

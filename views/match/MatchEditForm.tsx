@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { IconAction, TrashIcon } from "../../components";
-import { translate } from "../../i18n";
+import { is24HourClock, translate } from "../../i18n";
 import { findPlayer } from "../../models/database";
 import type { Match } from "../../models/entities";
 import { areDraftsEqual, createEditDraft, parseMatchDraft } from "../../models/matchDraft";
@@ -16,9 +16,10 @@ import { MatchFields, listInvalidFieldLabels } from "./MatchFields";
 export const MatchEditForm = ({ match }: { match: Match }) => {
   const database = useDatabase();
   const dispatch = useAppDispatch();
-  const [draft, setDraft] = useState(() => createEditDraft(match));
+  const [initialDraft] = useState(() => createEditDraft(match, is24HourClock()));
+  const [draft, setDraft] = useState(initialDraft);
   const [isDeleting, setIsDeleting] = useState(false);
-  const form = useFormRoute(!areDraftsEqual(draft, createEditDraft(match)));
+  const form = useFormRoute(!areDraftsEqual(draft, initialDraft));
   // A time that is in the future becomes valid as the clock moves on.
   useCurrentMinute();
   const { errors, values: currentValues } = parseMatchDraft(draft);

@@ -65,7 +65,6 @@ export const MoreSection = ({ draft, errors, onChangeMetric, onChangeNote }: Mor
         // The iOS number pad has no return key, so React Native adds this button above it.
         inputAccessoryViewButtonLabel={translate("match.next")}
         submitBehavior="submit"
-        selectTextOnFocus={draft.metrics[metric] !== ""}
         value={draft.metrics[metric]}
         isInvalid={errors[metric] !== undefined}
         onChangeText={(text) => onChangeMetric(metric, text)}

@@ -1,8 +1,21 @@
 import { useState } from "react";
 import { View } from "react-native";
-import { AppText, ErrorMessage, RowGroup, SelectRow, TextField, layout } from "../../components";
+import {
+  AppText,
+  ErrorMessage,
+  RowGroup,
+  Segments,
+  SelectRow,
+  TextField,
+  layout,
+} from "../../components";
 import { formatDate, formatLabelled, translate } from "../../i18n";
-import { type PlayedDraft, type PlayedError, parsePlayedDraft } from "../../models/playedDraft";
+import {
+  MERIDIEMS,
+  type PlayedDraft,
+  type PlayedError,
+  parsePlayedDraft,
+} from "../../models/playedDraft";
 import { type DayNumber, getDayNumber, getDayNumberStart } from "../../utils/calendar";
 import { DateSegments } from "../common/DateSegments";
 import { DaySheet } from "../common/DaySheet";
@@ -31,7 +44,8 @@ export const PlayedField = ({ draft, isInitiallyOpen, onChange }: PlayedFieldPro
     [today, translate("common.today")],
     [today - 1, translate("common.yesterday")],
   ]);
-  const { day } = draft;
+  const { day, meridiem } = draft;
+  const hourLabelKey = meridiem === undefined ? "match.hourOf24" : "match.hourOf12";
   const played = parsePlayedDraft(draft);
   const selectDay = (selectedDay: DayNumber | null) => onChange({ ...draft, day: selectedDay });
 
@@ -67,9 +81,8 @@ export const PlayedField = ({ draft, isInitiallyOpen, onChange }: PlayedFieldPro
             {TIME_PARTS.map((part) => (
               <TextField
                 key={part}
-                label={translate(`match.${part}`)}
+                label={translate(part === "hour" ? hourLabelKey : "match.minute")}
                 inputMode="numeric"
-                selectTextOnFocus
                 value={draft[part]}
                 isInvalid={
                   !played.ok && (played.error.part === part || played.error.part === "whole")
@@ -78,6 +91,16 @@ export const PlayedField = ({ draft, isInitiallyOpen, onChange }: PlayedFieldPro
                 style={layout.fill}
               />
             ))}
+            {meridiem !== undefined && (
+              <View style={layout.fill}>
+                <Segments
+                  values={MERIDIEMS}
+                  selectedValue={meridiem}
+                  getLabel={(option) => translate(`match.${option}`)}
+                  onSelect={(option) => onChange({ ...draft, meridiem: option })}
+                />
+              </View>
+            )}
           </View>
           <AppText variant="caption" tone="secondary">
             {translate("match.timeHint")}

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from "expo-router";
 import { useState } from "react";
 import { Button, ChoiceRow, RowGroup } from "../../components";
-import { translate } from "../../i18n";
+import { is24HourClock, translate } from "../../i18n";
 import { type Match, OUTCOMES, type Preset } from "../../models/entities";
 import { getLoadout, suggestPreset } from "../../models/loadout";
 import {
@@ -11,11 +11,14 @@ import {
   createNextDraft,
   parseMatchDraft,
 } from "../../models/matchDraft";
+import { createBlankPlayedDraft } from "../../models/playedDraft";
 import { logMatch } from "../../store/matchThunks";
+import { getDayNumber } from "../../utils/calendar";
 import { FormScreen } from "../common/FormScreen";
 import { useCurrentMinute } from "../common/clock";
 import { useActivePlayer, useAppDispatch } from "../common/storeHooks";
 import { useFormRoute } from "../common/useFormRoute";
+import { UndoToast } from "../shell/UndoToast";
 import { useServices } from "../shell/services";
 import { MatchFields, listInvalidFieldLabels } from "./MatchFields";
 
@@ -29,7 +32,13 @@ export const QuickEntryScreen = () => {
   const isPastMatch = outcome === null;
 
   const [initialDraft, setInitialDraft] = useState(() =>
-    createDefaultDraft(database, player, outcome, params.stageId),
+    createDefaultDraft(
+      database,
+      player,
+      outcome,
+      params.stageId,
+      createBlankPlayedDraft(isPastMatch ? getDayNumber(Date.now()) : null, is24HourClock()),
+    ),
   );
   const [draft, setDraft] = useState(initialDraft);
   const [keepsPreset, setKeepsPreset] = useState(false);
@@ -68,20 +77,22 @@ export const QuickEntryScreen = () => {
 
   return (
     <FormScreen
-      hasToast={isPastMatch}
       form={form}
       invalidFieldLabels={listInvalidFieldLabels(errors)}
       title={translate(isPastMatch ? "match.addPast" : "match.quickEntry")}
       subtitle={translate("match.owner", { name: player.name })}
       scrollResetKey={initialDraft}
       onSave={currentValues && (() => form.submitForm(writeMatch))}
-      secondaryButton={
+      footer={
         isPastMatch && (
-          <Button
-            label={translate("match.saveAndAdd")}
-            disabled={!currentValues}
-            onPress={saveAndStartNext}
-          />
+          <>
+            <UndoToast />
+            <Button
+              label={translate("match.saveAndAdd")}
+              disabled={!currentValues}
+              onPress={saveAndStartNext}
+            />
+          </>
         )
       }
     >

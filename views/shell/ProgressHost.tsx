@@ -1,12 +1,14 @@
 import { type ReactNode, createContext, use, useCallback, useState } from "react";
 import { View } from "react-native";
-import { getInertProps, layout } from "../../components";
-import type { ProgressListener } from "../../utils/progress";
-import { ProgressOverlay } from "./ProgressOverlay";
+import { layout } from "../../components";
+import { type ProgressListener, TASK_CANCELLED } from "../../utils/progress";
+import { ProgressOverlay, type ProgressOverlayProps } from "./ProgressOverlay";
 
 type ProgressRunner = <Value>(
   label: string,
   task: (onProgress: ProgressListener) => Promise<Value>,
+  /** A cancelled task rejects with `TASK_CANCELLED`. Only a task that changes nothing may allow it. */
+  options?: { isCancellable: boolean },
 ) => Promise<Value>;
 
 const ProgressContext = createContext<ProgressRunner | null>(null);
@@ -19,19 +21,33 @@ export const useProgressRunner = (): ProgressRunner => {
 };
 
 export const ProgressHost = ({ children }: { children: ReactNode }) => {
-  const [progress, setProgress] = useState<{ label: string; fraction: number }>();
-  const runWithProgress = useCallback<ProgressRunner>(async (label, task) => {
-    setProgress({ label, fraction: 0 });
-    try {
-      return await task((fraction) => setProgress({ label, fraction }));
-    } finally {
+  const [progress, setProgress] = useState<ProgressOverlayProps>();
+  const runWithProgress = useCallback<ProgressRunner>(async (label, task, options) => {
+    let isFinished = false;
+    let onCancel: (() => void) | undefined;
+    // Settles even if the task hangs and never reaches another checkpoint.
+    const cancellation = new Promise<never>((_resolve, reject) => {
+      if (options?.isCancellable) onCancel = () => reject(TASK_CANCELLED);
+    });
+    const reportProgress = (fraction: number) => {
+      if (isFinished) throw TASK_CANCELLED;
+      setProgress({ label, fraction, onCancel });
+    };
+    reportProgress(0);
+    return Promise.race([task(reportProgress), cancellation]).finally(() => {
+      isFinished = true;
       setProgress(undefined);
-    }
+    });
   }, []);
 
   return (
     <ProgressContext value={runWithProgress}>
-      <View collapsable={false} style={layout.fill} {...getInertProps(progress !== undefined)}>
+      <View
+        collapsable={false}
+        style={layout.fill}
+        testID="coverableLayer"
+        aria-hidden={progress !== undefined}
+      >
         {children}
       </View>
       {progress && <ProgressOverlay {...progress} />}

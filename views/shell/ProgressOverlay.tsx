@@ -1,6 +1,7 @@
 import { StyleSheet } from "react-native";
 import Animated from "react-native-reanimated";
 import {
+  Button,
   Card,
   InputBlocker,
   ProgressBar,
@@ -11,6 +12,7 @@ import {
   useGutter,
   usePalette,
 } from "../../components";
+import { translate } from "../../i18n";
 
 // The delay keeps a quick task from flashing the overlay.
 const DELAYED_FADE_IN = {
@@ -20,14 +22,18 @@ const DELAYED_FADE_IN = {
   animationFillMode: "backwards",
 } as const;
 
-const ignoreDismissRequest = () => undefined;
+export interface ProgressOverlayProps {
+  label: string;
+  fraction: number;
+  onCancel?: () => void;
+}
 
-export const ProgressOverlay = ({ label, fraction }: { label: string; fraction: number }) => {
+export const ProgressOverlay = ({ label, fraction, onCancel }: ProgressOverlayProps) => {
   const palette = usePalette();
   const gutter = useGutter();
   useAnnouncement(label);
   useGuardedLayer();
-  useDismissRequest(ignoreDismissRequest);
+  useDismissRequest(() => onCancel?.());
   return (
     <InputBlocker>
       <Animated.View
@@ -39,6 +45,9 @@ export const ProgressOverlay = ({ label, fraction }: { label: string; fraction: 
       >
         <Card style={styles.card}>
           <ProgressBar label={label} fraction={fraction} />
+          {onCancel && (
+            <Button variant="plain" label={translate("common.cancel")} onPress={onCancel} />
+          )}
         </Card>
       </Animated.View>
     </InputBlocker>

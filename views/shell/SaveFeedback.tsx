@@ -3,11 +3,14 @@ import { useAnnouncement } from "../../components";
 import { translate } from "../../i18n";
 import { UNDO_TIMEOUT_MS, type UndoOffer, undoDismissed } from "../../store/undoSlice";
 import { useAppDispatch, useAppSelector } from "../common/storeHooks";
+import { useServices } from "./services";
 
 const MatchFeedback = ({ status, savedAt }: UndoOffer) => {
   const dispatch = useAppDispatch();
 
+  const { playHapticTick } = useServices();
   useAnnouncement(translate("toast.saved"));
+  useEffect(() => playHapticTick(), [playHapticTick]);
 
   useEffect(() => {
     if (status !== "offered") return undefined;
@@ -19,7 +22,7 @@ const MatchFeedback = ({ status, savedAt }: UndoOffer) => {
   return null;
 };
 
-/** After each saved match: announces it, and ends the toast on time. */
+/** After each saved match: announces it, gives a haptic tick, and ends the toast on time. */
 export const SaveFeedback = () => {
   const undo = useAppSelector((state) => state.undo);
   return undo && <MatchFeedback key={undo.match.id} {...undo} />;

@@ -1,5 +1,5 @@
 import { useIsFocused } from "expo-router";
-import { StyleSheet, View } from "react-native";
+import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 import Animated, { useReducedMotion } from "react-native-reanimated";
 import { useStore } from "react-redux";
 import {
@@ -14,7 +14,6 @@ import {
   SPACING,
   XIcon,
   layout,
-  useGutter,
   usePalette,
 } from "../../components";
 import { joinDetails, translate } from "../../i18n";
@@ -36,9 +35,8 @@ const SAVED_ANIMATION = {
 };
 
 /** Takes up its own space at the bottom of the focused screen, so that it never covers a button. */
-export const UndoToast = () => {
+export const UndoToast = ({ style }: { style?: StyleProp<ViewStyle> }) => {
   const palette = usePalette();
-  const gutter = useGutter();
   const dispatch = useAppDispatch();
   const store = useStore<RootState>();
   const isMotionReduced = useReducedMotion();
@@ -64,11 +62,7 @@ export const UndoToast = () => {
   return (
     <View
       role="status"
-      style={[
-        layout.row,
-        styles.toast,
-        { backgroundColor: palette.accentTint, marginHorizontal: gutter },
-      ]}
+      style={[layout.row, styles.toast, { backgroundColor: palette.accentTint }, style]}
     >
       {hasFailed ? (
         <>

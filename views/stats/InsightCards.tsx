@@ -1,11 +1,12 @@
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText, OutcomeMark, SPACING, layout } from "../../components";
-import { listWeekdayNames, translate } from "../../i18n";
+import { formatHour, listWeekdayNames, translate } from "../../i18n";
 import { getInsights } from "../../stats/insights";
-import { DAY_PARTS } from "../../stats/timePatterns";
+import { DAY_PARTS, HOURS_PER_PART } from "../../stats/timePatterns";
 import type { PeriodTotals } from "../../stats/totals";
 import { COMPARISON_WINDOW_SIZE } from "../../stats/trend";
+import { useClockSettings } from "../common/clock";
 import type { FilteredMatches } from "../filters/useFilteredMatches";
 import { ComparisonCard } from "./ComparisonCard";
 import { StatsCard } from "./StatsCard";
@@ -16,6 +17,7 @@ interface InsightCardsProps {
 }
 
 export const InsightCards = memo(function InsightCards({ matches, days }: InsightCardsProps) {
+  useClockSettings();
   const { recentWindows, sequence, dayParts, weekdays } = getInsights(
     matches.history,
     matches.selection,
@@ -43,7 +45,12 @@ export const InsightCards = memo(function InsightCards({ matches, days }: Insigh
       <ComparisonCard
         title={translate("insights.timeOfDay")}
         groups={DAY_PARTS.map((part, index) => ({
-          label: translate(`insights.${part}`),
+          label: translate("common.annotated", {
+            name: translate(`insights.${part}`),
+            annotation: [index, index + 1]
+              .map((bound) => formatHour(bound * HOURS_PER_PART))
+              .join("–"),
+          }),
           totals: dayParts[index],
         }))}
       />

@@ -4,7 +4,7 @@ import { AppText, Card, SPACING } from "../../components";
 
 export const StatsCard = ({ title, children }: { title: string; children: ReactNode }) => (
   <Card style={styles.card}>
-    <AppText role="heading" aria-level={2} variant="heading">
+    <AppText role="heading" variant="heading">
       {title}
     </AppText>
     {children}

@@ -33,7 +33,7 @@ export const createBarChartRows = (
 ): ListRow[] => [
   createSingleRow("barHeader", () => (
     <CardSegment isFirst style={[layout.wrappingRow, layout.spaceBetween, styles.header]}>
-      <AppText role="heading" aria-level={2} variant="heading">
+      <AppText role="heading" variant="heading">
         {translate("stats.winRate")}
       </AppText>
       {entries.length > COLLAPSED_BAR_COUNT && (

@@ -1,4 +1,5 @@
-import { useRef, useState } from "react";
+import { useEffect, useRef, useState } from "react";
+import { AppState } from "react-native";
 import { ShareIcon } from "../../components";
 import { translate } from "../../i18n";
 import type { ExportFile } from "../../models/services";
@@ -14,6 +15,14 @@ export const useFileExport = () => {
   // Android throws if the share sheet is opened twice.
   const isExportingRef = useRef(false);
   const [failure, setFailure] = useState<"sharingUnavailable" | "exportFailed">();
+
+  // A share sheet that has handed over to another app does not always report its end.
+  useEffect(() => {
+    const subscription = AppState.addEventListener("change", (state) => {
+      if (state === "active") isExportingRef.current = false;
+    });
+    return () => subscription.remove();
+  }, []);
 
   const exportFile = async (buildFile: (onProgress: ProgressListener) => Promise<ExportFile>) => {
     if (isExportingRef.current) return;

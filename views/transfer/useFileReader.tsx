@@ -3,7 +3,7 @@ import { FileXIcon } from "../../components";
 import { translate } from "../../i18n";
 import type { FileError } from "../../models/fileErrors";
 import { readFileText } from "../../transfer/fileText";
-import type { ProgressListener } from "../../utils/progress";
+import { type ProgressListener, TASK_CANCELLED } from "../../utils/progress";
 import type { Result } from "../../utils/result";
 import { AlertSheet } from "../shell/AlertSheet";
 import { useProgressRunner } from "../shell/ProgressHost";
@@ -30,14 +30,18 @@ export const useFileReader = <Content,>(parseText: TextParser<Content>) => {
     try {
       const pickedFile = await files.pickFile();
       if (!pickedFile) return;
-      const result = await runWithProgress(translate("transfer.reading"), async (onProgress) => {
-        const text = await readFileText(pickedFile);
-        return text.ok ? parseText(text.value, onProgress) : text;
-      });
+      const result = await runWithProgress(
+        translate("transfer.reading"),
+        async (onProgress) => {
+          const text = await readFileText(pickedFile);
+          return text.ok ? parseText(text.value, onProgress) : text;
+        },
+        { isCancellable: true },
+      );
       if (result.ok) setFile({ name: pickedFile.name, content: result.value });
       else setError(result.error);
-    } catch {
-      setError({ code: "unreadable" });
+    } catch (cause) {
+      if (cause !== TASK_CANCELLED) setError({ code: "unreadable" });
     } finally {
       isPickingRef.current = false;
     }

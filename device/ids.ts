@@ -1,1 +1,0 @@
-export { randomUUID as createId } from "expo-crypto";

@@ -1,0 +1,3 @@
+module.exports = require("../support/withTimeZoneSetter")(
+  require("@react-native/jest-preset/jest/react-native-env"),
+);

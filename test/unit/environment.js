@@ -1,0 +1,3 @@
+module.exports = require("../support/withTimeZoneSetter")(
+  require("jest-environment-node").TestEnvironment,
+);
