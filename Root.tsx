@@ -13,12 +13,12 @@ import {
   layout,
   usePalette,
 } from "./components";
-import type { Services } from "./models/services";
+import type { Services } from "./models/services/services";
 import { ClockProvider } from "./views/common/clock";
-import { CrashBoundary } from "./views/shell/CrashBoundary";
-import { ProgressHost } from "./views/shell/ProgressHost";
+import { ProgressHost } from "./views/common/saving/ProgressHost";
+import { ServicesContext } from "./views/common/services";
 import { StoreLoader } from "./views/shell/StoreLoader";
-import { ServicesContext } from "./views/shell/services";
+import { CrashBoundary } from "./views/shell/recovery/CrashBoundary";
 import { useLanguageTag } from "./views/shell/useLanguageTag";
 
 const routes = require.context("./app");

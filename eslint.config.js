@@ -24,6 +24,16 @@ const zones = SOURCE_LAYERS.map((target) => ({
   from: ALL_LAYERS.filter((layer) => layer !== target && !ALLOWED_IMPORTS[target].includes(layer)),
 }));
 
+// Directions within a layer.
+zones.push(
+  { target: "views/common", from: "views", except: ["./common"] },
+  { target: "components/theme", from: "components", except: ["./theme"] },
+  {
+    target: ["models/entities", "models/rules", "models/history"],
+    from: ["models/drafts", "models/services"],
+  },
+);
+
 const MISSING_IN_HERMES = [
   { property: "toSorted" },
   { property: "groupBy" },

@@ -1,4 +1,4 @@
-import type { PickedFile } from "../models/services";
+import type { PickedFile } from "../models/services/services";
 
 export const createBlobFile = (name: string, blob: Blob): PickedFile => ({
   name,

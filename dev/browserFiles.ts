@@ -1,5 +1,5 @@
 import { getDocumentAsync } from "expo-document-picker";
-import type { FileService } from "../models/services";
+import type { FileService } from "../models/services/services";
 import { createBlobFile } from "./blobFile";
 
 let downloadUrl: string | undefined;

@@ -3,7 +3,7 @@ import { registerRootComponent } from "expo";
 import { Platform } from "react-native";
 import { Root } from "../Root";
 import { deviceServices } from "../device/services";
-import type { Services } from "../models/services";
+import type { Services } from "../models/services/services";
 import { readBackup } from "../transfer/readBackup";
 import { emulateBackButton } from "./backButton";
 import { addBrowserAccessibility } from "./browserAccessibility";

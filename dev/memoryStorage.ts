@@ -1,4 +1,4 @@
-import type { KeyValueStorage } from "../models/services";
+import type { KeyValueStorage } from "../models/services/services";
 
 export const createMemoryStorage = (values = new Map<string, string>()): KeyValueStorage => ({
   getItem: async (key) => values.get(key) ?? null,

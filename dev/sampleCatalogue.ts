@@ -1,5 +1,5 @@
-import { type Catalogue, createItem } from "../models/catalogue";
-import type { ReferenceField } from "../models/entities";
+import { type Catalogue, createItem } from "../models/entities/catalogue";
+import type { ReferenceField } from "../models/entities/entities";
 import type { Random } from "./random";
 
 // Invented names, in the game's numbers: 25 stages, 174 weapons and 870 pieces of gear.

@@ -1,5 +1,6 @@
-import { type Catalogue, getFieldItems } from "../models/catalogue";
 import { type Database, EMPTY_DATABASE, addMatches } from "../models/database";
+import { createMatch } from "../models/drafts/matchDraft";
+import { type Catalogue, getFieldItems } from "../models/entities/catalogue";
 import {
   LOADOUT_FIELDS,
   type Loadout,
@@ -7,9 +8,8 @@ import {
   type Match,
   PLAYER_SLOTS,
   type Preset,
-} from "../models/entities";
-import { getLoadout } from "../models/loadout";
-import { createMatch } from "../models/matchDraft";
+} from "../models/entities/entities";
+import { getLoadout } from "../models/entities/loadout";
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "../utils/calendar";
 import { createRecord } from "../utils/collections";
 import { type Random, createRandom } from "./random";

@@ -1,5 +1,5 @@
 import type { Database } from "../models/database";
-import type { KeyValueStorage } from "../models/services";
+import type { KeyValueStorage } from "../models/services/services";
 import { StorageEngine } from "../store/persistence/StorageEngine";
 import { EMPTY_SNAPSHOT } from "../store/persistence/snapshot";
 import { createMemoryStorage } from "./memoryStorage";

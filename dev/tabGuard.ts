@@ -1,4 +1,4 @@
-import type { KeyValueStorage } from "../models/services";
+import type { KeyValueStorage } from "../models/services/services";
 import { ROOT_KEY } from "../store/persistence/keys";
 
 const showReloadBanner = () => {

@@ -1,7 +1,7 @@
 import { type DocumentPickerAsset, getDocumentAsync } from "expo-document-picker";
 import { Directory, File, FileMode, Paths } from "expo-file-system";
 import { isAvailableAsync, shareAsync } from "expo-sharing";
-import type { FileService, PickedFile } from "../models/services";
+import type { FileService, PickedFile } from "../models/services/services";
 
 const EXPORT_DIRECTORY_NAME = "exports";
 const IMPORT_DIRECTORY_NAME = "imports";

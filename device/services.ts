@@ -1,6 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { randomUUID } from "expo-crypto";
-import type { Services } from "../models/services";
+import type { Services } from "../models/services/services";
 import { deviceFiles } from "./files";
 import { playHapticTick } from "./haptics";
 

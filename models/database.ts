@@ -1,6 +1,6 @@
 import { groupItems } from "../utils/collections";
 import { type ProgressListener, scaleProgress } from "../utils/progress";
-import type { Catalogue } from "./catalogue";
+import type { Catalogue } from "./entities/catalogue";
 import type {
   AppState,
   CurrentSetup,
@@ -9,10 +9,10 @@ import type {
   Preferences,
   Preset,
   Rotation,
-} from "./entities";
-import { type MatchHistory, countMatches, insertMatches } from "./matchHistory";
-import type { MatchPage } from "./matchPage";
-import { EMPTY_ROTATION } from "./rotation";
+} from "./entities/entities";
+import { EMPTY_ROTATION } from "./entities/rotation";
+import type { MatchPage } from "./history/MatchPage";
+import { type MatchHistory, countMatches, insertMatches } from "./history/matchHistory";
 
 /** The data that is stored as one value per entity type. */
 export interface Documents extends Catalogue {

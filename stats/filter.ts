@@ -1,5 +1,5 @@
-import { CATALOGUE_LISTS, type CatalogueList, FIELDS_BY_LIST } from "../models/catalogue";
-import type { MatchHistory } from "../models/matchHistory";
+import { CATALOGUE_LISTS, type CatalogueList, FIELDS_BY_LIST } from "../models/entities/catalogue";
+import type { MatchHistory } from "../models/history/matchHistory";
 import { type Period, getPeriodRange } from "./period";
 import { type MatchSelection, type PageSlice, selectTimeRange } from "./selection";
 

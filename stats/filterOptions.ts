@@ -1,5 +1,5 @@
-import { type Catalogue, type CatalogueList, findItem } from "../models/catalogue";
-import type { MatchHistory } from "../models/matchHistory";
+import { type Catalogue, type CatalogueList, findItem } from "../models/entities/catalogue";
+import type { MatchHistory } from "../models/history/matchHistory";
 import type { ItemIds } from "./filter";
 import { rankItems } from "./ranking";
 import { selectAllMatches } from "./selection";

@@ -1,7 +1,7 @@
-import type { Match, Rotation } from "../models/entities";
-import type { MatchHistory } from "../models/matchHistory";
-import type { MatchPage } from "../models/matchPage";
-import { getRotationStageIds } from "../models/rotation";
+import type { Match, Rotation } from "../models/entities/entities";
+import { getRotationStageIds } from "../models/entities/rotation";
+import type { MatchPage } from "../models/history/MatchPage";
+import type { MatchHistory } from "../models/history/matchHistory";
 import { MINUTE_MS, getCalendarRange, getDayStart } from "../utils/calendar";
 import { findPartitionIndex } from "../utils/collections";
 import { memoizeByReference } from "../utils/memoize";

@@ -1,4 +1,4 @@
-import type { MatchHistory } from "../models/matchHistory";
+import type { MatchHistory } from "../models/history/matchHistory";
 import type { MatchSelection } from "./selection";
 import { getSequenceStats } from "./sequence";
 import { getRecordsByDayPart, getRecordsByWeekday } from "./timePatterns";

@@ -1,6 +1,6 @@
-import type { CatalogueList } from "../models/catalogue";
 import { type Database, getAllPages, getRotation } from "../models/database";
-import { LOADOUT_FIELDS } from "../models/entities";
+import type { CatalogueList } from "../models/entities/catalogue";
+import { LOADOUT_FIELDS } from "../models/entities/entities";
 import { selectAllMatches } from "./selection";
 import { getTotalsByItem } from "./totals";
 

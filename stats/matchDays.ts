@@ -1,4 +1,4 @@
-import type { Match } from "../models/entities";
+import type { Match } from "../models/entities/entities";
 import { getCalendarRange, getDayStart } from "../utils/calendar";
 import { findPartitionIndex } from "../utils/collections";
 import { type MatchSelection, listNewestMatches, splitByTime } from "./selection";

@@ -1,4 +1,4 @@
-import type { Metric } from "../models/entities";
+import type { Metric } from "../models/entities/entities";
 import type { MatchSelection } from "./selection";
 import { type Average, createAverage } from "./totals";
 import { divideAndRound } from "./winRecord";

@@ -1,7 +1,7 @@
-import { type Catalogue, findFieldItem, getSortedFieldItems } from "../models/catalogue";
-import type { CatalogueItem, ReferenceField } from "../models/entities";
-import type { MatchHistory } from "../models/matchHistory";
-import { getRowCount, readReference } from "../models/matchPage";
+import { type Catalogue, findFieldItem, getSortedFieldItems } from "../models/entities/catalogue";
+import type { CatalogueItem, ReferenceField } from "../models/entities/entities";
+import { getRowCount, readReference } from "../models/history/MatchPage";
+import type { MatchHistory } from "../models/history/matchHistory";
 
 // Looking only at the newest pages keeps the cost independent of the history's length.
 const RECENT_PAGE_COUNT = 2;

@@ -3,8 +3,8 @@ import {
   type CatalogueList,
   compareItemNames,
   findItem,
-} from "../models/catalogue";
-import type { CatalogueItem } from "../models/entities";
+} from "../models/entities/catalogue";
+import type { CatalogueItem } from "../models/entities/entities";
 import type { MatchSelection } from "./selection";
 import { type Totals, getTotalsByItem } from "./totals";
 import { MIN_SAMPLE_SIZE, type WinRecord, getWilsonInterval } from "./winRecord";

@@ -1,5 +1,5 @@
-import type { Match } from "../models/entities";
-import { type MatchPage, getRowCount, readMatch } from "../models/matchPage";
+import type { Match } from "../models/entities/entities";
+import { type MatchPage, getRowCount, readMatch } from "../models/history/MatchPage";
 import type { TimeRange } from "../utils/calendar";
 import { findPartitionIndex } from "../utils/collections";
 import { memoizeByValue } from "../utils/memoize";

@@ -1,5 +1,5 @@
-import type { Outcome } from "../models/entities";
-import type { MatchHistory } from "../models/matchHistory";
+import type { Outcome } from "../models/entities/entities";
+import type { MatchHistory } from "../models/history/matchHistory";
 import { MINUTE_MS } from "../utils/calendar";
 import type { MatchSelection } from "./selection";
 import { type WinRecord, createWinRecord } from "./winRecord";

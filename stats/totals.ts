@@ -1,5 +1,5 @@
-import { type CatalogueList, FIELDS_BY_LIST } from "../models/catalogue";
-import { MAX_PAGE_ROWS } from "../models/matchHistory";
+import { type CatalogueList, FIELDS_BY_LIST } from "../models/entities/catalogue";
+import { MAX_PAGE_ROWS } from "../models/history/matchHistory";
 import { type CalendarUnit, type TimeRange, getCalendarRange } from "../utils/calendar";
 import { memoizeByValue } from "../utils/memoize";
 import { type MatchSelection, type PageSlice, splitByTime } from "./selection";

@@ -1,4 +1,4 @@
-import type { Match } from "../models/entities";
+import type { Match } from "../models/entities/entities";
 import { type CalendarUnit, type TimeRange, addDays, getCalendarRange } from "../utils/calendar";
 import { type MatchSelection, listNewestMatches } from "./selection";
 import { type PeriodTotals, TABLE_METRICS, type Totals, getTableAverage } from "./totals";

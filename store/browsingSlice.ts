@@ -1,7 +1,7 @@
 import { type PayloadAction, createSlice, original } from "@reduxjs/toolkit";
 import { shallowEqual } from "react-redux";
-import { CATALOGUE_LISTS, type CatalogueList, findItem } from "../models/catalogue";
 import type { Database } from "../models/database";
+import { CATALOGUE_LISTS, type CatalogueList, findItem } from "../models/entities/catalogue";
 import { EMPTY_FILTER, type ItemIds, type MatchFilter } from "../stats/filter";
 import { createRecord } from "../utils/collections";
 import { type Change, changes } from "./changes";

@@ -1,5 +1,5 @@
 import type { Database } from "../models/database";
-import { findIntegrityViolation } from "../models/integrity";
+import { findIntegrityViolation } from "../models/rules/integrity";
 import type { ProgressListener } from "../utils/progress";
 import { type Change, changes } from "./changes";
 import { changeCommitted } from "./committedSlice";

@@ -1,6 +1,6 @@
 import { type Database, getActivePlayer, getHistory } from "../models/database";
-import type { Match, MatchValues, Outcome, Preset } from "../models/entities";
-import { type MatchDraft, createDefaultDraft } from "../models/matchDraft";
+import { type MatchDraft, createDefaultDraft } from "../models/drafts/matchDraft";
+import type { Match, MatchValues, Outcome, Preset } from "../models/entities/entities";
 import { listNewestMatches, selectTimeRange } from "../stats/selection";
 import { getCalendarRange } from "../utils/calendar";
 import { changes } from "./changes";

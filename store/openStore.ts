@@ -1,8 +1,8 @@
 import { type Store, configureStore } from "@reduxjs/toolkit";
 import { type Persistor, persistReducer, persistStore } from "redux-persist";
 import type { Database } from "../models/database";
-import { SCHEMA_VERSION } from "../models/limits";
-import type { KeyValueStorage } from "../models/services";
+import { SCHEMA_VERSION } from "../models/rules/limits";
+import type { KeyValueStorage } from "../models/services/services";
 import { TaskQueue } from "../utils/TaskQueue";
 import { memoizeByReference } from "../utils/memoize";
 import type { ProgressListener } from "../utils/progress";

@@ -1,6 +1,6 @@
 import { type PayloadAction, createSlice } from "@reduxjs/toolkit";
 import { shallowEqual } from "react-redux";
-import type { Match } from "../models/entities";
+import type { Match } from "../models/entities/entities";
 import { changeCommitted } from "./committedSlice";
 
 export const UNDO_TIMEOUT_MS = 5000;

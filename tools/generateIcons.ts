@@ -1,7 +1,7 @@
 // Renders every icon and splash image from assets/blot.svg.
 import { chromium } from "@playwright/test";
 import { readFileSync, writeFileSync } from "node:fs";
-import { PALETTES } from "../components/palettes";
+import { PALETTES } from "../components/theme/palettes";
 import { getLaunchOptions } from "./chromium";
 
 const { light, dark } = PALETTES;

@@ -2,11 +2,11 @@
 import { openAsBlob } from "node:fs";
 import { parseArgs } from "node:util";
 import { createBlobFile } from "../dev/blobFile";
-import { findFieldItem } from "../models/catalogue";
 import { getAllPages } from "../models/database";
-import { METRICS, REFERENCE_FIELDS } from "../models/entities";
-import type { FileError } from "../models/fileErrors";
-import { readMatches } from "../models/matchPage";
+import { findFieldItem } from "../models/entities/catalogue";
+import { METRICS, REFERENCE_FIELDS } from "../models/entities/entities";
+import { readMatches } from "../models/history/MatchPage";
+import type { FileError } from "../models/services/fileErrors";
 import { DATE_ORDERS } from "../transfer/csv/dateCells";
 import { openCsv } from "../transfer/csv/openCsv";
 import type { CsvMatch } from "../transfer/csv/parseRecord";

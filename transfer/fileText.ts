@@ -1,6 +1,6 @@
-import type { FileError } from "../models/fileErrors";
-import { MAX_FILE_BYTES } from "../models/limits";
-import type { PickedFile } from "../models/services";
+import { MAX_FILE_BYTES } from "../models/rules/limits";
+import type { FileError } from "../models/services/fileErrors";
+import type { PickedFile } from "../models/services/services";
 import { type Result, createFailure, createSuccess } from "../utils/result";
 
 const decodeUtf8 = (bytes: Uint8Array): Result<string, FileError> => {

@@ -1,8 +1,8 @@
 import { type Database, getAllPages } from "../models/database";
-import type { Match } from "../models/entities";
-import { SCHEMA_VERSION } from "../models/limits";
-import { readMatches } from "../models/matchPage";
-import type { ExportFile } from "../models/services";
+import type { Match } from "../models/entities/entities";
+import { readMatches } from "../models/history/MatchPage";
+import { SCHEMA_VERSION } from "../models/rules/limits";
+import type { ExportFile } from "../models/services/services";
 import { formatIsoDate } from "../utils/calendar";
 import { type ProgressListener, processInBatches } from "../utils/progress";
 

@@ -11,16 +11,16 @@ import {
   usePalette,
 } from "../components";
 import { translate } from "../i18n";
-import { PLAYER_SLOTS } from "../models/entities";
-import { createPlayer, parsePlayerName } from "../models/player";
+import { PLAYER_SLOTS } from "../models/entities/entities";
+import { createPlayer, parsePlayerName } from "../models/entities/player";
 import { changes } from "../store/changes";
 import { createRecord } from "../utils/collections";
 import { Screen } from "./common/Screen";
 import { getFieldError } from "./common/labels";
+import { SaveError } from "./common/saving/SaveError";
+import { useSaveAction } from "./common/saving/useSaveAction";
+import { useServices } from "./common/services";
 import { useCommitChange } from "./common/storeHooks";
-import { SaveError } from "./shell/SaveError";
-import { useServices } from "./shell/services";
-import { useSaveAction } from "./shell/useSaveAction";
 import { useBackupImport } from "./transfer/useBackupImport";
 
 export const PlayerSetupScreen = () => {

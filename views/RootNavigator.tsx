@@ -1,9 +1,11 @@
 import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from "expo-router";
 import { type ReactElement, useMemo } from "react";
 import { PALETTES, usePalette, useTapGuard } from "../components";
+import { ToastContext } from "./common/Screen";
 import { useAppSelector } from "./common/storeHooks";
 import { PendingChangesGate } from "./shell/PendingChangesGate";
 import { SaveFeedback } from "./shell/SaveFeedback";
+import { UndoToast } from "./shell/UndoToast";
 
 const PUSHED_ROUTES = ["presets/index", "breakdown", "licences"];
 const MODAL_ROUTES = [
@@ -25,6 +27,8 @@ const MODAL_OPTIONS = {
   animationDuration: 200,
   animationMatchesGesture: true,
 } as const;
+
+const TOAST = <UndoToast />;
 
 const renderScreenLayout = ({
   route,
@@ -52,24 +56,26 @@ export const RootNavigator = () => {
 
   return (
     <ThemeProvider value={theme}>
-      <Stack
-        screenOptions={{ headerShown: false }}
-        screenListeners={{ state: stopForwarding }}
-        screenLayout={renderScreenLayout}
-      >
-        <Stack.Protected guard={hasPlayers}>
-          <Stack.Screen name="(tabs)" />
-          {PUSHED_ROUTES.map((name) => (
-            <Stack.Screen key={name} name={name} />
-          ))}
-          {MODAL_ROUTES.map((name) => (
-            <Stack.Screen key={name} name={name} options={MODAL_OPTIONS} />
-          ))}
-        </Stack.Protected>
-        <Stack.Protected guard={!hasPlayers}>
-          <Stack.Screen name="setup" />
-        </Stack.Protected>
-      </Stack>
+      <ToastContext value={TOAST}>
+        <Stack
+          screenOptions={{ headerShown: false }}
+          screenListeners={{ state: stopForwarding }}
+          screenLayout={renderScreenLayout}
+        >
+          <Stack.Protected guard={hasPlayers}>
+            <Stack.Screen name="(tabs)" />
+            {PUSHED_ROUTES.map((name) => (
+              <Stack.Screen key={name} name={name} />
+            ))}
+            {MODAL_ROUTES.map((name) => (
+              <Stack.Screen key={name} name={name} options={MODAL_OPTIONS} />
+            ))}
+          </Stack.Protected>
+          <Stack.Protected guard={!hasPlayers}>
+            <Stack.Screen name="setup" />
+          </Stack.Protected>
+        </Stack>
+      </ToastContext>
       <SaveFeedback />
     </ThemeProvider>
   );

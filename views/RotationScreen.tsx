@@ -3,13 +3,13 @@ import { shallowEqual } from "react-redux";
 import { AppText, ErrorMessage, RowGroup } from "../components";
 import { translate } from "../i18n";
 import { getRotation } from "../models/database";
-import type { Rotation } from "../models/entities";
-import { normalizeRotation } from "../models/rotation";
+import type { Rotation } from "../models/entities/entities";
+import { normalizeRotation } from "../models/entities/rotation";
 import { changes } from "../store/changes";
-import { FormScreen } from "./common/FormScreen";
-import { ItemField } from "./common/ItemField";
+import { FormScreen } from "./common/forms/FormScreen";
+import { ItemField } from "./common/forms/ItemField";
+import { useFormRoute } from "./common/forms/useFormRoute";
 import { useActivePlayer, useCommitChange } from "./common/storeHooks";
-import { useFormRoute } from "./common/useFormRoute";
 
 const ROTATION_FIELDS: (keyof Rotation)[] = ["ruleId", "stageId", "secondStageId"];
 

@@ -1,10 +1,15 @@
 import { type PayloadAction, original } from "@reduxjs/toolkit";
-import { LIST_BY_FIELD, findFieldItem, getFieldItems, getNameKey } from "../../models/catalogue";
 import { type Database, getAllPages } from "../../models/database";
-import type { CatalogueItem, ReferenceField } from "../../models/entities";
-import { MAX_ITEMS_PER_LIST } from "../../models/limits";
-import { collectReferencedIds, replaceReference } from "../../models/matchHistory";
-import { normalizeRotation } from "../../models/rotation";
+import {
+  LIST_BY_FIELD,
+  findFieldItem,
+  getFieldItems,
+  getNameKey,
+} from "../../models/entities/catalogue";
+import type { CatalogueItem, ReferenceField } from "../../models/entities/entities";
+import { normalizeRotation } from "../../models/entities/rotation";
+import { collectReferencedIds, replaceReference } from "../../models/history/matchHistory";
+import { MAX_ITEMS_PER_LIST } from "../../models/rules/limits";
 import { normalizeName } from "../../utils/text";
 
 export interface ItemKey {

@@ -1,8 +1,8 @@
 import { type PayloadAction, original } from "@reduxjs/toolkit";
 import { type Database, getHistory } from "../../models/database";
-import type { Match, Preset } from "../../models/entities";
-import { createReferenceChecker } from "../../models/integrity";
-import { type MatchHistory, insertMatch, removeMatch } from "../../models/matchHistory";
+import type { Match, Preset } from "../../models/entities/entities";
+import { type MatchHistory, insertMatch, removeMatch } from "../../models/history/matchHistory";
+import { createReferenceChecker } from "../../models/rules/integrity";
 import { saveActivePreset } from "./presets";
 
 export type MatchKey = Pick<Match, "id" | "playerId">;

@@ -1,6 +1,6 @@
 import type { PayloadAction } from "@reduxjs/toolkit";
 import { type Database, findPlayer, sortPlayers } from "../../models/database";
-import type { CurrentSetup, Player } from "../../models/entities";
+import type { CurrentSetup, Player } from "../../models/entities/entities";
 
 export const requirePlayer = (draft: Database, playerId: string): Player => {
   const player = findPlayer(draft, playerId);

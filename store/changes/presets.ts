@@ -1,6 +1,6 @@
 import type { PayloadAction } from "@reduxjs/toolkit";
 import { type Database, getPlayerPresets } from "../../models/database";
-import type { Preset } from "../../models/entities";
+import type { Preset } from "../../models/entities/entities";
 import { requirePlayer } from "./players";
 
 const upsertPreset = (draft: Database, preset: Preset) => {

@@ -1,5 +1,5 @@
 import type { Database } from "../../models/database";
-import type { KeyValueStorage } from "../../models/services";
+import type { KeyValueStorage } from "../../models/services/services";
 import { type ProgressListener, createCheckpoint } from "../../utils/progress";
 import { type CommitPlan, planCommit } from "./commitPlan";
 import { ALL_DOCUMENT_KEYS, ROOT_KEY, STORAGE_SLOTS, getPageKey } from "./keys";

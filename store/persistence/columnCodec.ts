@@ -1,4 +1,4 @@
-import { MAX_PAGE_ROWS } from "../../models/matchHistory";
+import { MAX_PAGE_ROWS } from "../../models/history/matchHistory";
 
 type Cell = number | null;
 

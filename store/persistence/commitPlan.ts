@@ -1,6 +1,6 @@
 import { type Database, getAllPages } from "../../models/database";
-import { countMatches } from "../../models/matchHistory";
-import type { MatchPage } from "../../models/matchPage";
+import type { MatchPage } from "../../models/history/MatchPage";
+import { countMatches } from "../../models/history/matchHistory";
 import { encodeDocument } from "./documentCodec";
 import { DOCUMENT_NAMES, getDocumentKey, getPageKey, getSpareSlot } from "./keys";
 import { encodePage } from "./pageCodec";

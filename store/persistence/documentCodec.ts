@@ -1,7 +1,7 @@
 import { z } from "zod";
 import type { Documents } from "../../models/database";
-import { createListSchemas, idSchema } from "../../models/schemas";
-import { isValidTimestamp } from "../../models/validation";
+import { createListSchemas, idSchema } from "../../models/rules/schemas";
+import { isValidTimestamp } from "../../models/rules/validation";
 import { parseJson } from "../../utils/text";
 import type { DocumentName } from "./keys";
 

@@ -1,4 +1,4 @@
-import type { KeyValueStorage } from "../../models/services";
+import type { KeyValueStorage } from "../../models/services/services";
 import { memoizeByReference } from "../../utils/memoize";
 import { ROOT_KEY } from "./keys";
 

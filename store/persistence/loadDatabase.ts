@@ -1,10 +1,10 @@
-import { getFieldIds } from "../../models/catalogue";
 import { type Database, type Documents, EMPTY_DATABASE, findPlayer } from "../../models/database";
-import { REFERENCE_FIELDS } from "../../models/entities";
-import { findIntegrityViolation } from "../../models/integrity";
-import { compareMatches, countMatches } from "../../models/matchHistory";
-import { type MatchPage, getRowCount, readMatch } from "../../models/matchPage";
-import type { KeyValueStorage } from "../../models/services";
+import { getFieldIds } from "../../models/entities/catalogue";
+import { REFERENCE_FIELDS } from "../../models/entities/entities";
+import { type MatchPage, getRowCount, readMatch } from "../../models/history/MatchPage";
+import { compareMatches, countMatches } from "../../models/history/matchHistory";
+import { findIntegrityViolation } from "../../models/rules/integrity";
+import type { KeyValueStorage } from "../../models/services/services";
 import { groupItems } from "../../utils/collections";
 import { type Result, createFailure, createSuccess } from "../../utils/result";
 import { decodeDocument } from "./documentCodec";

@@ -1,7 +1,7 @@
-import { METRICS, REFERENCE_FIELDS } from "../../models/entities";
-import { MAX_METRIC_VALUES, MAX_TIMESTAMP, MIN_TIMESTAMP } from "../../models/limits";
-import { MAX_PAGE_ROWS } from "../../models/matchHistory";
-import { ID_LENGTH, type MatchPage, freezePage } from "../../models/matchPage";
+import { METRICS, REFERENCE_FIELDS } from "../../models/entities/entities";
+import { ID_LENGTH, type MatchPage, freezePage } from "../../models/history/MatchPage";
+import { MAX_PAGE_ROWS } from "../../models/history/matchHistory";
+import { MAX_METRIC_VALUES, MAX_TIMESTAMP, MIN_TIMESTAMP } from "../../models/rules/limits";
 import { createRecord } from "../../utils/collections";
 import { decodeColumn, encodeColumn } from "./columnCodec";
 

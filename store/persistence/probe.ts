@@ -1,4 +1,4 @@
-import type { KeyValueStorage } from "../../models/services";
+import type { KeyValueStorage } from "../../models/services/services";
 import { STORAGE_SLOTS, getPageKey } from "./keys";
 
 // Page numbers have no gaps, unless the device has lost values.

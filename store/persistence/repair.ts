@@ -1,3 +1,4 @@
+import { type Documents, findActivePreset, findPlayer, sortPlayers } from "../../models/database";
 import {
   CATALOGUE_LISTS,
   type CatalogueList,
@@ -5,8 +6,7 @@ import {
   createItem,
   findFieldItem,
   getNameKey,
-} from "../../models/catalogue";
-import { type Documents, findActivePreset, findPlayer, sortPlayers } from "../../models/database";
+} from "../../models/entities/catalogue";
 import {
   type CatalogueItem,
   type Match,
@@ -14,9 +14,9 @@ import {
   type Player,
   REFERENCE_FIELDS,
   type References,
-} from "../../models/entities";
-import { createReferenceChecker, getStoredNameKey } from "../../models/integrity";
-import { createPlayer } from "../../models/player";
+} from "../../models/entities/entities";
+import { createPlayer } from "../../models/entities/player";
+import { createReferenceChecker, getStoredNameKey } from "../../models/rules/integrity";
 import { createRecord } from "../../utils/collections";
 import { normalizeName } from "../../utils/text";
 

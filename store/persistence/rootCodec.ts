@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { SCHEMA_VERSION } from "../../models/limits";
+import { SCHEMA_VERSION } from "../../models/rules/limits";
 import { parseJson } from "../../utils/text";
 import { DOCUMENT_NAMES, type DocumentName, STORAGE_SLOTS, type StorageSlot } from "./keys";
 

@@ -1,9 +1,9 @@
 import { type Database, EMPTY_DATABASE, addMatches } from "../../models/database";
-import type { Match } from "../../models/entities";
-import { readMatches } from "../../models/matchPage";
-import { createMatchParser } from "../../models/matchParser";
-import type { KeyValueStorage } from "../../models/services";
-import { isValidTimestamp } from "../../models/validation";
+import type { Match } from "../../models/entities/entities";
+import { readMatches } from "../../models/history/MatchPage";
+import { createMatchParser } from "../../models/rules/matchParser";
+import { isValidTimestamp } from "../../models/rules/validation";
+import type { KeyValueStorage } from "../../models/services/services";
 import { type ProgressListener, createCheckpoint, scaleProgress } from "../../utils/progress";
 import { StorageEngine } from "./StorageEngine";
 import { decodeDocument } from "./documentCodec";

@@ -1,5 +1,5 @@
 import { type Documents, EMPTY_DATABASE } from "../../models/database";
-import type { MatchPage } from "../../models/matchPage";
+import type { MatchPage } from "../../models/history/MatchPage";
 import { EMPTY_ROOT, type Root } from "./rootCodec";
 
 /** What storage holds. A commit writes only the values that differ from it by reference. */

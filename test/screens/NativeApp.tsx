@@ -1,7 +1,7 @@
 import { act, fireEvent, render, screen, waitFor, within } from "@testing-library/react-native";
 import { Modal, Platform } from "react-native";
 import { Root } from "../../Root";
-import { PICKER_ROLE } from "../../components/SelectRow";
+import { PICKER_ROLE } from "../../components/rows/SelectRow";
 import { readBackup } from "../../transfer/readBackup";
 import { ROTATION } from "../scenarios/steps";
 import { TestFiles } from "../support/TestFiles";

@@ -1,5 +1,5 @@
 import { createRandom } from "../../dev/random";
-import { LIST_BY_FIELD, createItem } from "../../models/catalogue";
+import { LIST_BY_FIELD, createItem } from "../../models/entities/catalogue";
 
 export const createTestId = createRandom(2027).nextId;
 

@@ -1,8 +1,13 @@
 // A plain reference for every kind of change. Each generator takes flattened content and returns a
 // random change with the content that it must produce, or undefined if none is possible.
-import { CATALOGUE_LISTS, LIST_BY_FIELD, createItem, getFieldItems } from "../../models/catalogue";
 import { EMPTY_DATABASE } from "../../models/database";
-import { LOADOUT_FIELDS, METRICS, REFERENCE_FIELDS } from "../../models/entities";
+import {
+  CATALOGUE_LISTS,
+  LIST_BY_FIELD,
+  createItem,
+  getFieldItems,
+} from "../../models/entities/catalogue";
+import { LOADOUT_FIELDS, METRICS, REFERENCE_FIELDS } from "../../models/entities/entities";
 import { changes } from "../../store/changes";
 import { applyImportPlan } from "../../transfer/csv/importPlan";
 import { createRecord } from "../../utils/collections";

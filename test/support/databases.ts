@@ -1,8 +1,8 @@
 import { seedStorage } from "../../dev/sampleStorage";
-import { findFieldItem } from "../../models/catalogue";
 import { findPlayer, getHistory } from "../../models/database";
-import { REFERENCE_FIELDS } from "../../models/entities";
-import { readMatches } from "../../models/matchPage";
+import { findFieldItem } from "../../models/entities/catalogue";
+import { REFERENCE_FIELDS } from "../../models/entities/entities";
+import { readMatches } from "../../models/history/MatchPage";
 import { loadDatabase } from "../../store/persistence/loadDatabase";
 import { unwrapResult } from "../../tools/unwrapResult";
 import { readBackup } from "../../transfer/readBackup";

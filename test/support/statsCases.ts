@@ -1,8 +1,8 @@
 import * as fc from "fast-check";
 import { createRandom } from "../../dev/random";
-import { CATALOGUE_LISTS } from "../../models/catalogue";
 import { getHistory } from "../../models/database";
-import { METRICS } from "../../models/entities";
+import { CATALOGUE_LISTS } from "../../models/entities/catalogue";
+import { METRICS } from "../../models/entities/entities";
 import { applyFilter } from "../../stats/filter";
 import { DAY_MS, MINUTE_MS } from "../../utils/calendar";
 import { createRecord } from "../../utils/collections";

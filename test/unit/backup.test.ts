@@ -1,5 +1,5 @@
 import * as fc from "fast-check";
-import { MAX_FILE_BYTES } from "../../models/limits";
+import { MAX_FILE_BYTES } from "../../models/rules/limits";
 import { readFileText } from "../../transfer/fileText";
 import { readBackup } from "../../transfer/readBackup";
 import { describeFileError } from "../../views/transfer/fileMessages";

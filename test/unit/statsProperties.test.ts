@@ -1,5 +1,5 @@
-import { CATALOGUE_LISTS } from "../../models/catalogue";
-import { METRICS } from "../../models/entities";
+import { CATALOGUE_LISTS } from "../../models/entities/catalogue";
+import { METRICS } from "../../models/entities/entities";
 import { EMPTY_FILTER, applyFilter, narrowFilter } from "../../stats/filter";
 import { getHomeSummary } from "../../stats/homeSummary";
 import { getInsights } from "../../stats/insights";

@@ -1,5 +1,5 @@
-import { createPlayedDraft, parsePlayedDraft } from "../../models/playedDraft";
-import { parseName, parseOptionalNumber } from "../../models/validation";
+import { createPlayedDraft, parsePlayedDraft } from "../../models/drafts/playedDraft";
+import { parseName, parseOptionalNumber } from "../../models/rules/validation";
 import { MINUTE_MS } from "../../utils/calendar";
 import { normalizeName, truncateText } from "../../utils/text";
 import { getDayNumber } from "../support/statsCases";

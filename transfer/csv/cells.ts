@@ -1,4 +1,4 @@
-import type { Outcome } from "../../models/entities";
+import type { Outcome } from "../../models/entities/entities";
 import { normalizeName, parseWholeNumber } from "../../utils/text";
 
 export type CsvOutcome = Outcome | "draw" | "exemptedLoss";

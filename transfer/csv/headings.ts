@@ -1,4 +1,4 @@
-import { METRICS, REFERENCE_FIELDS } from "../../models/entities";
+import { METRICS, REFERENCE_FIELDS } from "../../models/entities/entities";
 
 export const CSV_FIELDS = [
   "outcome",

@@ -1,3 +1,5 @@
+import { type Database, addMatches, countAllMatches } from "../../models/database";
+import { createMatch } from "../../models/drafts/matchDraft";
 import {
   CATALOGUE_LISTS,
   type Catalogue,
@@ -5,18 +7,16 @@ import {
   createItem,
   getFieldItems,
   getNameKey,
-} from "../../models/catalogue";
-import { type Database, addMatches, countAllMatches } from "../../models/database";
+} from "../../models/entities/catalogue";
 import {
   type CatalogueItem,
   type Match,
   type MatchValues,
   REFERENCE_FIELDS,
   type ReferenceField,
-} from "../../models/entities";
-import type { FileError } from "../../models/fileErrors";
-import { MAX_IMPORTED_MATCHES, MAX_ITEMS_PER_LIST } from "../../models/limits";
-import { createMatch } from "../../models/matchDraft";
+} from "../../models/entities/entities";
+import { MAX_IMPORTED_MATCHES, MAX_ITEMS_PER_LIST } from "../../models/rules/limits";
+import type { FileError } from "../../models/services/fileErrors";
 import { createRecord } from "../../utils/collections";
 import { memoizeByValue } from "../../utils/memoize";
 import { type ProgressListener, processInBatches, scaleProgress } from "../../utils/progress";

@@ -1,6 +1,6 @@
 import { type Database, getHistory } from "../../models/database";
-import type { Match, MatchValues } from "../../models/entities";
-import { getRowCount, readMatches } from "../../models/matchPage";
+import type { Match, MatchValues } from "../../models/entities/entities";
+import { getRowCount, readMatches } from "../../models/history/MatchPage";
 import { DAY_MS, getDayStart } from "../../utils/calendar";
 import { type ProgressListener, processInBatches, scaleProgress } from "../../utils/progress";
 

@@ -1,4 +1,4 @@
-import type { FileError } from "../../models/fileErrors";
+import type { FileError } from "../../models/services/fileErrors";
 import { type Result, createFailure, createSuccess } from "../../utils/result";
 import { parseOutcomeCell } from "./cells";
 import { parseClockCell } from "./dateCells";

@@ -1,4 +1,4 @@
-import { parseItemName } from "../../models/catalogue";
+import { parseItemName } from "../../models/entities/catalogue";
 import {
   METRICS,
   type Metrics,
@@ -6,10 +6,10 @@ import {
   PLAYER_SLOTS,
   REFERENCE_FIELDS,
   type ReferenceField,
-} from "../../models/entities";
-import { MAX_METRIC_VALUES } from "../../models/limits";
-import { getDateOnlyTimestamp } from "../../models/playedTime";
-import { isValidTimestamp, parseNote } from "../../models/validation";
+} from "../../models/entities/entities";
+import { getDateOnlyTimestamp } from "../../models/history/playedTime";
+import { MAX_METRIC_VALUES } from "../../models/rules/limits";
+import { isValidTimestamp, parseNote } from "../../models/rules/validation";
 import { createRecord } from "../../utils/collections";
 import { memoizeByValue } from "../../utils/memoize";
 import { type Result, createFailure, createSuccess } from "../../utils/result";

@@ -1,5 +1,5 @@
-import type { FileError } from "../../models/fileErrors";
-import { MAX_IMPORTED_MATCHES } from "../../models/limits";
+import { MAX_IMPORTED_MATCHES } from "../../models/rules/limits";
+import type { FileError } from "../../models/services/fileErrors";
 import { formatIsoDate, getDayNumberStart } from "../../utils/calendar";
 import { createRecord } from "../../utils/collections";
 import { type ProgressListener, processInBatches, scaleProgress } from "../../utils/progress";

@@ -1,5 +1,5 @@
 import Papa from "papaparse";
-import type { FileError } from "../../models/fileErrors";
+import type { FileError } from "../../models/services/fileErrors";
 import { type ProgressListener, createCheckpoint } from "../../utils/progress";
 
 export interface CsvRow {

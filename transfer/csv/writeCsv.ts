@@ -1,9 +1,9 @@
 import Papa from "papaparse";
-import { findFieldItem } from "../../models/catalogue";
 import { type Database, findPlayer } from "../../models/database";
-import type { Match, ReferenceField } from "../../models/entities";
-import { type MatchPage, readMatch } from "../../models/matchPage";
-import type { ExportFile } from "../../models/services";
+import { findFieldItem } from "../../models/entities/catalogue";
+import type { Match, ReferenceField } from "../../models/entities/entities";
+import { type MatchPage, readMatch } from "../../models/history/MatchPage";
+import type { ExportFile } from "../../models/services/services";
 import { formatIsoDate, formatLocalIsoTime } from "../../utils/calendar";
 import { memoizeByValue } from "../../utils/memoize";
 import { type ProgressListener, processInBatches } from "../../utils/progress";

@@ -1,13 +1,13 @@
 import { useState } from "react";
 import { ArchiveRestoreIcon, Button, TextField } from "../../components";
 import { translate } from "../../i18n";
-import { createItem, findItemByName, parseNewItemName } from "../../models/catalogue";
+import { createItem, findItemByName, parseNewItemName } from "../../models/entities/catalogue";
 import { type Change, changes } from "../../store/changes";
-import { FormScreen } from "../common/FormScreen";
+import { FormScreen } from "../common/forms/FormScreen";
+import { useFormRoute } from "../common/forms/useFormRoute";
 import { getFieldError } from "../common/labels";
+import { useServices } from "../common/services";
 import { useCommitChange, useInitialDatabase } from "../common/storeHooks";
-import { useFormRoute } from "../common/useFormRoute";
-import { useServices } from "../shell/services";
 import { useTargetField } from "./useTargetField";
 
 export const AddItemScreen = () => {

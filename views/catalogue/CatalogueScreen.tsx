@@ -24,8 +24,8 @@ import {
   getItemField,
   searchItems,
   sortItemsByName,
-} from "../../models/catalogue";
-import type { CatalogueItem } from "../../models/entities";
+} from "../../models/entities/catalogue";
+import type { CatalogueItem } from "../../models/entities/entities";
 import { createUsageCounter } from "../../stats/itemUsage";
 import { Screen } from "../common/Screen";
 import { createCardRows, createHeadingRow } from "../common/cardRows";

@@ -1,10 +1,10 @@
 import { TrashIcon } from "../../components";
 import { joinList, joinSentences, translate } from "../../i18n";
-import type { CatalogueItem, ReferenceField } from "../../models/entities";
+import type { CatalogueItem, ReferenceField } from "../../models/entities/entities";
 import { findItemDefaults } from "../../stats/itemUsage";
 import { changes } from "../../store/changes";
+import { ConfirmationSheet } from "../common/sheets/ConfirmationSheet";
 import { useCommitChange, useDatabase } from "../common/storeHooks";
-import { ConfirmationSheet } from "../shell/ConfirmationSheet";
 
 interface DeleteItemSheetProps {
   field: ReferenceField;

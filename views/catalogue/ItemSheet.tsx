@@ -12,13 +12,13 @@ import {
   TrashIcon,
 } from "../../components";
 import { formatMatchCount, translate } from "../../i18n";
-import { getFieldItems } from "../../models/catalogue";
-import type { CatalogueItem, ReferenceField } from "../../models/entities";
+import { getFieldItems } from "../../models/entities/catalogue";
+import type { CatalogueItem, ReferenceField } from "../../models/entities/entities";
 import { changes } from "../../store/changes";
-import { PanelTitle } from "../common/PanelTitle";
+import { SaveError } from "../common/saving/SaveError";
+import { useSaveAction } from "../common/saving/useSaveAction";
+import { PanelTitle } from "../common/sheets/PanelTitle";
 import { useCommitChange, useDatabase } from "../common/storeHooks";
-import { SaveError } from "../shell/SaveError";
-import { useSaveAction } from "../shell/useSaveAction";
 import { DeleteItemSheet } from "./DeleteItemSheet";
 import { MergeSheet } from "./MergeSheet";
 import { MergeTargetPicker } from "./MergeTargetPicker";

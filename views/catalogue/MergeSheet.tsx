@@ -1,13 +1,13 @@
 import { useMemo } from "react";
 import { MergeIcon } from "../../components";
 import { formatMatchCount, translate } from "../../i18n";
-import { LIST_BY_FIELD } from "../../models/catalogue";
-import type { CatalogueItem, ReferenceField } from "../../models/entities";
+import { LIST_BY_FIELD } from "../../models/entities/catalogue";
+import type { CatalogueItem, ReferenceField } from "../../models/entities/entities";
 import { createUsageCounter, findItemDefaults } from "../../stats/itemUsage";
 import { changes } from "../../store/changes";
+import { useProgressRunner } from "../common/saving/ProgressHost";
+import { ConfirmationSheet } from "../common/sheets/ConfirmationSheet";
 import { useCommitChange, useInitialDatabase } from "../common/storeHooks";
-import { ConfirmationSheet } from "../shell/ConfirmationSheet";
-import { useProgressRunner } from "../shell/ProgressHost";
 
 interface MergeSheetProps {
   field: ReferenceField;

@@ -2,13 +2,13 @@ import { useState } from "react";
 import { View } from "react-native";
 import { AppText, Button, MergeIcon, TextField, layout } from "../../components";
 import { translate } from "../../i18n";
-import { findItemsByName, getFieldItems, parseItemName } from "../../models/catalogue";
-import type { CatalogueItem, ReferenceField } from "../../models/entities";
+import { findItemsByName, getFieldItems, parseItemName } from "../../models/entities/catalogue";
+import type { CatalogueItem, ReferenceField } from "../../models/entities/entities";
 import { changes } from "../../store/changes";
-import { FormScreen } from "../common/FormScreen";
+import { FormScreen } from "../common/forms/FormScreen";
+import { useFormRoute } from "../common/forms/useFormRoute";
 import { getFieldError } from "../common/labels";
 import { useCommitChange, useInitialDatabase } from "../common/storeHooks";
-import { useFormRoute } from "../common/useFormRoute";
 import { MergeSheet } from "./MergeSheet";
 import { MergeTargetPicker } from "./MergeTargetPicker";
 

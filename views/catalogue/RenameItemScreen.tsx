@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from "expo-router";
-import { findFieldItem } from "../../models/catalogue";
-import { REFERENCE_FIELDS } from "../../models/entities";
-import { NotFoundScreen } from "../NotFoundScreen";
+import { findFieldItem } from "../../models/entities/catalogue";
+import { REFERENCE_FIELDS } from "../../models/entities/entities";
+import { NotFoundScreen } from "../common/NotFoundScreen";
 import { useInitialDatabase } from "../common/storeHooks";
 import { RenameItemForm } from "./RenameItemForm";
 

@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from "expo-router";
 import { useState } from "react";
 import { translate } from "../../i18n";
-import { CATALOGUE_LISTS, FIELDS_BY_LIST } from "../../models/catalogue";
-import { ChipGroup } from "../common/ChipGroup";
+import { CATALOGUE_LISTS, FIELDS_BY_LIST } from "../../models/entities/catalogue";
+import { ChipGroup } from "../common/forms/ChipGroup";
 
 /** The kind of item to add: the route's `list` parameter and, for gear, a chosen slot. */
 export const useTargetField = () => {

@@ -2,8 +2,8 @@ import { router } from "expo-router";
 import { memo } from "react";
 import { GestureButton, MatchSummary, SwipeableRow } from "../../components";
 import { translate } from "../../i18n";
-import type { Catalogue } from "../../models/catalogue";
-import type { Match } from "../../models/entities";
+import type { Catalogue } from "../../models/entities/catalogue";
+import type { Match } from "../../models/entities/entities";
 import { useClockSettings, useToday } from "./clock";
 import { describeMatch, getMatchSummary } from "./matchText";
 

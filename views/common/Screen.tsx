@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { type ReactNode, createContext, use } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import {
@@ -11,7 +11,6 @@ import {
   useGutter,
 } from "../../components";
 import { translate } from "../../i18n";
-import { UndoToast } from "../shell/UndoToast";
 import { navigateBack } from "./navigation";
 
 export interface ScreenProps extends Partial<Omit<ScreenHeaderProps, "leading">> {
@@ -21,6 +20,9 @@ export interface ScreenProps extends Partial<Omit<ScreenHeaderProps, "leading">>
   footer?: ReactNode;
   children: ReactNode;
 }
+
+/** The navigator supplies the toast, and each screen gives it a place. */
+export const ToastContext = createContext<ReactNode>(null);
 
 export const Screen = ({
   kind,
@@ -33,6 +35,7 @@ export const Screen = ({
   const insets = useSafeAreaInsets();
   const gutter = useGutter();
 
+  const toast = use(ToastContext);
   const isModal = kind === "modal";
   const leading = (isModal || kind === "pushed") && (
     <IconAction
@@ -51,7 +54,7 @@ export const Screen = ({
     >
       {title !== undefined && <ScreenHeader title={title} leading={leading} {...headerProps} />}
       <View style={layout.fill}>{children}</View>
-      {!isModal && <UndoToast style={{ marginHorizontal: gutter }} />}
+      {!isModal && <View style={{ paddingHorizontal: gutter }}>{toast}</View>}
       {footer && <View style={[layout.footer, { paddingHorizontal: gutter }]}>{footer}</View>}
     </View>
   );

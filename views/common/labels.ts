@@ -1,9 +1,9 @@
 import { assignRuleColors } from "../../components";
 import { formatDate, translate } from "../../i18n";
-import { type Catalogue, findFieldItem } from "../../models/catalogue";
-import { type CatalogueItem, LOADOUT_FIELDS, type Loadout } from "../../models/entities";
-import type { PlayedTime } from "../../models/playedDraft";
-import type { InputError } from "../../models/validation";
+import type { PlayedTime } from "../../models/drafts/playedDraft";
+import { type Catalogue, findFieldItem } from "../../models/entities/catalogue";
+import { type CatalogueItem, LOADOUT_FIELDS, type Loadout } from "../../models/entities/entities";
+import type { InputError } from "../../models/rules/validation";
 import type { Result } from "../../utils/result";
 
 /** The name of `item`, marked if it is archived. */

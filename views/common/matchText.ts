@@ -1,7 +1,7 @@
 import type { MatchSummaryProps } from "../../components";
 import { formatLabelled, joinDetails, joinList, translate } from "../../i18n";
-import { type Catalogue, findFieldItem } from "../../models/catalogue";
-import { METRICS, type MatchValues, type ReferenceField } from "../../models/entities";
+import { type Catalogue, findFieldItem } from "../../models/entities/catalogue";
+import { METRICS, type MatchValues, type ReferenceField } from "../../models/entities/entities";
 import { NO_VALUE } from "./figures";
 import { formatPlayedTime, getRuleColor } from "./labels";
 

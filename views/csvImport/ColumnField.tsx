@@ -5,7 +5,7 @@ import { type CsvField, REQUIRED_CSV_FIELDS } from "../../transfer/csv/headings"
 import type { CsvSource } from "../../transfer/csv/openCsv";
 import { memoizeByReference } from "../../utils/memoize";
 import { createExcerpt } from "../../utils/text";
-import { type PickerOption, SearchPicker } from "../common/SearchPicker";
+import { type PickerOption, SearchPicker } from "../common/forms/SearchPicker";
 
 interface ColumnFieldProps {
   source: CsvSource;

@@ -3,8 +3,8 @@ import { ErrorMessage, RowGroup, SelectRow } from "../../components";
 import { formatDate, translate } from "../../i18n";
 import { getDayNumberStart } from "../../utils/calendar";
 import { createExcerpt } from "../../utils/text";
-import { ChipGroup } from "../common/ChipGroup";
-import { DaySheet } from "../common/DaySheet";
+import { ChipGroup } from "../common/forms/ChipGroup";
+import { DaySheet } from "../common/sheets/DaySheet";
 import { describeCsvQuestion, describeFileError } from "../transfer/fileMessages";
 import type { CsvPreview } from "./useCsvPreview";
 

@@ -2,7 +2,7 @@ import { memo } from "react";
 import { View } from "react-native";
 import { AppText, Card, MatchSummary, RowGroup, SectionHeading } from "../../components";
 import { formatMatchCount, joinList, translate } from "../../i18n";
-import type { Catalogue } from "../../models/catalogue";
+import type { Catalogue } from "../../models/entities/catalogue";
 import { type ImportPlan, addPlannedItems } from "../../transfer/csv/importPlan";
 import type { RejectedRow } from "../../transfer/csv/parseRecord";
 import { addDays } from "../../utils/calendar";

@@ -4,8 +4,8 @@ import type { CsvSource } from "../../transfer/csv/openCsv";
 import { type CsvOptions, type CsvReading, readCsv } from "../../transfer/csv/readCsv";
 import type { ProgressListener } from "../../utils/progress";
 import { normalizeName } from "../../utils/text";
+import { useServices } from "../common/services";
 import { useInitialDatabase } from "../common/storeHooks";
-import { useServices } from "../shell/services";
 import { useTaskResult } from "./useTaskResult";
 
 const EMPTY_READING: CsvReading = { possibleDateOrders: [], matches: [], rejectedRows: [] };

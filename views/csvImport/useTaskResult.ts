@@ -1,5 +1,5 @@
 import { useEffect, useState } from "react";
-import type { FileError } from "../../models/fileErrors";
+import type { FileError } from "../../models/services/fileErrors";
 import { type ProgressListener, TASK_CANCELLED } from "../../utils/progress";
 import { type Result, createFailure } from "../../utils/result";
 

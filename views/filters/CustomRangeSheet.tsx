@@ -2,7 +2,7 @@ import { useState } from "react";
 import { AppText, Button, layout, useAnnouncement } from "../../components";
 import { translate } from "../../i18n";
 import type { CustomPeriod, Period } from "../../stats/period";
-import { CalendarSheet } from "../common/CalendarSheet";
+import { CalendarSheet } from "../common/sheets/CalendarSheet";
 import { formatPeriod } from "./filterLabels";
 
 interface CustomRangeSheetProps {

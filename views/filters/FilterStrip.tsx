@@ -2,7 +2,7 @@ import { useRef, useState } from "react";
 import { type LayoutChangeEvent, ScrollView, StyleSheet } from "react-native";
 import { Chip, SPACING } from "../../components";
 import { formatLabelled, joinList, translate } from "../../i18n";
-import { CATALOGUE_LISTS, type CatalogueList } from "../../models/catalogue";
+import { CATALOGUE_LISTS, type CatalogueList } from "../../models/entities/catalogue";
 import type { MatchFilter } from "../../stats/filter";
 import { useDatabase } from "../common/storeHooks";
 import { ItemFilterSheet } from "./ItemFilterSheet";

@@ -11,13 +11,13 @@ import {
   TextField,
 } from "../../components";
 import { formatMatchCount, joinDetails, translate } from "../../i18n";
-import { type CatalogueList, searchItems } from "../../models/catalogue";
+import { type CatalogueList, searchItems } from "../../models/entities/catalogue";
 import type { ItemIds } from "../../stats/filter";
 import { listFilterOptions } from "../../stats/filterOptions";
 import { toggleItem } from "../../utils/collections";
-import { PanelTitle } from "../common/PanelTitle";
 import { createCardRows } from "../common/cardRows";
 import { formatGearSlot, formatItemName, getRuleColor } from "../common/labels";
+import { PanelTitle } from "../common/sheets/PanelTitle";
 import { useActivePlayer } from "../common/storeHooks";
 
 interface ItemFilterSheetProps {

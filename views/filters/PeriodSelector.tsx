@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { AppText, layout } from "../../components";
 import { translate } from "../../i18n";
 import { type Period, RELATIVE_PERIODS } from "../../stats/period";
-import { DateSegments } from "../common/DateSegments";
+import { DateSegments } from "../common/forms/DateSegments";
 import { CustomRangeSheet } from "./CustomRangeSheet";
 import { formatPeriod } from "./filterLabels";
 

@@ -2,7 +2,7 @@ import { useState } from "react";
 import { ChoiceRow, RowGroup, Sheet } from "../../components";
 import { translate } from "../../i18n";
 import { type Period, RELATIVE_PERIODS } from "../../stats/period";
-import { PanelTitle } from "../common/PanelTitle";
+import { PanelTitle } from "../common/sheets/PanelTitle";
 import { CustomRangeSheet } from "./CustomRangeSheet";
 import { formatPeriod } from "./filterLabels";
 

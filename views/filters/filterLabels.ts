@@ -4,7 +4,7 @@ import {
   type Catalogue,
   type CatalogueList,
   findItem,
-} from "../../models/catalogue";
+} from "../../models/entities/catalogue";
 import type { ItemIds, MatchFilter } from "../../stats/filter";
 import type { Period } from "../../stats/period";
 import { getDayNumberStart } from "../../utils/calendar";

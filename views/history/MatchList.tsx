@@ -1,8 +1,8 @@
 import { useMemo, useState } from "react";
 import { type ListRow, RowList } from "../../components";
 import { formatDate } from "../../i18n";
-import type { Catalogue } from "../../models/catalogue";
-import type { Match } from "../../models/entities";
+import type { Catalogue } from "../../models/entities/catalogue";
+import type { Match } from "../../models/entities/entities";
 import { listMatchDays } from "../../stats/matchDays";
 import type { MatchSelection } from "../../stats/selection";
 import { MatchRow } from "../common/MatchRow";

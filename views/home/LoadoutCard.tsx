@@ -1,8 +1,8 @@
 import { router } from "expo-router";
 import { AppText } from "../../components";
 import { joinDetails, translate } from "../../i18n";
-import type { Catalogue } from "../../models/catalogue";
-import type { Preset } from "../../models/entities";
+import type { Catalogue } from "../../models/entities/catalogue";
+import type { Preset } from "../../models/entities/entities";
 import { listLoadoutNames } from "../common/labels";
 import { SetupCard } from "./SetupCard";
 

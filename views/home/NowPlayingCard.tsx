@@ -9,8 +9,8 @@ import {
   usePalette,
 } from "../../components";
 import { formatLabelled, joinDetails, joinList, translate } from "../../i18n";
-import { type Catalogue, findItem } from "../../models/catalogue";
-import type { CatalogueItem } from "../../models/entities";
+import { type Catalogue, findItem } from "../../models/entities/catalogue";
+import type { CatalogueItem } from "../../models/entities/entities";
 import { EMPTY_FILTER } from "../../stats/filter";
 import type { WinRecord } from "../../stats/winRecord";
 import { browsingChanged } from "../../store/browsingSlice";

@@ -1,7 +1,7 @@
 import { StyleSheet, View, useWindowDimensions } from "react-native";
 import { AppText, LARGE_FONT_SCALE, OutcomeButton, layout, useIsLargeText } from "../../components";
 import { joinList, translate } from "../../i18n";
-import { OUTCOMES, type Outcome } from "../../models/entities";
+import { OUTCOMES, type Outcome } from "../../models/entities/entities";
 
 interface OutcomePairProps {
   /** Given when Home has a pair for each of two stages. */

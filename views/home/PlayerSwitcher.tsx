@@ -9,7 +9,7 @@ import {
   useIsLargeText,
 } from "../../components";
 import { translate } from "../../i18n";
-import type { Player } from "../../models/entities";
+import type { Player } from "../../models/entities/entities";
 import { elideSharedPrefixes } from "../../utils/text";
 
 interface PlayerSwitcherProps {

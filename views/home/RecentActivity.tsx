@@ -1,8 +1,8 @@
 import { StyleSheet, View } from "react-native";
 import { EmptyState, ListIcon, RowGroup, SPACING, SectionHeading } from "../../components";
 import { formatDate, translate } from "../../i18n";
-import type { Catalogue } from "../../models/catalogue";
-import type { Match } from "../../models/entities";
+import type { Catalogue } from "../../models/entities/catalogue";
+import type { Match } from "../../models/entities/entities";
 import type { getHomeSummary } from "../../stats/homeSummary";
 import type { CurrentSession } from "../../stats/sequence";
 import { getDayStart } from "../../utils/calendar";

@@ -1,11 +1,11 @@
 import { TrashIcon } from "../../components";
 import { translate } from "../../i18n";
-import type { Match } from "../../models/entities";
+import type { Match } from "../../models/entities/entities";
 import { changes } from "../../store/changes";
 import { formatPlayedTime } from "../common/labels";
 import { getReferenceName } from "../common/matchText";
+import { ConfirmationSheet } from "../common/sheets/ConfirmationSheet";
 import { useCommitChange, useDatabase } from "../common/storeHooks";
-import { ConfirmationSheet } from "../shell/ConfirmationSheet";
 
 interface DeleteMatchSheetProps {
   match: Match;

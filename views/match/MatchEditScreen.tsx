@@ -2,8 +2,8 @@ import { useLocalSearchParams } from "expo-router";
 import { useMemo } from "react";
 import { translate } from "../../i18n";
 import { getAllPages } from "../../models/database";
-import { findMatch } from "../../models/matchHistory";
-import { NotFoundScreen } from "../NotFoundScreen";
+import { findMatch } from "../../models/history/matchHistory";
+import { NotFoundScreen } from "../common/NotFoundScreen";
 import { useInitialDatabase } from "../common/storeHooks";
 import { MatchEditForm } from "./MatchEditForm";
 

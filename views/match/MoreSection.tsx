@@ -11,13 +11,13 @@ import {
   useIsLargeText,
 } from "../../components";
 import { formatLabelled, translate } from "../../i18n";
-import { METRICS, type Metric } from "../../models/entities";
-import type { MatchDraft, MatchDraftErrors } from "../../models/matchDraft";
+import type { MatchDraft, MatchDraftErrors } from "../../models/drafts/matchDraft";
+import { METRICS, type Metric } from "../../models/entities/entities";
 import { changes } from "../../store/changes";
 import { describeInputError } from "../common/labels";
+import { SaveError } from "../common/saving/SaveError";
+import { useSaveAction } from "../common/saving/useSaveAction";
 import { useActivePlayer, useCommitChange } from "../common/storeHooks";
-import { SaveError } from "../shell/SaveError";
-import { useSaveAction } from "../shell/useSaveAction";
 
 interface MoreSectionProps {
   draft: MatchDraft;

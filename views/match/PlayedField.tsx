@@ -15,12 +15,12 @@ import {
   type PlayedDraft,
   type PlayedError,
   parsePlayedDraft,
-} from "../../models/playedDraft";
+} from "../../models/drafts/playedDraft";
 import { type DayNumber, getDayNumber, getDayNumberStart } from "../../utils/calendar";
-import { DateSegments } from "../common/DateSegments";
-import { DaySheet } from "../common/DaySheet";
 import { useToday } from "../common/clock";
+import { DateSegments } from "../common/forms/DateSegments";
 import { describeInputError, formatPlayedTime } from "../common/labels";
+import { DaySheet } from "../common/sheets/DaySheet";
 
 interface PlayedFieldProps {
   draft: PlayedDraft;

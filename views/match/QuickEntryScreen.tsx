@@ -2,24 +2,24 @@ import { useLocalSearchParams } from "expo-router";
 import { useState } from "react";
 import { Button, ChoiceRow, RowGroup } from "../../components";
 import { is24HourClock, translate } from "../../i18n";
-import { type Match, OUTCOMES, type Preset } from "../../models/entities";
-import { getLoadout, suggestPreset } from "../../models/loadout";
 import {
   areDraftsEqual,
   createDefaultDraft,
   createMatch,
   createNextDraft,
   parseMatchDraft,
-} from "../../models/matchDraft";
-import { createBlankPlayedDraft } from "../../models/playedDraft";
+} from "../../models/drafts/matchDraft";
+import { createBlankPlayedDraft } from "../../models/drafts/playedDraft";
+import { type Match, OUTCOMES, type Preset } from "../../models/entities/entities";
+import { getLoadout, suggestPreset } from "../../models/entities/loadout";
 import { logMatch } from "../../store/matchThunks";
 import { getDayNumber } from "../../utils/calendar";
-import { FormScreen } from "../common/FormScreen";
 import { useCurrentMinute } from "../common/clock";
+import { FormScreen } from "../common/forms/FormScreen";
+import { useFormRoute } from "../common/forms/useFormRoute";
+import { useServices } from "../common/services";
 import { useActivePlayer, useAppDispatch } from "../common/storeHooks";
-import { useFormRoute } from "../common/useFormRoute";
 import { UndoToast } from "../shell/UndoToast";
-import { useServices } from "../shell/services";
 import { MatchFields, listInvalidFieldLabels } from "./MatchFields";
 
 /** Without an `outcome` parameter, this is "Add a past match". */

@@ -1,7 +1,7 @@
 import { translate } from "../../i18n";
 import { getRotation } from "../../models/database";
-import { getRotationStages } from "../../models/rotation";
-import { ChipGroup } from "../common/ChipGroup";
+import { getRotationStages } from "../../models/entities/rotation";
+import { ChipGroup } from "../common/forms/ChipGroup";
 import { useActivePlayer } from "../common/storeHooks";
 
 interface RotationStageChipsProps {

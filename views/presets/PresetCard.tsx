@@ -13,8 +13,8 @@ import {
   usePalette,
 } from "../../components";
 import { joinDetails, translate } from "../../i18n";
-import type { Catalogue } from "../../models/catalogue";
-import type { Preset } from "../../models/entities";
+import type { Catalogue } from "../../models/entities/catalogue";
+import type { Preset } from "../../models/entities/entities";
 import { listLoadoutNames } from "../common/labels";
 
 interface PresetCardProps {

@@ -4,17 +4,17 @@ import { shallowEqual } from "react-redux";
 import { IconAction, TextField, TrashIcon } from "../../components";
 import { translate } from "../../i18n";
 import { getPlayerPresets } from "../../models/database";
-import { MAX_TEXT_LENGTHS } from "../../models/limits";
-import { getLoadout } from "../../models/loadout";
-import { parseName } from "../../models/validation";
+import { getLoadout } from "../../models/entities/loadout";
+import { MAX_TEXT_LENGTHS } from "../../models/rules/limits";
+import { parseName } from "../../models/rules/validation";
 import { changes } from "../../store/changes";
-import { FormScreen } from "../common/FormScreen";
-import { LoadoutFields } from "../common/LoadoutFields";
+import { FormScreen } from "../common/forms/FormScreen";
+import { LoadoutFields } from "../common/forms/LoadoutFields";
+import { useFormRoute } from "../common/forms/useFormRoute";
 import { getFieldError } from "../common/labels";
+import { useServices } from "../common/services";
+import { ConfirmationSheet } from "../common/sheets/ConfirmationSheet";
 import { useActivePlayer, useCommitChange } from "../common/storeHooks";
-import { useFormRoute } from "../common/useFormRoute";
-import { ConfirmationSheet } from "../shell/ConfirmationSheet";
-import { useServices } from "../shell/services";
 
 /** Without an `id` parameter, this adds a preset. */
 export const PresetEditScreen = () => {

@@ -2,12 +2,12 @@ import { router } from "expo-router";
 import { Button, EmptyState, LibraryIcon, PlusIcon, ScrollBody, layout } from "../../components";
 import { translate } from "../../i18n";
 import { getPlayerPresets } from "../../models/database";
-import type { Preset } from "../../models/entities";
+import type { Preset } from "../../models/entities/entities";
 import { changes } from "../../store/changes";
 import { Screen } from "../common/Screen";
+import { SaveError } from "../common/saving/SaveError";
+import { useSaveAction } from "../common/saving/useSaveAction";
 import { useActivePlayer, useCommitChange } from "../common/storeHooks";
-import { SaveError } from "../shell/SaveError";
-import { useSaveAction } from "../shell/useSaveAction";
 import { PresetCard } from "./PresetCard";
 
 export const PresetsScreen = () => {

@@ -18,9 +18,9 @@ import { selectAllMatches } from "../../stats/selection";
 import { changes } from "../../store/changes";
 import { writeCsv } from "../../transfer/csv/writeCsv";
 import { writeBackup } from "../../transfer/writeBackup";
+import { useServices } from "../common/services";
+import { ConfirmationSheet } from "../common/sheets/ConfirmationSheet";
 import { useCommitChange, useDatabase } from "../common/storeHooks";
-import { ConfirmationSheet } from "../shell/ConfirmationSheet";
-import { useServices } from "../shell/services";
 import { describeContents, useBackupImport } from "../transfer/useBackupImport";
 import { useFileExport } from "../transfer/useFileExport";
 

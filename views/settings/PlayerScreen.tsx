@@ -3,16 +3,16 @@ import { useState } from "react";
 import { Button, TextField, UserMinusIcon } from "../../components";
 import { formatMatchCount, translate } from "../../i18n";
 import { getHistory } from "../../models/database";
-import { PLAYER_SLOTS } from "../../models/entities";
-import { countMatches } from "../../models/matchHistory";
-import { createPlayer, parsePlayerName } from "../../models/player";
+import { PLAYER_SLOTS } from "../../models/entities/entities";
+import { createPlayer, parsePlayerName } from "../../models/entities/player";
+import { countMatches } from "../../models/history/matchHistory";
 import { changes } from "../../store/changes";
-import { FormScreen } from "../common/FormScreen";
+import { FormScreen } from "../common/forms/FormScreen";
+import { useFormRoute } from "../common/forms/useFormRoute";
 import { getFieldError } from "../common/labels";
+import { useServices } from "../common/services";
+import { ConfirmationSheet } from "../common/sheets/ConfirmationSheet";
 import { useCommitChange, useInitialDatabase } from "../common/storeHooks";
-import { useFormRoute } from "../common/useFormRoute";
-import { ConfirmationSheet } from "../shell/ConfirmationSheet";
-import { useServices } from "../shell/services";
 
 /** Renames or removes the player in the `slot` parameter, or adds one if that slot is empty. */
 export const PlayerScreen = () => {

@@ -10,8 +10,8 @@ import {
 } from "../../components";
 import { formatMatchCount, joinDetails, translate } from "../../i18n";
 import { getHistory } from "../../models/database";
-import { PLAYER_SLOTS, type PlayerSlot } from "../../models/entities";
-import { countMatches } from "../../models/matchHistory";
+import { PLAYER_SLOTS, type PlayerSlot } from "../../models/entities/entities";
+import { countMatches } from "../../models/history/matchHistory";
 import { useDatabase } from "../common/storeHooks";
 
 export const PlayersSection = () => {

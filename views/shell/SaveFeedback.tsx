@@ -2,8 +2,8 @@ import { useEffect } from "react";
 import { useAnnouncement } from "../../components";
 import { translate } from "../../i18n";
 import { UNDO_TIMEOUT_MS, type UndoOffer, undoDismissed } from "../../store/undoSlice";
+import { useServices } from "../common/services";
 import { useAppDispatch, useAppSelector } from "../common/storeHooks";
-import { useServices } from "./services";
 
 const MatchFeedback = ({ status, savedAt }: UndoOffer) => {
   const dispatch = useAppDispatch();

@@ -5,9 +5,9 @@ import { type ReactNode, useEffect, useState } from "react";
 import { Provider } from "react-redux";
 import { DISPLAY_FONT_FAMILY } from "../../components";
 import { openStore } from "../../store/openStore";
+import { useServices } from "../common/services";
 import { LoadingScreen } from "./LoadingScreen";
-import { RecoveryScreen } from "./RecoveryScreen";
-import { useServices } from "./services";
+import { RecoveryScreen } from "./recovery/RecoveryScreen";
 
 preventAutoHideAsync();
 

@@ -1,5 +1,5 @@
 import { useIsFocused } from "expo-router";
-import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
+import { StyleSheet, View } from "react-native";
 import Animated, { useReducedMotion } from "react-native-reanimated";
 import { useStore } from "react-redux";
 import {
@@ -22,8 +22,8 @@ import { undoLoggedMatch } from "../../store/matchThunks";
 import type { RootState } from "../../store/types";
 import { undoDismissed } from "../../store/undoSlice";
 import { getReferenceName } from "../common/matchText";
+import { SaveError } from "../common/saving/SaveError";
 import { useAppDispatch, useAppSelector } from "../common/storeHooks";
-import { SaveError } from "./SaveError";
 
 const SAVED_ANIMATION = {
   animationName: {
@@ -35,7 +35,7 @@ const SAVED_ANIMATION = {
 };
 
 /** Takes up its own space at the bottom of the focused screen, so that it never covers a button. */
-export const UndoToast = ({ style }: { style?: StyleProp<ViewStyle> }) => {
+export const UndoToast = () => {
   const palette = usePalette();
   const dispatch = useAppDispatch();
   const store = useStore<RootState>();
@@ -60,10 +60,7 @@ export const UndoToast = ({ style }: { style?: StyleProp<ViewStyle> }) => {
   const undoMatch = () => dispatch(undoLoggedMatch());
 
   return (
-    <View
-      role="status"
-      style={[layout.row, styles.toast, { backgroundColor: palette.accentTint }, style]}
-    >
+    <View role="status" style={[layout.row, styles.toast, { backgroundColor: palette.accentTint }]}>
       {hasFailed ? (
         <>
           <View style={layout.fill}>

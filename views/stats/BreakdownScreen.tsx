@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from "expo-router";
 import { useMemo } from "react";
-import { NotFoundScreen } from "../NotFoundScreen";
+import { NotFoundScreen } from "../common/NotFoundScreen";
 import { BreakdownContent } from "./BreakdownContent";
 import { parseBreakdown } from "./subjects";
 

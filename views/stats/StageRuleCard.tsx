@@ -1,7 +1,7 @@
 import { memo } from "react";
 import { AppText, RateGrid, type RateGridCell } from "../../components";
 import { formatLabelled, joinList, translate } from "../../i18n";
-import type { CatalogueItem } from "../../models/entities";
+import type { CatalogueItem } from "../../models/entities/entities";
 import { type ItemTotals, rankItems } from "../../stats/ranking";
 import { getStageRuleGrid } from "../../stats/stageRuleGrid";
 import { type WinRecord, createWinRecord, getLossCount } from "../../stats/winRecord";

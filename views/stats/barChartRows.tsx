@@ -9,7 +9,7 @@ import {
   layout,
 } from "../../components";
 import { joinDetails, translate } from "../../i18n";
-import type { Catalogue } from "../../models/catalogue";
+import type { Catalogue } from "../../models/entities/catalogue";
 import { RecordBar } from "./RecordBar";
 import { type TableEntry, describeSubject, getSubjectKey } from "./subjects";
 

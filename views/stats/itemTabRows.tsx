@@ -1,6 +1,6 @@
 import { View } from "react-native";
 import { type ListRow, SPACING, createSingleRow } from "../../components";
-import type { CatalogueList } from "../../models/catalogue";
+import type { CatalogueList } from "../../models/entities/catalogue";
 import { findExtremes, rankItems } from "../../stats/ranking";
 import type { FilteredMatches } from "../filters/useFilteredMatches";
 import { Extremes } from "./Extremes";

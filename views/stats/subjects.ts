@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import { z } from "zod";
 import { formatDate, translate } from "../../i18n";
-import { CATALOGUE_LISTS, type Catalogue, findItem } from "../../models/catalogue";
+import { CATALOGUE_LISTS, type Catalogue, findItem } from "../../models/entities/catalogue";
 import { narrowFilter } from "../../stats/filter";
 import { RELATIVE_PERIODS, intersectPeriod } from "../../stats/period";
 import type { Totals } from "../../stats/totals";

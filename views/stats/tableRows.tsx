@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import { AppText, type ListRow, SPACING, TableColumns, createSingleRow } from "../../components";
 import { translate } from "../../i18n";
-import type { CatalogueList } from "../../models/catalogue";
+import type { CatalogueList } from "../../models/entities/catalogue";
 import type { ItemTotals, Ranking } from "../../stats/ranking";
 import { createCardRows, createHeadingRow } from "../common/cardRows";
 import type { FilteredMatches } from "../filters/useFilteredMatches";

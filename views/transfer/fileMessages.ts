@@ -1,6 +1,10 @@
 import { formatLabelled, getLanguageTag, translate } from "../../i18n";
-import { type FileError, formatPath } from "../../models/fileErrors";
-import { MAX_FILE_MEGABYTES, MAX_IMPORTED_MATCHES, MAX_ITEMS_PER_LIST } from "../../models/limits";
+import {
+  MAX_FILE_MEGABYTES,
+  MAX_IMPORTED_MATCHES,
+  MAX_ITEMS_PER_LIST,
+} from "../../models/rules/limits";
+import { type FileError, formatPath } from "../../models/services/fileErrors";
 import type { RejectedRow } from "../../transfer/csv/parseRecord";
 import type { CsvQuestion } from "../../transfer/csv/readCsv";
 

@@ -3,10 +3,10 @@ import { CircleCheckIcon, DownloadIcon } from "../../components";
 import { formatMatchCount, joinList, joinSentences, translate } from "../../i18n";
 import { type Database, countAllMatches } from "../../models/database";
 import type { ProgressListener } from "../../utils/progress";
-import { AlertSheet } from "../shell/AlertSheet";
-import { ConfirmationSheet } from "../shell/ConfirmationSheet";
-import { useProgressRunner } from "../shell/ProgressHost";
-import { useServices } from "../shell/services";
+import { useProgressRunner } from "../common/saving/ProgressHost";
+import { useServices } from "../common/services";
+import { AlertSheet } from "../common/sheets/AlertSheet";
+import { ConfirmationSheet } from "../common/sheets/ConfirmationSheet";
 import { useFileReader } from "./useFileReader";
 
 export const describeContents = (database: Database) => ({

@@ -2,11 +2,11 @@ import { useEffect, useRef, useState } from "react";
 import { AppState } from "react-native";
 import { ShareIcon } from "../../components";
 import { translate } from "../../i18n";
-import type { ExportFile } from "../../models/services";
+import type { ExportFile } from "../../models/services/services";
 import type { ProgressListener } from "../../utils/progress";
-import { AlertSheet } from "../shell/AlertSheet";
-import { useProgressRunner } from "../shell/ProgressHost";
-import { useServices } from "../shell/services";
+import { useProgressRunner } from "../common/saving/ProgressHost";
+import { useServices } from "../common/services";
+import { AlertSheet } from "../common/sheets/AlertSheet";
 
 /** Builds a file and shares it. There is no success message: a cancelled share looks the same. */
 export const useFileExport = () => {

@@ -1,13 +1,13 @@
 import { useRef, useState } from "react";
 import { FileXIcon } from "../../components";
 import { translate } from "../../i18n";
-import type { FileError } from "../../models/fileErrors";
+import type { FileError } from "../../models/services/fileErrors";
 import { readFileText } from "../../transfer/fileText";
 import { type ProgressListener, TASK_CANCELLED } from "../../utils/progress";
 import type { Result } from "../../utils/result";
-import { AlertSheet } from "../shell/AlertSheet";
-import { useProgressRunner } from "../shell/ProgressHost";
-import { useServices } from "../shell/services";
+import { useProgressRunner } from "../common/saving/ProgressHost";
+import { useServices } from "../common/services";
+import { AlertSheet } from "../common/sheets/AlertSheet";
 import { describeFileError } from "./fileMessages";
 
 type TextParser<Content> = (

@@ -1,0 +1,61 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { Dot } from "../marks/Dot";
+import type { IconComponent } from "../marks/icons";
+import { Touchable, type TouchableProps } from "../taps/Touchable";
+import { AppText } from "../text/AppText";
+import type { Tone } from "../theme/palettes";
+import { SPACING, layout, usePalette } from "../theme/theme";
+
+export interface ActionRowProps extends TouchableProps {
+  title: string;
+  subtitle?: string;
+  icon?: IconComponent;
+  dotColor?: string;
+  tone?: Tone;
+  trailing?: ReactNode;
+}
+
+export const ActionRow = ({
+  title,
+  subtitle,
+  icon: Icon,
+  dotColor,
+  tone,
+  trailing,
+  style,
+  ...props
+}: ActionRowProps) => {
+  const palette = usePalette();
+  return (
+    <Touchable
+      aria-label={title}
+      accessibilityHint={subtitle}
+      style={[styles.row, style]}
+      {...props}
+    >
+      {Icon && <Icon size={20} color={palette[tone ?? "secondary"]} />}
+      {dotColor && <Dot color={dotColor} />}
+      <View style={layout.fill}>
+        <AppText tone={tone}>{title}</AppText>
+        {subtitle ? (
+          <AppText variant="caption" tone="secondary">
+            {subtitle}
+          </AppText>
+        ) : null}
+      </View>
+      {trailing}
+    </Touchable>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.row,
+    minHeight: 52,
+    paddingHorizontal: SPACING.row,
+    paddingVertical: SPACING.small,
+  },
+});

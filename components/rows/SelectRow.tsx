@@ -1,0 +1,62 @@
+import { Platform, StyleSheet, View } from "react-native";
+import { ChevronDownIcon, ChevronUpIcon } from "../marks/icons";
+import { Touchable, type TouchableProps } from "../taps/Touchable";
+import { AppText } from "../text/AppText";
+import { SPACING, layout, useIsLargeText, usePalette } from "../theme/theme";
+
+interface SelectRowProps extends TouchableProps {
+  label: string;
+  value: string | undefined;
+  placeholder?: string;
+  isRequired?: boolean;
+  isOpen: boolean;
+}
+
+// iOS has no trait for a combobox, and would read it as plain text.
+export const PICKER_ROLE = Platform.OS === "ios" ? "button" : "combobox";
+
+/** The closed state of a picker. */
+export const SelectRow = ({
+  label,
+  value,
+  placeholder,
+  isRequired,
+  isOpen,
+  role = PICKER_ROLE,
+  style,
+  ...props
+}: SelectRowProps) => {
+  const palette = usePalette();
+  const isLargeText = useIsLargeText();
+  const Chevron = isOpen ? ChevronUpIcon : ChevronDownIcon;
+  const placeholderTone = isRequired ? "accent" : "secondary";
+  return (
+    <Touchable
+      role={role}
+      aria-label={label}
+      aria-expanded={isOpen}
+      accessibilityValue={{ text: value ?? placeholder }}
+      style={[layout.row, styles.row, style]}
+      {...props}
+    >
+      <View style={[layout.fill, !isLargeText && layout.row]}>
+        <AppText variant="detail" tone="secondary" style={!isLargeText && styles.label}>
+          {label}
+        </AppText>
+        <AppText
+          variant={value === undefined ? "body" : "strong"}
+          tone={value === undefined ? placeholderTone : "text"}
+          style={!isLargeText && layout.fill}
+        >
+          {value ?? placeholder}
+        </AppText>
+      </View>
+      <Chevron size={18} color={palette.secondary} />
+    </Touchable>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: { minHeight: 48, paddingHorizontal: SPACING.row, paddingVertical: SPACING.small },
+  label: { width: 72 },
+});

@@ -1,0 +1,54 @@
+import type { ProgressListener } from "../../utils/progress";
+import type { Result } from "../../utils/result";
+import type { Database } from "../database";
+import type { FileError } from "./fileErrors";
+
+export interface KeyValueStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}
+
+export interface ByteSource {
+  byteCount: number;
+  readBytes(offset: number, length: number): Promise<Uint8Array>;
+}
+
+export interface PickedFile {
+  name: string;
+  /** The size that the picker reports, if it does. */
+  declaredByteCount?: number;
+  open(): Promise<ByteSource>;
+  /** Deletes the app's temporary copy of the file, and never the user's own. */
+  dispose(): void;
+}
+
+export interface ExportFile {
+  name: string;
+  mimeType: string;
+  text: string;
+}
+
+export interface FileService {
+  /** Resolves to null if the user cancels. */
+  pickFile(): Promise<PickedFile | null>;
+  isSharingAvailable(): Promise<boolean>;
+  /** Resolves when the share sheet closes, whether or not the user sent the file. */
+  shareFile(file: ExportFile): Promise<void>;
+  deleteCachedFiles(): void;
+}
+
+export type BackupReader = (
+  text: string,
+  onProgress?: ProgressListener,
+) => Promise<Result<Database, FileError>>;
+
+/** What an entry point hands to `Root`. */
+export interface Services {
+  storage: KeyValueStorage;
+  files: FileService;
+  readBackup: BackupReader;
+  playHapticTick(): void;
+  /** Returns a new UUID. */
+  createId(): string;
+}

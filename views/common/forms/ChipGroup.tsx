@@ -1,0 +1,35 @@
+import { View } from "react-native";
+import { AppText, Chip, layout } from "../../../components";
+
+interface ChipGroupProps<Value> {
+  label: string;
+  options: { value: Value; label: string }[];
+  selectedValue: Value | undefined;
+  onSelect: (value: Value) => void;
+}
+
+/** A labelled choice of one among a few options. */
+export const ChipGroup = <Value,>({
+  label,
+  options,
+  selectedValue,
+  onSelect,
+}: ChipGroupProps<Value>) => (
+  <View style={layout.stack}>
+    <AppText variant="detail" tone="secondary">
+      {label}
+    </AppText>
+    <View role="radiogroup" aria-label={label} style={layout.wrappingRow}>
+      {options.map((option, index) => (
+        <Chip
+          key={index}
+          role="radio"
+          wrapsLabel
+          label={option.label}
+          isOn={option.value === selectedValue}
+          onPress={() => onSelect(option.value)}
+        />
+      ))}
+    </View>
+  </View>
+);

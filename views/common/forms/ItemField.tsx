@@ -1,0 +1,61 @@
+import { useState } from "react";
+import { SelectRow } from "../../../components";
+import { translate } from "../../../i18n";
+import { findFieldItem, hasSelectableItems } from "../../../models/entities/catalogue";
+import type { ReferenceField } from "../../../models/entities/entities";
+import { formatItemName } from "../labels";
+import { useDatabase } from "../storeHooks";
+import { ItemPicker } from "./ItemPicker";
+
+interface ItemFieldProps {
+  field: ReferenceField;
+  label?: string;
+  value: string | null;
+  /** A required field cannot be cleared, and opens by itself if there is nothing to choose. */
+  isRequired?: boolean;
+  onChange: (id: string | null) => void;
+}
+
+export const ItemField = ({
+  field,
+  label = translate(`field.${field}`),
+  value,
+  isRequired = false,
+  onChange,
+}: ItemFieldProps) => {
+  const database = useDatabase();
+  const item = findFieldItem(database, field, value);
+  const needsFirstItem = isRequired && !item && !hasSelectableItems(database, field);
+  const [isOpen, setIsOpen] = useState(needsFirstItem);
+  const requiredPlaceholder = translate(
+    needsFirstItem && !isOpen ? "picker.addNew" : "picker.choose",
+  );
+
+  const selectItem = (id: string | null) => {
+    setIsOpen(false);
+    onChange(id);
+  };
+
+  return (
+    <>
+      <SelectRow
+        label={label}
+        value={item && formatItemName(item)}
+        placeholder={isRequired ? requiredPlaceholder : translate("common.notSet")}
+        isRequired={isRequired}
+        isOpen={isOpen}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <ItemPicker
+          field={field}
+          label={label}
+          selectedId={value}
+          canClear={!isRequired && value !== null}
+          onSelect={selectItem}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </>
+  );
+};

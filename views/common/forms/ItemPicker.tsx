@@ -1,0 +1,150 @@
+import { useMemo, useRef, useState } from "react";
+import type { TextInput } from "react-native";
+import {
+  AppText,
+  ArchiveRestoreIcon,
+  Button,
+  ChoiceRow,
+  PickerPanel,
+  PlusIcon,
+  SearchIcon,
+  TextField,
+} from "../../../components";
+import { translate } from "../../../i18n";
+import {
+  createItem,
+  findItemByName,
+  parseNewItemName,
+  searchItems,
+} from "../../../models/entities/catalogue";
+import type { ReferenceField } from "../../../models/entities/entities";
+import { listPickerOptions } from "../../../stats/pickerOptions";
+import { type Change, changes } from "../../../store/changes";
+import { getFieldError, getRuleColor } from "../labels";
+import { SaveError } from "../saving/SaveError";
+import { useSaveAction } from "../saving/useSaveAction";
+import { useServices } from "../services";
+import { PanelTitle } from "../sheets/PanelTitle";
+import { useActivePlayer, useCommitChange } from "../storeHooks";
+
+interface ItemPickerProps {
+  field: ReferenceField;
+  label: string;
+  selectedId: string | null;
+  canClear: boolean;
+  onSelect: (id: string | null) => void;
+  onClose: () => void;
+}
+
+export const ItemPicker = ({
+  field,
+  label,
+  selectedId,
+  canClear,
+  onSelect,
+  onClose,
+}: ItemPickerProps) => {
+  const { createId } = useServices();
+  const { database, history } = useActivePlayer();
+  const commitChange = useCommitChange();
+  const { runSave, hasFailed } = useSaveAction();
+  const inputRef = useRef<TextInput>(null);
+  const [query, setQuery] = useState("");
+  const [wasNameRequested, setWasNameRequested] = useState(false);
+
+  const allOptions = useMemo(
+    () => listPickerOptions(database, history, field),
+    [database, history, field],
+  );
+  const options = useMemo(() => searchItems(allOptions, query), [allOptions, query]);
+  const namedItem = findItemByName(database, field, query);
+  const newName = parseNewItemName(database, field, query);
+  const isNameMissing = wasNameRequested && query.trim() === "";
+  const nameError = isNameMissing ? translate("picker.typeNameFirst") : getFieldError(newName);
+
+  // On Android, focusing a field that already has the focus does not raise the keyboard.
+  const focusInput = () => {
+    inputRef.current?.blur();
+    inputRef.current?.focus();
+  };
+
+  const commitAndSelect = async (change: Change, id: string) => {
+    if (await runSave(() => commitChange(change))) onSelect(id);
+  };
+
+  const addOrSelectName = () => {
+    if (namedItem?.archived) {
+      commitAndSelect(changes.itemRestored({ field, id: namedItem.id }), namedItem.id);
+    } else if (namedItem) {
+      onSelect(namedItem.id);
+    } else if (newName.ok) {
+      const item = createItem(field, createId(), newName.value);
+      commitAndSelect(changes.itemsAdded({ field, items: [item] }), item.id);
+    } else {
+      setWasNameRequested(true);
+      focusInput();
+    }
+  };
+
+  const emptyHint = allOptions.length === 0 && query === "" && translate("picker.emptyHint");
+  const hint = namedItem?.archived
+    ? translate("picker.archivedHint", { name: namedItem.name })
+    : emptyHint;
+
+  const header = (
+    <>
+      <PanelTitle title={label} onClose={onClose}>
+        {canClear && (
+          <Button
+            variant="plain"
+            label={translate("common.clear")}
+            onPress={() => onSelect(null)}
+          />
+        )}
+      </PanelTitle>
+      <TextField
+        ref={inputRef}
+        icon={SearchIcon}
+        label={translate("picker.searchOrName")}
+        returnKeyType="done"
+        value={query}
+        error={namedItem ? undefined : nameError}
+        onChangeText={setQuery}
+        // While the text still matches other names, the return key only ends the search.
+        onSubmitEditing={() => (namedItem || options.length === 0) && addOrSelectName()}
+      />
+      {hasFailed && <SaveError />}
+      <Button
+        variant={options.length === 0 ? "primary" : "secondary"}
+        icon={namedItem?.archived ? ArchiveRestoreIcon : PlusIcon}
+        label={translate(namedItem?.archived ? "picker.restore" : "picker.addNew")}
+        onPress={addOrSelectName}
+      />
+      {hint !== false && (
+        <AppText variant="detail" tone="secondary">
+          {hint}
+        </AppText>
+      )}
+    </>
+  );
+
+  return (
+    <PickerPanel
+      label={label}
+      header={header}
+      // Inside a modal, Android's `autoFocus` comes before the window can show a keyboard.
+      onShow={allOptions.length === 0 ? focusInput : undefined}
+      options={options}
+      renderOption={(item) => (
+        <ChoiceRow
+          role="radio"
+          title={item.name}
+          dotColor={getRuleColor(database, item.id)}
+          isChecked={item.id === selectedId}
+          onPress={() => onSelect(item.id)}
+        />
+      )}
+      onClose={onClose}
+    />
+  );
+};

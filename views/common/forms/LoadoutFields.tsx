@@ -1,0 +1,21 @@
+import { RowGroup } from "../../../components";
+import { LOADOUT_FIELDS, type Loadout } from "../../../models/entities/entities";
+import { ItemField } from "./ItemField";
+
+interface LoadoutFieldsProps {
+  loadout: Loadout;
+  onChange: (field: keyof Loadout, id: string | null) => void;
+}
+
+export const LoadoutFields = ({ loadout, onChange }: LoadoutFieldsProps) => (
+  <RowGroup>
+    {LOADOUT_FIELDS.map((field) => (
+      <ItemField
+        key={field}
+        field={field}
+        value={loadout[field]}
+        onChange={(id) => onChange(field, id)}
+      />
+    ))}
+  </RowGroup>
+);
