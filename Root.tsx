@@ -45,7 +45,7 @@ export const Root = ({ services }: { services: Services }) => {
             <TapGuardContext value={tapGuard}>
               <TapGuardArea>
                 <ProgressHost>
-                  <CrashBoundary>
+                  <CrashBoundary onError={services.reportError}>
                     <SheetHost>
                       <ClockProvider>
                         <StoreLoader>

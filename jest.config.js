@@ -6,6 +6,7 @@ const TRANSFORMED_PACKAGES = [
   "(jest-)?react-native",
   "@react-native",
   "@?expo",
+  "@badrap",
   "@gorhom",
   "@reduxjs",
   "@shopify",

@@ -14,7 +14,8 @@ export const addBrowserAccessibility = () => {
   }).observe(document.body, { subtree: true, attributeFilter: ["aria-hidden", "aria-expanded"] });
 
   // A picker's modal is a child of the body.
-  new MutationObserver(() =>
-    document.querySelector("body > :not(#root) [aria-modal]")?.setAttribute("id", PICKER_DIALOG_ID),
-  ).observe(document.body, { childList: true });
+  new MutationObserver(() => {
+    document.querySelector("body > :not(#root) [aria-modal]")?.setAttribute("id", PICKER_DIALOG_ID);
+    document.querySelectorAll<HTMLElement>("[role=combobox]").forEach(updateElement);
+  }).observe(document.body, { childList: true });
 };

@@ -3,8 +3,9 @@ import { registerRootComponent } from "expo";
 import { Platform } from "react-native";
 import { Root } from "../Root";
 import { deviceServices } from "../device/services";
+import { ExpectedError } from "../models/errors";
 import type { Services } from "../models/services/services";
-import { readBackup } from "../transfer/readBackup";
+import { readBackup } from "../transfer/backup/readBackup";
 import { emulateBackButton } from "./backButton";
 import { addBrowserAccessibility } from "./browserAccessibility";
 import { browserFiles } from "./browserFiles";
@@ -16,7 +17,7 @@ import { guardAgainstOtherTabs } from "./tabGuard";
 
 const selectBrowserStorage = (query: URLSearchParams) => {
   if (query.has("sample")) {
-    return createSampleStorage({
+    return createSampleStorage(deviceServices.hashText, {
       matchCount: Number(query.get("sample")),
       seed: Number(query.get("seed") ?? 1),
     });
@@ -32,6 +33,9 @@ if (Platform.OS === "web") {
   const query = new URLSearchParams(window.location.search);
   services.storage = selectBrowserStorage(query);
   services.files = browserFiles;
+  // As an uncaught error, a bug fails the browser test that meets it.
+  services.reportError = (error) =>
+    error instanceof ExpectedError ? console.warn(error) : window.reportError(error);
   services.playHapticTick = () => undefined;
   addBrowserStyles();
   addBrowserAccessibility();

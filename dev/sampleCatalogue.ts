@@ -1,5 +1,5 @@
 import { type Catalogue, createItem } from "../models/entities/catalogue";
-import type { ReferenceField } from "../models/entities/entities";
+import type { ReferenceField } from "../models/entities/matchFields";
 import type { Random } from "./random";
 
 // Invented names, in the game's numbers: 25 stages, 174 weapons and 870 pieces of gear.
@@ -29,6 +29,8 @@ export const generateSampleCatalogue = (random: Random): Catalogue => {
     rules: createItems("ruleId", RULE_NAMES),
     stages: createItems("stageId", combineWords(STAGE_PREFIXES, STAGE_NOUNS)),
     weapons: createItems("weaponId", combineWords(BRANDS, WEAPON_NOUNS)),
+    lobbies: [],
+    tags: [],
     gear: [
       ...createItems("headId", combineWords(BRANDS, HEAD_NOUNS)),
       ...createItems("clothingId", combineWords(BRANDS, CLOTHING_NOUNS)),

@@ -1,15 +1,15 @@
 import { type Database, EMPTY_DATABASE, addMatches } from "../models/database";
-import { createMatch } from "../models/drafts/matchDraft";
 import { type Catalogue, getFieldItems } from "../models/entities/catalogue";
 import {
-  LOADOUT_FIELDS,
   type Loadout,
-  METRICS,
   type Match,
   PLAYER_SLOTS,
   type Preset,
+  createMatch,
 } from "../models/entities/entities";
 import { getLoadout } from "../models/entities/loadout";
+import { BLANK_FIELD_VALUES, LOADOUT_FIELDS } from "../models/entities/matchFields";
+import { METRICS } from "../stats/metrics";
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "../utils/calendar";
 import { createRecord } from "../utils/collections";
 import { type Random, createRandom } from "./random";
@@ -52,9 +52,10 @@ const generateSession = (
     return createMatch(
       random.nextId(),
       {
+        ...BLANK_FIELD_VALUES,
         playerId: preset.playerId,
         playedAt,
-        dateOnly: false,
+        playedOn: null,
         outcome: random.nextFraction() < winChance ? "win" : "lose",
         stageId: catalogue.stages[stageIndex].id,
         ruleId,
@@ -110,10 +111,12 @@ export const generateSampleDatabase = async ({
       slot,
       name: PLAYER_NAMES[index],
       activePresetId: presetLists[index][0].id,
+      trackedFields: [],
       createdAt: now,
     })),
     currentSetups: playerIds.map((playerId, index) => ({
       playerId,
+      lobbyId: null,
       ruleId: catalogue.rules[index].id,
       stageId: catalogue.stages[index].id,
       secondStageId: null,

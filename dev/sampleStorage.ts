@@ -1,18 +1,28 @@
 import type { Database } from "../models/database";
 import type { KeyValueStorage } from "../models/services/services";
-import { StorageEngine } from "../store/persistence/StorageEngine";
-import { EMPTY_SNAPSHOT } from "../store/persistence/snapshot";
+import { Repository } from "../store/persistence/Repository";
+import type { TextHasher } from "../store/persistence/codecs/envelope";
 import { createMemoryStorage } from "./memoryStorage";
 import { type SampleOptions, generateSampleDatabase } from "./sampleDatabase";
 
-/** Writes `database` to `storage`, which must be empty. */
-export const seedStorage = (storage: KeyValueStorage, database: Database): Promise<void> =>
-  new StorageEngine(storage, EMPTY_SNAPSHOT).write(database);
+export const throwError = (error: unknown): never => {
+  throw error;
+};
 
-export const createSampleStorage = (options: SampleOptions): KeyValueStorage => {
+/** Writes `database` to `storage`, which must be empty. */
+export const seedStorage = (
+  storage: KeyValueStorage,
+  database: Database,
+  hashText: TextHasher,
+): Promise<void> => new Repository({ storage, hashText, reportError: throwError }).write(database);
+
+export const createSampleStorage = (
+  hashText: TextHasher,
+  options: SampleOptions,
+): KeyValueStorage => {
   const storage = createMemoryStorage();
   const seeding = generateSampleDatabase(options).then((database) =>
-    seedStorage(storage, database),
+    seedStorage(storage, database, hashText),
   );
   return { ...storage, getItem: (key) => seeding.then(() => storage.getItem(key)) };
 };

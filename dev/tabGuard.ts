@@ -1,5 +1,5 @@
 import type { KeyValueStorage } from "../models/services/services";
-import { ROOT_KEY } from "../store/persistence/keys";
+import { MANIFEST_KEY } from "../store/persistence/keys";
 
 const showReloadBanner = () => {
   const banner = document.createElement("button");
@@ -17,7 +17,7 @@ const showReloadBanner = () => {
  * the returned storage refuses this tab's writes, which would be based on outdated state.
  */
 export const guardAgainstOtherTabs = (storage: KeyValueStorage): KeyValueStorage => {
-  let expectedRoot: string | null | undefined;
+  let expectedManifest: string | null | undefined;
   let isOutdated = false;
 
   const markOutdated = () => {
@@ -30,17 +30,20 @@ export const guardAgainstOtherTabs = (storage: KeyValueStorage): KeyValueStorage
 
   const writeValue = async (key: string, value: string | null) => {
     // The storage event is asynchronous, and a suspended tab may miss it.
-    if (expectedRoot !== undefined && (await storage.getItem(ROOT_KEY)) !== expectedRoot)
+    if (
+      expectedManifest !== undefined &&
+      (await storage.getItem(MANIFEST_KEY)) !== expectedManifest
+    )
       markOutdated();
     if (isOutdated) throw new Error("Another tab has written to storage since this tab read it");
     await (value === null ? storage.removeItem(key) : storage.setItem(key, value));
-    if (key === ROOT_KEY) expectedRoot = value;
+    if (key === MANIFEST_KEY) expectedManifest = value;
   };
 
   return {
     getItem: async (key) => {
       const value = await storage.getItem(key);
-      if (key === ROOT_KEY) expectedRoot = value;
+      if (key === MANIFEST_KEY) expectedManifest = value;
       return value;
     },
     setItem: writeValue,

@@ -1,5 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { randomUUID } from "expo-crypto";
+import { CryptoDigestAlgorithm, digestStringAsync, randomUUID } from "expo-crypto";
+import { ExpectedError } from "../models/errors";
 import type { Services } from "../models/services/services";
 import { deviceFiles } from "./files";
 import { playHapticTick } from "./haptics";
@@ -8,5 +9,8 @@ export const deviceServices: Omit<Services, "readBackup"> = {
   storage: AsyncStorage,
   files: deviceFiles,
   playHapticTick,
+  hashText: (text) => digestStringAsync(CryptoDigestAlgorithm.SHA256, text),
+  // The console is the device's own log.
+  reportError: (error) => (error instanceof ExpectedError ? console.warn : console.error)(error),
   createId: randomUUID,
 };

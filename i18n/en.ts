@@ -66,18 +66,46 @@ export const en = {
     player: "Player",
     playedAt: "Date",
     timeOfDay: "Time",
+    lobbyId: "Lobby",
+    power: "Power",
+    tagIds: "Tags",
+    opponentWeaponIds: "Opponents",
   },
-  list: { rules: "Rules", stages: "Stages", weapons: "Weapons", gear: "Gear" },
-  listItem: { rules: "Rule", stages: "Stage", weapons: "Weapon", gear: "Gear" },
+  list: {
+    rules: "Rules",
+    stages: "Stages",
+    weapons: "Weapons",
+    gear: "Gear",
+    lobbies: "Lobbies",
+    tags: "Tags",
+    players: "Players",
+    presets: "Presets",
+    currentSetups: "Rotations",
+    lobbySetups: "Lobbies' rotations",
+    stageNotes: "Stage notes",
+    appState: "Active player",
+    preferences: "Settings",
+  },
+  dimension: {
+    rules: "Rule",
+    stages: "Stage",
+    weapons: "Weapon",
+    gear: "Gear",
+    lobbies: "Lobby",
+    tags: "Tag",
+    opponents: "Opponent",
+  },
   inputError: {
     required: "This can't be empty",
     duplicateName: "That name is already in this list",
     futureTime: "That time is in the future",
     tooLong: "Use at most %{max} characters",
-    outOfRange: "Enter a whole number from 0 to %{max}",
+    outOfRange: "Enter a whole number from %{min} to %{max}",
     listFull: "A list holds at most %{max} names",
     duplicatePlayer: "Another player has that name",
     missingMeridiem: "Choose AM or PM",
+    decimalOutOfRange: "Enter a number from %{min} to %{max}",
+    tooMany: "Choose at most %{max}",
   },
   form: {
     discardTitle: "Discard your changes?",
@@ -179,10 +207,11 @@ export const en = {
     last30Days: "30 days",
     all: "All",
     custom: "Custom range",
-    requiredGear: "With %{name}",
+    requiredItems: "With %{name}",
     clear: "Clear filters",
     noResults: "No matches fit these filters.",
     noOptions: "None of this player's matches records one yet.",
+    againstWeapon: "vs %{name}",
   },
   stats: {
     rules: "By Rule",
@@ -221,6 +250,9 @@ export const en = {
     chartEmpty: "Nothing recorded to chart here.",
     chartSummary:
       "Line chart of %{measure}, %{range}. Lowest %{min}, highest %{max}, latest %{latest}.",
+    lobbies: "By Lobby",
+    tags: "By Tag",
+    opponents: "By Opponent",
   },
   insights: {
     title: "Your patterns",
@@ -305,7 +337,7 @@ export const en = {
     importContents: "It holds %{matches} for %{names}.",
     importReplaces:
       "It will replace everything on this device: %{matches} for %{names}, with their presets and the catalogue.",
-    importReplacesDamaged:
+    importReplacesCorrupt:
       "It will replace everything on this device, including what can't be read now.",
     reading: "Reading the file",
     saving: "Saving",
@@ -318,6 +350,7 @@ export const en = {
       "The file couldn't be made or shared. Free some space and try again. Your data is unchanged.",
     importedTitle: "Backup imported",
     importedMessage: "Blotbook now has %{matches} for %{names}.",
+    exportOverLimit: "Export CSV has no such limit. For a backup, delete some matches first.",
   },
   fileError: {
     title: "File not recognised",
@@ -326,9 +359,6 @@ export const en = {
     notUtf8:
       "The file isn't UTF-8 text. In a spreadsheet app, choose Save As, then “CSV UTF-8”. In a text editor, choose the encoding UTF-8.",
     empty: "The file is empty.",
-    tooManyMatches: "The import would leave more than the limit of %{max} matches.",
-    tooManyItems:
-      "The import would leave more than the limit of %{max} names in one catalogue list.",
     notBackup:
       "This isn't a Blotbook backup, which is a JSON file with a schemaVersion number. For a spreadsheet, use “Add matches from CSV” in Settings.",
     truncatedJson: "The file is cut short, or has other text at its end.",
@@ -406,8 +436,8 @@ export const en = {
     unreadableTitle: "Couldn't read your data",
     unreadableMessage:
       "Nothing has been changed. Try again. If that doesn't help, close Blotbook completely and open it again.",
-    damagedTitle: "Some of your data is damaged",
-    damagedMessage:
+    corruptTitle: "Some of your data is damaged",
+    corruptMessage:
       "Nothing has been changed. First close Blotbook completely and open it again. If this screen comes back, export what can be read.",
     newerVersionTitle: "Update Blotbook",
     newerVersionMessage:
@@ -419,7 +449,6 @@ export const en = {
     readable: "%{matches} can be read.",
     lost: "%{matches} could not be read.",
     lostUnknown: "Whether any others are missing isn't known.",
-    lostDocuments: "Some names or settings could not be read. Placeholder names stand in for them.",
     export: "Export what can be read",
     lastResorts: "If nothing else helps",
     keep: "Keep what can be read",
@@ -430,6 +459,14 @@ export const en = {
     restartTitle: "Start again?",
     restartMessage:
       "Everything in Blotbook will be deleted from this device. This can't be undone.",
+    details: "Details",
+    unverified: "%{matches} came from damaged data, so a value may be wrong.",
+    corruptDocuments: "Damaged, so that entries may be missing or changed: %{names}.",
+    placeholders: {
+      one: "1 lost name has a placeholder.",
+      other: "%{count} lost names have placeholders.",
+    },
+    exportCorrupt: "Export the unreadable text",
   },
   placeholder: {
     players: "Recovered player %{number}",
@@ -437,6 +474,16 @@ export const en = {
     stages: "Recovered stage %{number}",
     weapons: "Recovered weapon %{number}",
     gear: "Recovered gear %{number}",
+    lobbies: "Recovered lobby %{number}",
+    tags: "Recovered tag %{number}",
   },
   notFound: { title: "Nothing here", message: "This link doesn't lead anywhere in Blotbook." },
+  limit: {
+    tooManyMatches: "That would pass the limit of %{max} matches.",
+    tooManyItems: "That would pass the limit of %{max} names in one catalogue list.",
+    tooManyPresets: "That would pass the limit of %{max} presets.",
+    tooManyStageNotes: "That would pass the limit of %{max} stage notes.",
+    listTooLarge: "That would pass the limit of %{max} MB for one list.",
+    backupTooLarge: "That would pass the limit of %{max} MB for a backup of all your data.",
+  },
 } as const;

@@ -62,18 +62,46 @@ export const ja: Translations = {
     player: "プレイヤー",
     playedAt: "日付",
     timeOfDay: "時刻",
+    lobbyId: "ロビー",
+    power: "パワー",
+    tagIds: "タグ",
+    opponentWeaponIds: "相手のブキ",
   },
-  list: { rules: "ルール", stages: "ステージ", weapons: "ブキ", gear: "ギア" },
-  listItem: { rules: "ルール", stages: "ステージ", weapons: "ブキ", gear: "ギア" },
+  list: {
+    rules: "ルール",
+    stages: "ステージ",
+    weapons: "ブキ",
+    gear: "ギア",
+    lobbies: "ロビー",
+    tags: "タグ",
+    players: "プレイヤー",
+    presets: "プリセット",
+    currentSetups: "スケジュール",
+    lobbySetups: "ロビーごとのスケジュール",
+    stageNotes: "ステージメモ",
+    appState: "選択中のプレイヤー",
+    preferences: "設定",
+  },
+  dimension: {
+    rules: "ルール",
+    stages: "ステージ",
+    weapons: "ブキ",
+    gear: "ギア",
+    lobbies: "ロビー",
+    tags: "タグ",
+    opponents: "相手",
+  },
   inputError: {
     required: "入力してください",
     duplicateName: "この名前はすでに登録されています",
     futureTime: "未来の日時は指定できません",
     tooLong: "%{max}文字以内で入力してください",
-    outOfRange: "0〜%{max}の整数を入力してください",
+    outOfRange: "%{min}〜%{max}の整数を入力してください",
     listFull: "1つのリストに登録できるのは%{max}件までです",
     duplicatePlayer: "ほかのプレイヤーと同じ名前です",
     missingMeridiem: "午前か午後を選んでください",
+    decimalOutOfRange: "%{min}〜%{max}の数値を入力してください",
+    tooMany: "選べるのは%{max}個までです",
   },
   form: {
     discardTitle: "変更を破棄しますか？",
@@ -175,10 +203,11 @@ export const ja: Translations = {
     last30Days: "30日間",
     all: "すべて",
     custom: "期間を指定",
-    requiredGear: "%{name}あり",
+    requiredItems: "%{name}あり",
     clear: "絞り込みを解除",
     noResults: "条件に合う試合はありません。",
     noOptions: "このプレイヤーの試合には、まだ記録がありません。",
+    againstWeapon: "対 %{name}",
   },
   stats: {
     rules: "ルール別",
@@ -216,6 +245,9 @@ export const ja: Translations = {
     chartTruncated: "日別グラフは、この期間の最後の%{count}日間を表示しています。",
     chartEmpty: "グラフにできる記録がありません。",
     chartSummary: "%{measure}の折れ線グラフ、%{range}。最低%{min}、最高%{max}、最新%{latest}。",
+    lobbies: "ロビー別",
+    tags: "タグ別",
+    opponents: "相手別",
   },
   insights: {
     title: "プレイの傾向",
@@ -300,7 +332,7 @@ export const ja: Translations = {
     importContents: "%{names}の%{matches}が入っています。",
     importReplaces:
       "この端末のデータ（%{names}の%{matches}、プリセット、カタログ）はすべて置き換えられます。",
-    importReplacesDamaged: "いま読み取れないものも含め、この端末のデータはすべて置き換えられます。",
+    importReplacesCorrupt: "いま読み取れないものも含め、この端末のデータはすべて置き換えられます。",
     reading: "ファイルを読み込み中",
     saving: "保存中",
     exporting: "ファイルを作成中",
@@ -312,6 +344,8 @@ export const ja: Translations = {
       "ファイルの作成か共有に失敗しました。空き容量を増やして、もう一度お試しください。データは変わっていません。",
     importedTitle: "バックアップを読み込みました",
     importedMessage: "%{names}の%{matches}が入りました。",
+    exportOverLimit:
+      "CSVの書き出しには上限がありません。バックアップするには、先に試合をいくつか削除してください。",
   },
   fileError: {
     title: "ファイルを認識できません",
@@ -320,8 +354,6 @@ export const ja: Translations = {
     notUtf8:
       "UTF-8のテキストではありません。表計算アプリでは「名前を付けて保存」で「CSV UTF-8」を、テキストエディタでは文字コードUTF-8を選んでください。",
     empty: "ファイルが空です。",
-    tooManyMatches: "読み込むと、上限の%{max}試合を超えてしまいます。",
-    tooManyItems: "読み込むと、カタログの1つのリストが上限の%{max}件を超えてしまいます。",
     notBackup:
       "Blotbookのバックアップ（schemaVersionを持つJSONファイル）ではありません。表計算ファイルは、設定の「CSVから試合を追加」で読み込めます。",
     truncatedJson: "ファイルが途中で切れているか、末尾に余分な文字があります。",
@@ -395,8 +427,8 @@ export const ja: Translations = {
     unreadableTitle: "データを読み取れません",
     unreadableMessage:
       "データは変更していません。再試行しても直らないときは、Blotbookを完全に終了して開き直してください。",
-    damagedTitle: "データの一部が壊れています",
-    damagedMessage:
+    corruptTitle: "データの一部が壊れています",
+    corruptMessage:
       "データは変更していません。まずBlotbookを完全に終了して開き直してください。またこの画面が出たら、読み取れる分を書き出してください。",
     newerVersionTitle: "アプリを更新してください",
     newerVersionMessage:
@@ -407,7 +439,6 @@ export const ja: Translations = {
     readable: "%{matches}を読み取れます。",
     lost: "読み取れないのは%{matches}です。",
     lostUnknown: "ほかに失われた試合があるかはわかりません。",
-    lostDocuments: "一部の名前や設定を読み取れないため、仮の名前を付けます。",
     export: "読み取れる分を書き出す",
     lastResorts: "どうしても直らないとき",
     keep: "読み取れる分を残す",
@@ -417,6 +448,12 @@ export const ja: Translations = {
     restart: "最初からやり直す",
     restartTitle: "最初からやり直しますか？",
     restartMessage: "Blotbookのデータをこの端末からすべて削除します。この操作は取り消せません。",
+    details: "詳細",
+    unverified: "%{matches}は壊れたデータから読み取ったため、値が違う可能性があります。",
+    corruptDocuments:
+      "次の項目は壊れていて、欠けたり変わったりしている可能性があります：%{names}。",
+    placeholders: "失われた名前%{count}件には仮の名前を付けます。",
+    exportCorrupt: "読み取れないテキストを書き出す",
   },
   placeholder: {
     players: "復元したプレイヤー%{number}",
@@ -424,6 +461,16 @@ export const ja: Translations = {
     stages: "復元したステージ%{number}",
     weapons: "復元したブキ%{number}",
     gear: "復元したギア%{number}",
+    lobbies: "復元したロビー%{number}",
+    tags: "復元したタグ%{number}",
   },
   notFound: { title: "ページがありません", message: "このリンクの行き先はBlotbookにありません。" },
+  limit: {
+    tooManyMatches: "上限の%{max}試合を超えてしまいます。",
+    tooManyItems: "カタログの1つのリストが上限の%{max}件を超えてしまいます。",
+    tooManyPresets: "プリセットが上限の%{max}件を超えてしまいます。",
+    tooManyStageNotes: "ステージメモが上限の%{max}件を超えてしまいます。",
+    listTooLarge: "1つのリストが上限の%{max} MBを超えてしまいます。",
+    backupTooLarge: "全データのバックアップが上限の%{max} MBを超えてしまいます。",
+  },
 };

@@ -1,4 +1,4 @@
-import { groupItems } from "../utils/collections";
+import { createRecord, groupItems } from "../utils/collections";
 import { type ProgressListener, scaleProgress } from "../utils/progress";
 import type { Catalogue } from "./entities/catalogue";
 import type {
@@ -9,10 +9,13 @@ import type {
   Preferences,
   Preset,
   Rotation,
+  StageNote,
 } from "./entities/entities";
+import { CATALOGUE_LISTS } from "./entities/matchFields";
 import { EMPTY_ROTATION } from "./entities/rotation";
-import type { MatchPage } from "./history/MatchPage";
 import { type MatchHistory, countMatches, insertMatches } from "./history/matchHistory";
+import type { MatchPage } from "./history/matchPage";
+import { alignDateOnlyMatches } from "./history/playedTime";
 
 /** The data that is stored as one value per entity type. */
 export interface Documents extends Catalogue {
@@ -21,26 +24,54 @@ export interface Documents extends Catalogue {
   /** Sorted by slot. */
   players: Player[];
   currentSetups: CurrentSetup[];
+  /** The last setup of each player in each lobby. */
+  lobbySetups: CurrentSetup[];
   presets: Preset[];
+  stageNotes: StageNote[];
 }
+
+export type DocumentName = keyof Documents;
+
+/** The lists whose entries belong to a player and refer to catalogue items. */
+export type OwnedList = {
+  [Name in DocumentName]: Documents[Name] extends { playerId: string }[] ? Name : never;
+}[DocumentName];
+export type OwnedEntity = Documents[OwnedList][number];
 
 export interface Database extends Documents {
   /** Keyed by player id. A player without matches has no entry. */
   histories: Record<string, MatchHistory>;
 }
 
-export const EMPTY_DATABASE: Database = {
+export const EMPTY_DOCUMENTS: Documents = {
   appState: { activePlayerId: null },
   preferences: { expandedFormPlayerIds: [] },
   players: [],
-  rules: [],
-  stages: [],
-  weapons: [],
-  gear: [],
+  ...createRecord(CATALOGUE_LISTS, () => []),
   currentSetups: [],
+  lobbySetups: [],
   presets: [],
-  histories: {},
+  stageNotes: [],
 };
+
+export const DOCUMENT_NAMES = Object.keys(EMPTY_DOCUMENTS) as DocumentName[];
+
+export const EMPTY_DATABASE: Database = { ...EMPTY_DOCUMENTS, histories: {} };
+
+/** Applies `mapList` to every owned list. */
+export const mapOwnedLists = (
+  documents: Documents,
+  mapList: <Entity extends OwnedEntity>(entities: Entity[]) => Entity[],
+): Pick<Documents, OwnedList> => ({
+  currentSetups: mapList(documents.currentSetups),
+  lobbySetups: mapList(documents.lobbySetups),
+  presets: mapList(documents.presets),
+  stageNotes: mapList(documents.stageNotes),
+});
+
+export const OWNED_LISTS = Object.keys(
+  mapOwnedLists(EMPTY_DOCUMENTS, (entities) => entities),
+) as OwnedList[];
 
 const EMPTY_HISTORY: MatchHistory = [];
 
@@ -93,4 +124,30 @@ export const addMatches = async (
     start = end;
   }
   return extendedHistories;
+};
+
+/** Returns `histories` itself if `mapHistory` changes none of them. */
+export const mapHistories = async (
+  histories: Database["histories"],
+  mapHistory: (history: MatchHistory, onProgress?: ProgressListener) => Promise<MatchHistory>,
+  onProgress?: ProgressListener,
+): Promise<Database["histories"]> => {
+  const entries = Object.entries(histories);
+  const mappedHistories: Database["histories"] = {};
+  for (const [index, [playerId, history]] of entries.entries()) {
+    const pages = await mapHistory(
+      history,
+      scaleProgress(onProgress, index / entries.length, (index + 1) / entries.length),
+    );
+    if (pages.length > 0) mappedHistories[playerId] = pages;
+  }
+  return entries.every(([playerId, history]) => mappedHistories[playerId] === history)
+    ? histories
+    : mappedHistories;
+};
+
+/** Returns `database` itself if every date-only match lies on its date in the local time zone. */
+export const alignDatabase = async (database: Database): Promise<Database> => {
+  const histories = await mapHistories(database.histories, alignDateOnlyMatches);
+  return histories === database.histories ? database : { ...database, histories };
 };

@@ -1,75 +1,109 @@
-import { CATALOGUE_LISTS, type CatalogueList, FIELDS_BY_LIST } from "../models/entities/catalogue";
+import {
+  DIMENSIONS,
+  type Dimension,
+  FIELDS_BY_DIMENSION,
+  type ReferenceField,
+  isMultiValued,
+} from "../models/entities/matchFields";
 import type { MatchHistory } from "../models/history/matchHistory";
+import { isItemsColumn } from "../models/history/pageColumns";
+import { createRecord, dropDuplicates } from "../utils/collections";
 import { type Period, getPeriodRange } from "./period";
-import { type MatchSelection, type PageSlice, selectTimeRange } from "./selection";
+import { type MatchSelection, type PageSlice, narrowSelection, selectTimeRange } from "./selection";
 
 /** Catalogue item ids. Null stands for "not set". */
 export type ItemIds = (string | null)[];
 
-/** A match passes if, for every non-empty list, it has one of that list's ids. */
-export interface MatchFilter extends Record<CatalogueList, ItemIds> {
-  /** Gear that a match must have in addition to one of `gear`. */
-  requiredGear: ItemIds;
+export interface DimensionItem {
+  dimension: Dimension;
+  id: string | null;
+}
+
+/** A match passes if, for every dimension that has ids, it has one of them. */
+export interface MatchFilter extends Record<Dimension, ItemIds> {
+  /** Items that a match must have besides one of their dimension's ids. */
+  requiredItems: DimensionItem[];
   period: Period;
 }
 
 export const EMPTY_FILTER: MatchFilter = {
-  rules: [],
-  stages: [],
-  weapons: [],
-  gear: [],
-  requiredGear: [],
+  ...createRecord(DIMENSIONS, () => []),
+  requiredItems: [],
   period: "all",
 };
 
 export const isFilterActive = (filter: MatchFilter): boolean =>
   filter.period !== "all" ||
-  filter.requiredGear.length > 0 ||
-  CATALOGUE_LISTS.some((list) => filter[list].length > 0);
+  filter.requiredItems.length > 0 ||
+  DIMENSIONS.some((dimension) => filter[dimension].length > 0);
 
-/** A filter for the matches that pass `filter` and have the item `id`. */
+/** A filter for the matches that pass `filter` and have the given item. */
 export const narrowFilter = (
   filter: MatchFilter,
-  list: CatalogueList,
-  id: string | null,
+  { dimension, id }: DimensionItem,
 ): MatchFilter => {
-  // A match has three pieces of gear, so it can have `id` and pass `filter` through another one.
-  const isAdditionalGear = list === "gear" && filter.gear.length > 0 && !filter.gear.includes(id);
-  return isAdditionalGear
-    ? { ...filter, requiredGear: Array.from(new Set([...filter.requiredGear, id])) }
-    : { ...filter, [list]: [id] };
+  // A match with several items can have `id`, and pass `filter` through another one.
+  const isAdditional =
+    isMultiValued(dimension) && filter[dimension].length > 0 && !filter[dimension].includes(id);
+  if (!isAdditional) return { ...filter, [dimension]: [id] };
+  return {
+    ...filter,
+    requiredItems: dropDuplicates([...filter.requiredItems, { dimension, id }], (item) => item.id),
+  };
 };
 
-const filterSlice = ({ page, rows }: PageSlice, list: CatalogueList, ids: Set<string | null>) => {
-  let keptRows: number[] = [];
-  for (const field of FIELDS_BY_LIST[list]) {
-    const { indexes, ids: columnIds } = page.references[field];
-    const isIncluded = columnIds.map((id) => ids.has(id));
-    if (!isIncluded.includes(true)) continue;
-    // Merges the rows that match this column with those that matched an earlier one.
-    const earlierRows = keptRows;
-    let earlierIndex = 0;
-    keptRows = [];
-    for (const row of rows) {
-      const wasKept = earlierIndex < earlierRows.length && earlierRows[earlierIndex] === row;
-      if (wasKept) earlierIndex++;
-      if (wasKept || isIncluded[indexes[row]]) keptRows.push(row);
+/** Those of `rows` whose `field` has one of `ids`. */
+const filterRowsByField = (
+  { page, rows }: PageSlice,
+  field: ReferenceField,
+  ids: Set<string | null>,
+): number[] => {
+  const column = page.getColumn(field);
+  const { indexes } = column;
+  const isIncluded = column.ids.map((id) => ids.has(id));
+  const keptRows: number[] = [];
+  if (!isIncluded.includes(true)) return keptRows;
+  if (!isItemsColumn(column)) {
+    for (const row of rows) if (isIncluded[indexes[row]]) keptRows.push(row);
+    return keptRows;
+  }
+  const { starts } = column;
+  for (const row of rows) {
+    for (let position = starts[row]; position < starts[row + 1]; position++) {
+      if (!isIncluded[indexes[position]]) continue;
+      keptRows.push(row);
+      break;
     }
   }
-  return { page, rows: keptRows };
+  return keptRows;
+};
+
+const mergeSortedRows = (left: number[], right: number[]): number[] => {
+  const rows: number[] = [];
+  let rightIndex = 0;
+  for (const row of left) {
+    while (rightIndex < right.length && right[rightIndex] <= row) {
+      if (right[rightIndex] < row) rows.push(right[rightIndex]);
+      rightIndex++;
+    }
+    rows.push(row);
+  }
+  return rows.concat(right.slice(rightIndex));
 };
 
 /** Keeps the matches that have one of `ids`. An empty `ids` keeps every match. */
 export const filterByItems = (
   selection: MatchSelection,
-  list: CatalogueList,
+  dimension: Dimension,
   ids: ItemIds,
 ): MatchSelection => {
   if (ids.length === 0) return selection;
   const idSet = new Set(ids);
-  return selection
-    .map((slice) => filterSlice(slice, list, idSet))
-    .filter((slice) => slice.rows.length > 0);
+  return narrowSelection(selection, (slice) =>
+    FIELDS_BY_DIMENSION[dimension]
+      .map((field) => filterRowsByField(slice, field, idSet))
+      .reduce(mergeSortedRows),
+  );
 };
 
 export const applyFilter = (
@@ -78,7 +112,9 @@ export const applyFilter = (
   now: number,
 ): MatchSelection => {
   let selection = selectTimeRange(history, getPeriodRange(filter.period, now));
-  for (const list of CATALOGUE_LISTS) selection = filterByItems(selection, list, filter[list]);
-  for (const id of filter.requiredGear) selection = filterByItems(selection, "gear", [id]);
+  for (const dimension of DIMENSIONS)
+    selection = filterByItems(selection, dimension, filter[dimension]);
+  for (const { dimension, id } of filter.requiredItems)
+    selection = filterByItems(selection, dimension, [id]);
   return selection;
 };

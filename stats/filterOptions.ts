@@ -1,4 +1,5 @@
-import { type Catalogue, type CatalogueList, findItem } from "../models/entities/catalogue";
+import { type Catalogue, findDimensionItem } from "../models/entities/catalogue";
+import type { Dimension } from "../models/entities/matchFields";
 import type { MatchHistory } from "../models/history/matchHistory";
 import type { ItemIds } from "./filter";
 import { rankItems } from "./ranking";
@@ -8,10 +9,10 @@ import { selectAllMatches } from "./selection";
 export const listFilterOptions = (
   history: MatchHistory,
   catalogue: Catalogue,
-  list: CatalogueList,
+  dimension: Dimension,
   selectedIds: ItemIds,
 ) => {
-  const { ranked, notSet } = rankItems(selectAllMatches(history), catalogue, list, "matches");
+  const { ranked, notSet } = rankItems(selectAllMatches(history), catalogue, dimension, "matches");
   const countsById = new Map<string | null, number>(
     ranked.map(({ item, totals }) => [item.id, totals.matchCount]),
   );
@@ -20,7 +21,7 @@ export const listFilterOptions = (
   }
   return Array.from(countsById, ([id, matchCount]) => ({
     id,
-    item: findItem(catalogue[list], id),
+    item: findDimensionItem(catalogue, dimension, id),
     matchCount,
   }));
 };

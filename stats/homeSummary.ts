@@ -1,7 +1,7 @@
 import type { Match, Rotation } from "../models/entities/entities";
 import { getRotationStageIds } from "../models/entities/rotation";
-import type { MatchPage } from "../models/history/MatchPage";
 import type { MatchHistory } from "../models/history/matchHistory";
+import type { MatchPage } from "../models/history/matchPage";
 import { MINUTE_MS, getCalendarRange, getDayStart } from "../utils/calendar";
 import { findPartitionIndex } from "../utils/collections";
 import { memoizeByReference } from "../utils/memoize";
@@ -35,7 +35,7 @@ const getRotationRecords = (history: MatchHistory, rotation: Rotation) =>
 const listRecentMatches = (history: MatchHistory, now: number): Match[] => {
   // `now` lags behind the clock by up to a minute.
   const end = now + MINUTE_MS;
-  const pastPageCount = findPartitionIndex(history, (page) => page.playedAt[0] >= end);
+  const pastPageCount = findPartitionIndex(history, (page) => page.header.firstPlayedAt >= end);
   // No page is empty, so the newest N matches are within the last N pages.
   const pages = history.slice(Math.max(pastPageCount - RECENT_MATCH_COUNT, 0));
   const pastMatches = listNewestMatches(

@@ -18,7 +18,7 @@ export const listMatchDays = (selection: MatchSelection, limit: number): MatchDa
   const firstDay = getDayStart(matches[matches.length - 1].playedAt);
   const firstSliceIndex = findPartitionIndex(
     selection,
-    ({ page, rows }) => page.playedAt[rows[rows.length - 1]] >= firstDay,
+    ({ page, rows }) => page.getColumn("playedAt")[rows[rows.length - 1]] >= firstDay,
   );
   const days = splitByTime(selection.slice(firstSliceIndex), (time) =>
     getCalendarRange(time, "day"),

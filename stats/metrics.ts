@@ -1,13 +1,17 @@
-import type { Metric } from "../models/entities/entities";
+import { listFieldsWith } from "../models/entities/matchFields";
 import type { MatchSelection } from "./selection";
 import { type Average, createAverage } from "./totals";
 import { divideAndRound } from "./winRecord";
+
+/** The numbers that describe one match alone, so that their average means something. */
+export const METRICS = [...listFieldsWith({ section: "counts" }), "points"] as const;
+export type Metric = (typeof METRICS)[number];
 
 export const getMetricAverage = (selection: MatchSelection, metric: Metric): Average => {
   let sum = 0;
   let sampleSize = 0;
   for (const { page, rows } of selection) {
-    const values = page.metrics[metric];
+    const values = page.getColumn(metric);
     for (const row of rows) {
       const value = values[row];
       if (value === null) continue;
@@ -24,7 +28,8 @@ export const getSplatsPerDeath = (selection: MatchSelection) => {
   let deathSum = 0;
   let sampleSize = 0;
   for (const { page, rows } of selection) {
-    const { splats, deaths } = page.metrics;
+    const splats = page.getColumn("splats");
+    const deaths = page.getColumn("deaths");
     for (const row of rows) {
       const splatCount = splats[row];
       const deathCount = deaths[row];

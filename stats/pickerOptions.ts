@@ -1,6 +1,6 @@
 import { type Catalogue, findFieldItem, getSortedFieldItems } from "../models/entities/catalogue";
-import type { CatalogueItem, ReferenceField } from "../models/entities/entities";
-import { getRowCount, readReference } from "../models/history/MatchPage";
+import type { CatalogueItem } from "../models/entities/entities";
+import type { ReferenceField } from "../models/entities/matchFields";
 import type { MatchHistory } from "../models/history/matchHistory";
 
 // Looking only at the newest pages keeps the cost independent of the history's length.
@@ -14,9 +14,9 @@ export const listPickerOptions = (
 ): CatalogueItem[] => {
   const recentIds = new Set<string | null>();
   for (const page of history.slice(-RECENT_PAGE_COUNT).reverse()) {
-    for (let row = getRowCount(page) - 1; row >= 0; row--) {
-      recentIds.add(readReference(page.references[field], row));
-    }
+    const { ids, indexes } = page.getColumn(field);
+    for (let position = indexes.length - 1; position >= 0; position--)
+      recentIds.add(ids[indexes[position]]);
   }
   const recentItems = Array.from(recentIds).flatMap(
     (id) => findFieldItem(catalogue, field, id) ?? [],

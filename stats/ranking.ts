@@ -1,10 +1,6 @@
-import {
-  type Catalogue,
-  type CatalogueList,
-  compareItemNames,
-  findItem,
-} from "../models/entities/catalogue";
+import { type Catalogue, compareItemNames, findDimensionItem } from "../models/entities/catalogue";
 import type { CatalogueItem } from "../models/entities/entities";
+import type { Dimension } from "../models/entities/matchFields";
 import type { MatchSelection } from "./selection";
 import { type Totals, getTotalsByItem } from "./totals";
 import { MIN_SAMPLE_SIZE, type WinRecord, getWilsonInterval } from "./winRecord";
@@ -21,7 +17,7 @@ export interface Ranking {
   ranked: ItemTotals[];
   /** In the win-rate order, the items with too few matches to rank. Otherwise empty. */
   unranked: ItemTotals[];
-  /** The matches that have no item of the list. */
+  /** The matches that have no item of the dimension. */
   notSet: Totals | undefined;
 }
 
@@ -42,14 +38,14 @@ export const hasEnoughMatches = ({ totals }: { totals: WinRecord }) =>
 export const rankItems = (
   selection: MatchSelection,
   catalogue: Catalogue,
-  list: CatalogueList,
+  dimension: Dimension,
   order: SortOrder,
 ): Ranking => {
-  const totalsById = getTotalsByItem(selection, list);
+  const totalsById = getTotalsByItem(selection, dimension);
   const notSet = totalsById.get(null);
   const rows: ItemTotals[] = [];
   totalsById.forEach((totals, id) => {
-    const item = findItem(catalogue[list], id);
+    const item = findDimensionItem(catalogue, dimension, id);
     if (item) rows.push({ item, totals });
   });
   if (order === "winRate") {

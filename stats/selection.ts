@@ -1,8 +1,7 @@
 import type { Match } from "../models/entities/entities";
-import { type MatchPage, getRowCount, readMatch } from "../models/history/MatchPage";
+import { type MatchPage, getRowSequence, readMatches } from "../models/history/matchPage";
 import type { TimeRange } from "../utils/calendar";
 import { findPartitionIndex } from "../utils/collections";
-import { memoizeByValue } from "../utils/memoize";
 
 /** Some rows of a page, in ascending order. Never empty. */
 export interface PageSlice {
@@ -13,10 +12,17 @@ export interface PageSlice {
 /** A subset of a history, oldest first. Every statistic takes one as its input. */
 export type MatchSelection = readonly PageSlice[];
 
-const getRowSequence = memoizeByValue((length: number) => Array.from({ length }, (_, row) => row));
-
 export const selectAllMatches = (pages: readonly MatchPage[]): MatchSelection =>
-  pages.map((page) => ({ page, rows: getRowSequence(getRowCount(page)) }));
+  pages.map((page) => ({ page, rows: getRowSequence(page.header.rowCount) }));
+
+/** Keeps the rows that `getRows` returns for each slice. */
+export const narrowSelection = (
+  selection: MatchSelection,
+  getRows: (slice: PageSlice) => readonly number[],
+): MatchSelection =>
+  selection
+    .map((slice) => ({ page: slice.page, rows: getRows(slice) }))
+    .filter((slice) => slice.rows.length > 0);
 
 /** Finds the matches of `history` within `range` by binary search. */
 export const selectTimeRange = (
@@ -24,14 +30,14 @@ export const selectTimeRange = (
   { start, end }: TimeRange,
 ): MatchSelection => {
   const pages = history.slice(
-    findPartitionIndex(history, (page) => page.playedAt[getRowCount(page) - 1] >= start),
-    findPartitionIndex(history, (page) => page.playedAt[0] >= end),
+    findPartitionIndex(history, (page) => page.header.lastPlayedAt >= start),
+    findPartitionIndex(history, (page) => page.header.firstPlayedAt >= end),
   );
   return selectAllMatches(pages)
     .map(({ page, rows }, index) => {
       if (index > 0 && index < pages.length - 1) return { page, rows };
-      const startRow = findPartitionIndex(page.playedAt, (time) => time >= start);
-      const endRow = findPartitionIndex(page.playedAt, (time) => time >= end);
+      const startRow = findPartitionIndex(page.getColumn("playedAt"), (time) => time >= start);
+      const endRow = findPartitionIndex(page.getColumn("playedAt"), (time) => time >= end);
       return { page, rows: rows.slice(startRow, endRow) };
     })
     .filter((slice) => slice.rows.length > 0);
@@ -43,7 +49,7 @@ export const listNewestMatches = (selection: MatchSelection, limit: number): Mat
   for (let index = selection.length - 1; index >= 0 && matches.length < limit; index--) {
     const { page, rows } = selection[index];
     const newestRows = rows.slice(matches.length - limit).reverse();
-    for (const row of newestRows) matches.push(readMatch(page, row));
+    matches.push(...readMatches(page, newestRows));
   }
   return matches;
 };
@@ -61,7 +67,7 @@ export const splitByTime = <Range extends TimeRange>(
   const buckets: TimeBucket<Range>[] = [];
   let bucket: TimeBucket<Range> | undefined;
   for (const { page, rows } of selection) {
-    const { playedAt } = page;
+    const playedAt = page.getColumn("playedAt");
     let startIndex = 0;
     while (startIndex < rows.length) {
       const time = playedAt[rows[startIndex]];

@@ -38,7 +38,9 @@ export const getSequenceStats = (
   let sessionEnd = -Infinity;
 
   for (const page of history) {
-    const { playedAt, wins, dateOnly } = page;
+    const playedAt = page.getColumn("playedAt");
+    const wins = page.getColumn("wins");
+    const playedOn = page.getColumn("playedOn");
     const selectedRows = selectedRowsByPage.get(page) ?? [];
     let selectedIndex = 0;
     for (let row = 0; row < wins.length; row++) {
@@ -50,7 +52,7 @@ export const getSequenceStats = (
       lossStreak = isSelected && win === 0 ? lossStreak + 1 : 0;
       if (winStreak > longestWinStreak) longestWinStreak = winStreak;
       if (lossStreak > longestLossStreak) longestLossStreak = lossStreak;
-      if (dateOnly[row] === 1) continue;
+      if (playedOn[row] !== null) continue;
 
       const time = playedAt[row];
       if (time > sessionEnd) {
@@ -81,11 +83,13 @@ const listCurrentSessionWins = (history: MatchHistory, now: number): number[] =>
   const sessionWins: number[] = [];
   let laterTime = now;
   for (let pageIndex = history.length - 1; pageIndex >= 0; pageIndex--) {
-    const { playedAt, wins, dateOnly } = history[pageIndex];
+    const playedAt = history[pageIndex].getColumn("playedAt");
+    const wins = history[pageIndex].getColumn("wins");
+    const playedOn = history[pageIndex].getColumn("playedOn");
     for (let row = playedAt.length - 1; row >= 0; row--) {
       if (laterTime - playedAt[row] > MAX_SESSION_GAP_MS) return sessionWins;
       // `now` may lag behind a match that was just saved, so only the far future is skipped.
-      if (dateOnly[row] === 1 || playedAt[row] > now + MAX_SESSION_GAP_MS) continue;
+      if (playedOn[row] !== null || playedAt[row] > now + MAX_SESSION_GAP_MS) continue;
       sessionWins.push(wins[row]);
       laterTime = playedAt[row];
     }

@@ -9,8 +9,9 @@ export const getStageRuleGrid = (selection: MatchSelection) => {
   const grid = new Map<string | null, RecordsByRule>();
   const getStageRecords = memoizeByValue<string | null, RecordsByRule>(() => new Map(), grid);
   for (const { page, rows } of selection) {
-    const { wins } = page;
-    const { stageId: stages, ruleId: rules } = page.references;
+    const wins = page.getColumn("wins");
+    const stages = page.getColumn("stageId");
+    const rules = page.getColumn("ruleId");
     const recordsByStageIndex = stages.ids.map(getStageRecords);
     for (const row of rows) {
       const recordsByRule = recordsByStageIndex[stages.indexes[row]];

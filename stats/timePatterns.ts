@@ -24,9 +24,11 @@ export const getRecordsByDayPart = (selection: MatchSelection, days: PeriodTotal
   let partEnd = -Infinity;
   let record = records[0];
   for (const { page, rows } of selection) {
-    const { playedAt, wins, dateOnly } = page;
+    const playedAt = page.getColumn("playedAt");
+    const wins = page.getColumn("wins");
+    const playedOn = page.getColumn("playedOn");
     for (const row of rows) {
-      if (dateOnly[row] === 1) continue;
+      if (playedOn[row] !== null) continue;
       const time = playedAt[row];
       if (time >= partEnd) {
         while (time >= days[dayIndex].range.end) dayIndex++;

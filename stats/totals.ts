@@ -1,5 +1,6 @@
-import { type CatalogueList, FIELDS_BY_LIST } from "../models/entities/catalogue";
+import { type Dimension, FIELDS_BY_DIMENSION, isMultiValued } from "../models/entities/matchFields";
 import { MAX_PAGE_ROWS } from "../models/history/matchHistory";
+import { type ItemsColumn, isItemsColumn } from "../models/history/pageColumns";
 import { type CalendarUnit, type TimeRange, getCalendarRange } from "../utils/calendar";
 import { memoizeByValue } from "../utils/memoize";
 import { type MatchSelection, type PageSlice, splitByTime } from "./selection";
@@ -38,8 +39,9 @@ const createTotals = (): Totals => ({
 
 /** Adds each row of `slice` to `groups[groupIndexes[row]]`. */
 const accumulateSlice = ({ page, rows }: PageSlice, groups: Totals[], groupIndexes: number[]) => {
-  const { wins } = page;
-  const { splats, deaths } = page.metrics;
+  const wins = page.getColumn("wins");
+  const splats = page.getColumn("splats");
+  const deaths = page.getColumn("deaths");
   for (const row of rows) {
     const totals = groups[groupIndexes[row]];
     totals.matchCount++;
@@ -57,6 +59,34 @@ const accumulateSlice = ({ page, rows }: PageSlice, groups: Totals[], groupIndex
   }
 };
 
+/** Adds each row to the group of its first item, then of its second, and so on. */
+const accumulateItemLists = (
+  { page, rows }: PageSlice,
+  groups: Totals[],
+  { starts, indexes }: ItemsColumn,
+) => {
+  const groupIndexes = SINGLE_GROUP_INDEXES.slice();
+  let remainingRows = indexes.length > 0 ? rows : [];
+  for (let rank = 0; remainingRows.length > 0; rank++) {
+    const longerRows: number[] = [];
+    const countedRows: number[] = [];
+    for (const row of remainingRows) {
+      let position = starts[row];
+      const itemPosition = position + rank;
+      if (itemPosition >= starts[row + 1]) continue;
+      if (itemPosition + 1 < starts[row + 1]) longerRows.push(row);
+      const index = indexes[itemPosition];
+      // A match counts once for an item that it has twice.
+      while (indexes[position] !== index) position++;
+      if (position < itemPosition) continue;
+      groupIndexes[row] = index;
+      countedRows.push(row);
+    }
+    accumulateSlice({ page, rows: countedRows }, groups, groupIndexes);
+    remainingRows = longerRows;
+  }
+};
+
 const SINGLE_GROUP_INDEXES = Array.from({ length: MAX_PAGE_ROWS }, () => 0);
 
 export const getTotals = (selection: MatchSelection): Totals => {
@@ -66,20 +96,23 @@ export const getTotals = (selection: MatchSelection): Totals => {
 };
 
 /**
- * Totals by item id. The key null holds the matches without a rule or weapon. For gear, a match
- * counts once for each piece that it records.
+ * Totals by item id. Where a match can have several items, it counts once for each. Otherwise the
+ * key null holds the matches that have none.
  */
-export const getTotalsByItem = (selection: MatchSelection, list: CatalogueList) => {
+export const getTotalsByItem = (selection: MatchSelection, dimension: Dimension) => {
   const totalsById = new Map<string | null, Totals>();
   const getItemTotals = memoizeByValue<string | null, Totals>(createTotals, totalsById);
   for (const slice of selection) {
-    for (const field of FIELDS_BY_LIST[list]) {
-      const { ids, indexes } = slice.page.references[field];
-      accumulateSlice(slice, ids.map(getItemTotals), indexes);
+    for (const field of FIELDS_BY_DIMENSION[dimension]) {
+      const column = slice.page.getColumn(field);
+      const groups = column.ids.map(getItemTotals);
+      if (isItemsColumn(column)) accumulateItemLists(slice, groups, column);
+      else accumulateSlice(slice, groups, column.indexes);
     }
   }
+  if (isMultiValued(dimension)) totalsById.delete(null);
   totalsById.forEach((totals, id) => {
-    if (totals.matchCount === 0 || (list === "gear" && id === null)) totalsById.delete(id);
+    if (totals.matchCount === 0) totalsById.delete(id);
   });
   return totalsById;
 };

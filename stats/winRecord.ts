@@ -27,7 +27,7 @@ export const getWinRecord = (selection: MatchSelection): WinRecord => {
   let matchCount = 0;
   let winCount = 0;
   for (const { page, rows } of selection) {
-    const { wins } = page;
+    const wins = page.getColumn("wins");
     matchCount += rows.length;
     for (const row of rows) winCount += wins[row];
   }

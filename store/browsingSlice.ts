@@ -1,14 +1,14 @@
 import { type PayloadAction, createSlice, original } from "@reduxjs/toolkit";
-import { shallowEqual } from "react-redux";
 import type { Database } from "../models/database";
-import { CATALOGUE_LISTS, type CatalogueList, findItem } from "../models/entities/catalogue";
-import { EMPTY_FILTER, type ItemIds, type MatchFilter } from "../stats/filter";
+import { findDimensionItem } from "../models/entities/catalogue";
+import { DIMENSIONS, type Dimension } from "../models/entities/matchFields";
+import { type DimensionItem, EMPTY_FILTER, type MatchFilter } from "../stats/filter";
 import { createRecord } from "../utils/collections";
 import { type Change, changes } from "./changes";
 import { changeCommitted } from "./committedSlice";
 
-export const STATS_TABS = [...CATALOGUE_LISTS, "periods"] as const;
-export type StatsTab = (typeof STATS_TABS)[number];
+export const STATS_TABS = ["rules", "stages", "weapons", "gear", "periods"] as const;
+export type StatsTab = Dimension | "periods";
 
 interface BrowsingState {
   historyFilter: MatchFilter;
@@ -29,18 +29,22 @@ const updateFilterItems = (
   change: Change,
 ): MatchFilter => {
   const merge = changes.itemMerged.match(change) ? change.payload : undefined;
-  const updateIds = (list: CatalogueList, ids: ItemIds) => {
-    const updatedIds = Array.from(
-      new Set(ids.map((id) => (id === merge?.id ? merge.targetId : id))),
-    ).filter((id) => id === null || findItem(database[list], id));
-    return shallowEqual(ids, updatedIds) ? ids : updatedIds;
+  const updateItem = ({ dimension, id }: DimensionItem): DimensionItem[] => {
+    const currentId = id === merge?.id ? merge.targetId : id;
+    return currentId === null || findDimensionItem(database, dimension, currentId)
+      ? [{ dimension, id: currentId }]
+      : [];
   };
+  const updateIds = (dimension: Dimension) =>
+    Array.from(
+      new Set(filter[dimension].flatMap((id) => updateItem({ dimension, id })).map(({ id }) => id)),
+    );
   const updatedFilter = {
     ...filter,
-    ...createRecord(CATALOGUE_LISTS, (list) => updateIds(list, filter[list])),
-    requiredGear: updateIds("gear", filter.requiredGear),
+    ...createRecord(DIMENSIONS, updateIds),
+    requiredItems: filter.requiredItems.flatMap(updateItem),
   };
-  return shallowEqual(filter, updatedFilter) ? filter : updatedFilter;
+  return JSON.stringify(filter) === JSON.stringify(updatedFilter) ? filter : updatedFilter;
 };
 
 /** What History and Stats show. It is in the store because other screens link into both. */

@@ -1,9 +1,9 @@
-import type { Database } from "../models/database";
+import { DOCUMENT_NAMES, type Database } from "../models/database";
+import { assertWithinLimits } from "../models/rules/capacity";
 import { findIntegrityViolation } from "../models/rules/integrity";
 import type { ProgressListener } from "../utils/progress";
 import { type Change, changes } from "./changes";
 import { changeCommitted } from "./committedSlice";
-import { DOCUMENT_NAMES } from "./persistence/keys";
 import type { AppThunk } from "./types";
 
 /** Computes a change from the current database, which cannot change in the meantime. */
@@ -12,34 +12,33 @@ export type ChangeBuilder = (database: Database) => Promise<Change>;
 const assertIntegrity = (previous: Database, next: Database) => {
   const hasChangedDocuments = DOCUMENT_NAMES.some((name) => previous[name] !== next[name]);
   if (!hasChangedDocuments || next.players.length === 0) return;
-  const violation = findIntegrityViolation(next);
+  const violation = findIntegrityViolation(next, previous);
   if (violation) throw new Error(`Change causes ${violation.code} at ${violation.path.join(".")}`);
 };
 
 /**
- * The only way to change the database. Resolves to true once the change is in storage and on
- * screen, or to false with both as they were.
+ * The only way to change the database. Resolves once the change is in storage and on screen, or
+ * rejects with both as they were.
  */
 export const commitChange =
-  (source: Change | ChangeBuilder, onProgress?: ProgressListener): AppThunk<Promise<boolean>> =>
+  (source: Change | ChangeBuilder, onProgress?: ProgressListener): AppThunk<Promise<void>> =>
   (dispatch, getState, persistence) =>
     persistence.queue.enqueue(async () => {
       const previous = getState().database;
-      let change: Change;
+      const change = typeof source === "function" ? await source(previous) : source;
+      dispatch(change);
+      const { _persist, ...database } = getState().staged;
       try {
-        change = typeof source === "function" ? await source(previous) : source;
-        dispatch(change);
-        assertIntegrity(previous, getState().staged);
+        assertIntegrity(previous, database);
+        assertWithinLimits(database, previous);
         await persistence.flushStaged(onProgress);
-      } catch {
+      } catch (error) {
         // Without this, redux-persist would write the failed change along with the next one.
         dispatch(changes.databaseReplaced(previous));
         await persistence.flushStaged();
-        return false;
+        throw error;
       }
-      const { _persist, ...database } = getState().staged;
       dispatch(changeCommitted({ previous, database, change }));
-      return true;
     });
 
 /** A promise for the end of the changes that are being committed, if there are any. */

@@ -14,9 +14,10 @@ import { UNDO_TIMEOUT_MS, undoDismissed, undoOffered, undoStatusChanged } from "
  */
 const placeInEntryOrder = (database: Database, match: Match): Match => {
   const now = Math.max(match.updatedAt, match.playedAt);
-  const end = match.dateOnly
-    ? Math.min(getCalendarRange(match.playedAt, "day").end, now + 1)
-    : match.playedAt + 1;
+  const end =
+    match.playedOn !== null
+      ? Math.min(getCalendarRange(match.playedAt, "day").end, now + 1)
+      : match.playedAt + 1;
   const history = getHistory(database, match.playerId);
   const [previous] = listNewestMatches(selectTimeRange(history, { start: match.playedAt, end }), 1);
   if (!previous) return match;
@@ -31,18 +32,17 @@ const placeInEntryOrder = (database: Database, match: Match): Match => {
 
 /** Adds `match`, and offers Undo once it is in storage. */
 export const logMatch =
-  (match: Match, preset?: Preset): AppThunk<Promise<boolean>> =>
+  (match: Match, preset?: Preset): AppThunk<Promise<void>> =>
   async (dispatch) => {
-    const isSaved = await dispatch(
+    await dispatch(
       commitChange(async (database) =>
         changes.matchAdded({ match: placeInEntryOrder(database, match), preset }),
       ),
     );
-    if (isSaved) dispatch(undoOffered({ match, savedAt: Date.now() }));
-    return isSaved;
+    dispatch(undoOffered({ match, savedAt: Date.now() }));
   };
 
-export const editMatch = (previous: Match, values: MatchValues): AppThunk<Promise<boolean>> =>
+export const editMatch = (previous: Match, values: MatchValues): AppThunk<Promise<void>> =>
   commitChange(async (database) => {
     const match = { ...previous, ...values, updatedAt: Date.now() };
     return changes.matchEdited({
@@ -70,6 +70,8 @@ export const undoLoggedMatch = (): AppThunk<Promise<void>> => async (dispatch, g
     return;
   }
   dispatch(undoStatusChanged({ match, status: "pending" }));
-  const isUndone = await dispatch(commitChange(changes.matchDeleted(match)));
-  if (!isUndone) dispatch(undoStatusChanged({ match, status: "failed" }));
+  await dispatch(commitChange(changes.matchDeleted(match))).catch((error) => {
+    dispatch(undoStatusChanged({ match, status: "failed" }));
+    throw error;
+  });
 };

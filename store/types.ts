@@ -4,6 +4,7 @@ import type { Database } from "../models/database";
 import type { TaskQueue } from "../utils/TaskQueue";
 import type { ProgressListener } from "../utils/progress";
 import type { browsingSlice } from "./browsingSlice";
+import type { Repository } from "./persistence/Repository";
 import type { UndoOffer } from "./undoSlice";
 
 export interface RootState {
@@ -15,6 +16,7 @@ export interface RootState {
 
 export interface Persistence {
   queue: TaskQueue;
+  repository: Repository;
   /** Writes the staged state, and rejects if the write fails. */
   flushStaged(onProgress?: ProgressListener): Promise<void>;
 }

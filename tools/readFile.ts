@@ -4,17 +4,17 @@ import { parseArgs } from "node:util";
 import { createBlobFile } from "../dev/blobFile";
 import { getAllPages } from "../models/database";
 import { findFieldItem } from "../models/entities/catalogue";
-import { METRICS, REFERENCE_FIELDS } from "../models/entities/entities";
-import { readMatches } from "../models/history/MatchPage";
+import { FIELD_SPECS, MATCH_FIELDS } from "../models/entities/matchFields";
+import { mapReferences } from "../models/entities/references";
+import { readMatches } from "../models/history/matchPage";
 import type { FileError } from "../models/services/fileErrors";
+import { readBackup } from "../transfer/backup/readBackup";
 import { DATE_ORDERS } from "../transfer/csv/dateCells";
 import { openCsv } from "../transfer/csv/openCsv";
 import type { CsvMatch } from "../transfer/csv/parseRecord";
 import { readCsv } from "../transfer/csv/readCsv";
 import { readFileText } from "../transfer/fileText";
-import { readBackup } from "../transfer/readBackup";
-import { formatIsoDate } from "../utils/calendar";
-import { createRecord } from "../utils/collections";
+import { formatDayNumber } from "../utils/calendar";
 import type { Result } from "../utils/result";
 import {
   describeCsvQuestion,
@@ -33,14 +33,10 @@ const unwrapFileResult = <Value>(result: Result<Value, FileError>): Value =>
 const readBackupMatches = async (text: string): Promise<PrintedMatch[]> => {
   const database = unwrapFileResult(await readBackup(text));
   return getAllPages(database)
-    .flatMap(readMatches)
+    .flatMap((page) => readMatches(page))
     .map((match) => ({
       ...match,
-      names: createRecord(
-        REFERENCE_FIELDS,
-        (field) => findFieldItem(database, field, match[field])?.name ?? null,
-      ),
-      metrics: createRecord(METRICS, (metric) => match[metric]),
+      fields: mapReferences(match, (id, field) => findFieldItem(database, field, id)?.name ?? null),
     }));
 };
 
@@ -59,18 +55,13 @@ const readCsvMatches = async (text: string, dateOrderName?: string): Promise<Pri
   return matches;
 };
 
-const serializeMatch = ({ playedAt, dateOnly, outcome, names, metrics, note }: PrintedMatch) =>
+const serializeMatch = ({ playedAt, playedOn, outcome, fields }: PrintedMatch) =>
   JSON.stringify({
-    playedAt: dateOnly ? formatIsoDate(playedAt) : new Date(playedAt).toISOString(),
+    playedAt: playedOn === null ? new Date(playedAt).toISOString() : formatDayNumber(playedOn),
     outcome,
-    stage: names.stageId,
-    rule: names.ruleId,
-    weapon: names.weaponId,
-    head: names.headId,
-    clothing: names.clothingId,
-    shoes: names.shoesId,
-    ...metrics,
-    note,
+    ...Object.fromEntries(
+      MATCH_FIELDS.map((field) => [FIELD_SPECS[field].csvHeading.toLowerCase(), fields[field]]),
+    ),
   });
 
 const printFile = async () => {

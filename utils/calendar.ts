@@ -51,6 +51,10 @@ export const getDayNumber = (time: number): DayNumber =>
 /** The time at which `day` starts in the local zone. */
 export const getDayNumberStart = (day: DayNumber): number => new Date(1970, 0, 1 + day).getTime();
 
+/** YYYY-MM-DD */
+export const formatDayNumber = (day: DayNumber): string =>
+  new Date(day * DAY_MS).toISOString().slice(0, 10);
+
 export const setTimeOfDay = (time: number, hour: number, minute = 0): number =>
   new Date(time).setHours(hour, minute, 0, 0);
 

@@ -41,3 +41,25 @@ export const groupItems = <Item, Key>(
 
 export const toggleItem = <Item>(items: readonly Item[], item: Item): Item[] =>
   items.includes(item) ? items.filter((other) => other !== item) : [...items, item];
+
+export const sumValues = (values: readonly number[]): number =>
+  values.reduce((sum, value) => sum + value, 0);
+
+/** Keeps the first of the items that have the same key. */
+export const dropDuplicates = <Item>(
+  items: readonly Item[],
+  getKey: (item: Item) => unknown,
+): Item[] => Array.from(groupItems(items, getKey).values(), (group) => group[0]);
+
+/** Doubles the array until it is long enough: Hermes copies arrays much faster than it fills them. */
+export const repeatValue = <Value>(value: Value, count: number): Value[] => {
+  let values = [value, value, value, value, value, value, value, value];
+  while (values.length < count) values = values.concat(values, values);
+  values.length = count;
+  return values;
+};
+
+export const getRunningTotals = (values: readonly number[]): number[] => {
+  let total = 0;
+  return values.map((value) => (total += value));
+};

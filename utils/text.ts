@@ -73,12 +73,6 @@ export const compareText = (left: string, right: string): number => {
   return left < right ? -1 : 1;
 };
 
-/** Parses ASCII or full-width digits. Returns undefined for other text or a value above `max`. */
-export const parseWholeNumber = (text: string, max: number): number | undefined => {
-  const digits = text.normalize("NFKC").trim();
-  return /^\d+$/.test(digits) && Number(digits) <= max ? Number(digits) : undefined;
-};
-
 /** Returns undefined if `text` is not valid JSON. */
 export const parseJson = (text: string): unknown => {
   try {
@@ -93,3 +87,7 @@ const EXCERPT_LENGTH = 48;
 /** The start of `text`, short enough to quote in a message. */
 export const createExcerpt = (text: string): string =>
   truncateText(text.slice(0, 4 * EXCERPT_LENGTH), EXCERPT_LENGTH);
+
+/** Exact for ASCII, Japanese and Chinese, and an upper bound for other scripts. */
+export const countUtf8Bytes = (text: string): number =>
+  text.length + 2 * text.replace(/[\0-\x7f]+/g, "").length;

@@ -27,7 +27,7 @@ export const PlayerSetupScreen = () => {
   const palette = usePalette();
   const { createId } = useServices();
   const commitChange = useCommitChange();
-  const { runSave, hasFailed } = useSaveAction();
+  const { runSave, failure } = useSaveAction();
   const { importBackup, importSheet } = useBackupImport(null, (database, onProgress) =>
     commitChange(changes.databaseReplaced(database), onProgress),
   );
@@ -54,7 +54,7 @@ export const PlayerSetupScreen = () => {
         contentStyle={styles.content}
         footer={
           <>
-            {hasFailed && <SaveError />}
+            {failure && <SaveError error={failure.error} />}
             <Button
               variant="primary"
               label={translate("common.save")}

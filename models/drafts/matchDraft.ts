@@ -1,43 +1,46 @@
 import { createRecord } from "../../utils/collections";
+import type { Result } from "../../utils/result";
 import { type Documents, findActivePreset, getRotation } from "../database";
-import {
-  METRICS,
-  type Match,
-  type MatchValues,
-  type Metric,
-  type Metrics,
-  type Outcome,
-  type Player,
-  REFERENCE_FIELDS,
-  type References,
-} from "../entities/entities";
+import type { Match, MatchValues, Outcome, Player } from "../entities/entities";
 import { getLoadout } from "../entities/loadout";
+import {
+  BLANK_FIELD_VALUES,
+  FIELD_SPECS,
+  type FieldRecord,
+  type FieldValues,
+  type FreeTextField,
+  type NumberField,
+  SINGLE_ITEM_FIELDS,
+  createFieldRecord,
+} from "../entities/matchFields";
 import { getRotationStageIds } from "../entities/rotation";
-import { MAX_METRIC_VALUES } from "../rules/limits";
-import { type InputError, parseNote, parseOptionalNumber } from "../rules/validation";
+import { type InputError, parseOptionalNumber, parseOptionalText } from "../rules/validation";
 import {
   type PlayedDraft,
-  type PlayedError,
   createBlankPlayedDraft,
   createPlayedDraft,
   parsePlayedDraft,
 } from "./playedDraft";
 
-/** The contents of the match form, as typed. */
-export interface MatchDraft {
+/** Numbers and text are as typed. */
+export type DraftFields = FieldRecord<string | null, readonly string[], string, string>;
+
+/** The contents of the match form. */
+export interface MatchDraft extends DraftFields {
   playerId: string;
   outcome: Outcome | null;
-  references: References;
   played: PlayedDraft;
-  metrics: Record<Metric, string>;
-  note: string;
 }
 
-export interface MatchDraftErrors extends Partial<Record<Metric | "note", InputError>> {
-  played?: PlayedError;
-}
+export type TypedField = NumberField | FreeTextField;
 
-const BLANK_DETAILS = { metrics: createRecord(METRICS, () => ""), note: "" };
+const createDraftFields = (values: FieldValues): DraftFields =>
+  createFieldRecord({
+    item: (field) => values[field],
+    items: (field) => values[field],
+    number: (field) => String(values[field] ?? ""),
+    text: (field) => values[field] ?? "",
+  });
 
 /** A draft from the rotation and active preset of `player`. */
 export const createDefaultDraft = (
@@ -51,74 +54,68 @@ export const createDefaultDraft = (
   const stageIds = getRotationStageIds(rotation);
   // With two stages, of which `stageId` is neither, a prefill would be a guess.
   const onlyStageId = stageIds.length === 1 ? stageIds[0] : null;
-  const references = {
+  return {
+    playerId: player.id,
+    outcome,
+    played,
+    ...createDraftFields(BLANK_FIELD_VALUES),
     ruleId: rotation.ruleId,
     stageId: stageIds.find((id) => id === stageId) ?? onlyStageId,
     ...getLoadout(findActivePreset(documents, player)),
   };
-
-  return { playerId: player.id, outcome, references, played, ...BLANK_DETAILS };
 };
 
 export const createEditDraft = (match: Match, is24HourClock: boolean): MatchDraft => ({
   playerId: match.playerId,
   outcome: match.outcome,
-  references: createRecord(REFERENCE_FIELDS, (field) => match[field]),
   played: createPlayedDraft(match, is24HourClock),
-  metrics: createRecord(METRICS, (metric) => String(match[metric] ?? "")),
-  note: match.note ?? "",
+  ...createDraftFields(match),
 });
 
-/** The draft after "Save and add another". */
+/** The draft after "Save and add another", which keeps the day, the setup and the loadout. */
 export const createNextDraft = (saved: MatchDraft): MatchDraft => ({
-  ...saved,
+  playerId: saved.playerId,
   outcome: null,
   played: createBlankPlayedDraft(saved.played.day, saved.played.meridiem === undefined),
-  ...BLANK_DETAILS,
+  ...createDraftFields({
+    ...BLANK_FIELD_VALUES,
+    ...createRecord(SINGLE_ITEM_FIELDS, (field) => saved[field]),
+  }),
 });
 
-/** `values` is present only if the draft is complete and has no errors. */
+export const parseTypedField = (
+  field: TypedField,
+  text: string,
+): Result<FieldValues[TypedField], InputError> => {
+  const spec = FIELD_SPECS[field];
+  return spec.kind === "number"
+    ? parseOptionalNumber(text, spec)
+    : parseOptionalText(text, spec.maxLength);
+};
+
+/** `values` is present only if the draft is complete and has no invalid field. */
 export const parseMatchDraft = (
   draft: MatchDraft,
   now = Date.now(),
-): { errors: MatchDraftErrors; values?: MatchValues } => {
-  const errors: MatchDraftErrors = {};
-  const metrics = {} as Metrics;
-  for (const metric of METRICS) {
-    const number = parseOptionalNumber(draft.metrics[metric], MAX_METRIC_VALUES[metric]);
-    if (number.ok) metrics[metric] = number.value;
-    else errors[metric] = number.error;
-  }
-  const note = parseNote(draft.note);
-  if (!note.ok) errors.note = note.error;
+): { invalidFields: (TypedField | "played")[]; values?: MatchValues } => {
   const played = parsePlayedDraft(draft.played, now);
-  if (!played.ok) errors.played = played.error;
-
-  const { playerId, outcome, references } = draft;
-  const { stageId } = references;
-  if (!outcome || !stageId || !note.ok || !played.ok || Object.keys(errors).length > 0) {
-    return { errors };
-  }
-  return {
-    errors,
-    values: {
-      playerId,
-      ...played.value,
-      outcome,
-      ...references,
-      stageId,
-      ...metrics,
-      note: note.value,
-    },
+  const invalidFields: (TypedField | "played")[] = played.ok ? [] : ["played"];
+  const unwrapField = <Value>(field: TypedField, result: Result<Value, InputError>) => {
+    if (!result.ok) invalidFields.push(field);
+    return result.ok ? result.value : null;
   };
-};
+  const fields = createFieldRecord({
+    item: (field) => draft[field],
+    items: (field) => draft[field],
+    number: (field) => unwrapField(field, parseOptionalNumber(draft[field], FIELD_SPECS[field])),
+    text: (field) =>
+      unwrapField(field, parseOptionalText(draft[field], FIELD_SPECS[field].maxLength)),
+  });
 
-export const createMatch = (id: string, values: MatchValues, now = Date.now()): Match => ({
-  id,
-  ...values,
-  createdAt: now,
-  updatedAt: now,
-});
+  const { playerId, outcome, stageId } = draft;
+  if (!outcome || !stageId || !played.ok || invalidFields.length > 0) return { invalidFields };
+  return { invalidFields, values: { playerId, ...played.value, outcome, ...fields, stageId } };
+};
 
 export const areDraftsEqual = (left: MatchDraft, right: MatchDraft): boolean =>
   JSON.stringify(left) === JSON.stringify(right);

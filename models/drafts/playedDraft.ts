@@ -5,10 +5,8 @@ import {
   setTimeOfDay,
 } from "../../utils/calendar";
 import { type Result, createFailure, createSuccess } from "../../utils/result";
-import type { Match } from "../entities/entities";
+import type { PlayedTime } from "../entities/entities";
 import { type InputError, parseOptionalNumber } from "../rules/validation";
-
-export type PlayedTime = Pick<Match, "playedAt" | "dateOnly">;
 
 export const MERIDIEMS = ["am", "pm"] as const;
 
@@ -29,20 +27,23 @@ export interface PlayedError {
   error: InputError;
 }
 
+const HOUR_SPEC = { min: 0, max: 23, decimalPlaces: 0 };
+const MINUTE_SPEC = { ...HOUR_SPEC, max: 59 };
+
 export const createBlankPlayedDraft = (
   day: DayNumber | null,
   is24HourClock: boolean,
 ): PlayedDraft => ({ day, hour: "", minute: "", meridiem: is24HourClock ? undefined : null });
 
 export const createPlayedDraft = (
-  { playedAt, dateOnly }: PlayedTime,
+  { playedAt, playedOn }: PlayedTime,
   is24HourClock: boolean,
 ): PlayedDraft => {
   const draft = {
     ...createBlankPlayedDraft(getDayNumber(playedAt), is24HourClock),
-    original: { playedAt, dateOnly },
+    original: { playedAt, playedOn },
   };
-  if (dateOnly) return draft;
+  if (playedOn !== null) return draft;
   const date = new Date(playedAt);
   const hour = date.getHours();
   const minute = String(date.getMinutes()).padStart(2, "0");
@@ -50,15 +51,15 @@ export const createPlayedDraft = (
   return { ...draft, hour: String(hour % 12 || 12), minute, meridiem: hour < 12 ? "am" : "pm" };
 };
 
-const getMinuteOfDay = ({ playedAt, dateOnly }: PlayedTime): number | null => {
+const getMinuteOfDay = ({ playedAt, playedOn }: PlayedTime): number | null => {
   const date = new Date(playedAt);
-  return dateOnly ? null : date.getHours() * 60 + date.getMinutes();
+  return playedOn !== null ? null : date.getHours() * 60 + date.getMinutes();
 };
 
 const parseMinuteOfDay = (draft: PlayedDraft): Result<number | null, PlayedError> => {
-  const hour = parseOptionalNumber(draft.hour, 23);
+  const hour = parseOptionalNumber(draft.hour, HOUR_SPEC);
   if (!hour.ok) return createFailure({ part: "hour", error: hour.error });
-  const minute = parseOptionalNumber(draft.minute, 59);
+  const minute = parseOptionalNumber(draft.minute, MINUTE_SPEC);
   if (!minute.ok) return createFailure({ part: "minute", error: minute.error });
   if (hour.value === null && minute.value === null) return createSuccess(null);
   if (hour.value === null || minute.value === null) {
@@ -81,7 +82,7 @@ export const parsePlayedDraft = (
   now = Date.now(),
 ): Result<PlayedTime, PlayedError> => {
   const { day, original } = draft;
-  if (day === null) return createSuccess({ playedAt: now, dateOnly: false });
+  if (day === null) return createSuccess({ playedAt: now, playedOn: null });
   const minuteOfDay = parseMinuteOfDay(draft);
   if (!minuteOfDay.ok) return minuteOfDay;
   if (
@@ -93,5 +94,5 @@ export const parsePlayedDraft = (
   }
   const playedAt = setTimeOfDay(getDayNumberStart(day), 0, minuteOfDay.value ?? 0);
   if (playedAt > now) return createFailure({ part: "whole", error: { code: "futureTime" } });
-  return createSuccess({ playedAt, dateOnly: minuteOfDay.value === null });
+  return createSuccess({ playedAt, playedOn: minuteOfDay.value === null ? day : null });
 };

@@ -1,61 +1,38 @@
 import { groupItems } from "../../utils/collections";
-import { memoizeByReference, memoizeByValue } from "../../utils/memoize";
+import { memoizeByReference } from "../../utils/memoize";
 import { type Result, createFailure } from "../../utils/result";
 import { compareText, normalizeName, normalizeSearchText } from "../../utils/text";
 import { MAX_ITEMS_PER_LIST, MAX_TEXT_LENGTHS } from "../rules/limits";
 import { type InputError, parseName } from "../rules/validation";
-import { type CatalogueItem, GEAR_FIELDS, type GearSlot, type ReferenceField } from "./entities";
+import type { CatalogueItem } from "./entities";
+import {
+  type CatalogueList,
+  type Dimension,
+  FIELDS_BY_DIMENSION,
+  FIELD_SPECS,
+  type ReferenceField,
+  getDimensionList,
+  getReferenceSpec,
+} from "./matchFields";
 
-export const CATALOGUE_LISTS = ["rules", "stages", "weapons", "gear"] as const;
-export type CatalogueList = (typeof CATALOGUE_LISTS)[number];
 export type Catalogue = Record<CatalogueList, CatalogueItem[]>;
 
-// A reference field identifies an item's kind: its list and, for gear, its slot.
-export const LIST_BY_FIELD: Record<ReferenceField, CatalogueList> = {
-  ruleId: "rules",
-  stageId: "stages",
-  weaponId: "weapons",
-  headId: "gear",
-  clothingId: "gear",
-  shoesId: "gear",
-};
-
-export const FIELDS_BY_LIST: Record<CatalogueList, readonly ReferenceField[]> = {
-  rules: ["ruleId"],
-  stages: ["stageId"],
-  weapons: ["weaponId"],
-  gear: GEAR_FIELDS,
-};
-
-const SLOT_BY_FIELD: Partial<Record<ReferenceField, GearSlot>> = {
-  headId: "head",
-  clothingId: "clothing",
-  shoesId: "shoes",
-};
+// Below, a reference field identifies a kind of item: its list and, for gear, its slot.
 
 export const getItemField = (list: CatalogueList, item: CatalogueItem): ReferenceField =>
-  item.slot ? `${item.slot}Id` : FIELDS_BY_LIST[list][0];
+  item.slot ? `${item.slot}Id` : FIELDS_BY_DIMENSION[list][0];
 
 export const createItem = (field: ReferenceField, id: string, name: string): CatalogueItem => {
-  const slot = SLOT_BY_FIELD[field];
+  const slot = getReferenceSpec(field).slot;
   return { id, name, archived: false, ...(slot && { slot }) };
 };
 
 const filterByField = (items: CatalogueItem[], field: ReferenceField) =>
-  items.filter((item) => item.slot === SLOT_BY_FIELD[field]);
+  items.filter((item) => item.slot === getReferenceSpec(field).slot);
 
 /** The items that `field` may refer to, archived ones included. */
 export const getFieldItems = (catalogue: Catalogue, field: ReferenceField): CatalogueItem[] =>
-  filterByField(catalogue[LIST_BY_FIELD[field]], field);
-
-const indexIdsByField = memoizeByReference((items: CatalogueItem[]) =>
-  memoizeByValue(
-    (field: ReferenceField) => new Set(filterByField(items, field).map((item) => item.id)),
-  ),
-);
-
-export const getFieldIds = (catalogue: Catalogue, field: ReferenceField): ReadonlySet<string> =>
-  indexIdsByField(catalogue[LIST_BY_FIELD[field]])(field);
+  filterByField(catalogue[FIELD_SPECS[field].list], field);
 
 const indexItemsById = memoizeByReference(
   (items: CatalogueItem[]) => new Map(items.map((item) => [item.id, item])),
@@ -64,10 +41,13 @@ const indexItemsById = memoizeByReference(
 export const findItem = (items: CatalogueItem[], id: string | null): CatalogueItem | undefined =>
   id === null ? undefined : indexItemsById(items).get(id);
 
+export const findDimensionItem = (catalogue: Catalogue, dimension: Dimension, id: string | null) =>
+  findItem(catalogue[getDimensionList(dimension)], id);
+
 /** Returns undefined unless `id` is an item of the kind that `field` refers to. */
 export const findFieldItem = (catalogue: Catalogue, field: ReferenceField, id: string | null) => {
-  const item = findItem(catalogue[LIST_BY_FIELD[field]], id);
-  return item?.slot === SLOT_BY_FIELD[field] ? item : undefined;
+  const item = findItem(catalogue[FIELD_SPECS[field].list], id);
+  return item?.slot === getReferenceSpec(field).slot ? item : undefined;
 };
 
 export const getNameKey = memoizeByReference((item: CatalogueItem) => normalizeName(item.name));
@@ -92,7 +72,7 @@ export const sortItemsByName = memoizeByReference((items: CatalogueItem[]) =>
 );
 
 export const getSortedFieldItems = (catalogue: Catalogue, field: ReferenceField) =>
-  filterByField(sortItemsByName(catalogue[LIST_BY_FIELD[field]]), field);
+  filterByField(sortItemsByName(catalogue[FIELD_SPECS[field].list]), field);
 
 export const searchItems = (items: CatalogueItem[], query: string): CatalogueItem[] => {
   const searchKey = normalizeSearchText(query);
@@ -100,10 +80,10 @@ export const searchItems = (items: CatalogueItem[], query: string): CatalogueIte
 };
 
 export const parseItemName = (field: ReferenceField, text: string): Result<string, InputError> =>
-  parseName(text, MAX_TEXT_LENGTHS[LIST_BY_FIELD[field]]);
+  parseName(text, MAX_TEXT_LENGTHS[FIELD_SPECS[field].list]);
 
 const getRemainingCapacity = (catalogue: Catalogue, field: ReferenceField) =>
-  MAX_ITEMS_PER_LIST - catalogue[LIST_BY_FIELD[field]].length;
+  MAX_ITEMS_PER_LIST - catalogue[FIELD_SPECS[field].list].length;
 
 export const parseNewItemName = (
   catalogue: Catalogue,

@@ -1,4 +1,6 @@
 // All times are epoch milliseconds. Only files hold them as text.
+import type { DayNumber } from "../../utils/calendar";
+import type { FieldValues, GearSlot, LOADOUT_FIELDS, OptInField } from "./matchFields";
 
 export const PLAYER_SLOTS = [1, 2, 3] as const;
 export type PlayerSlot = (typeof PLAYER_SLOTS)[number];
@@ -6,39 +8,29 @@ export type PlayerSlot = (typeof PLAYER_SLOTS)[number];
 export const OUTCOMES = ["win", "lose"] as const;
 export type Outcome = (typeof OUTCOMES)[number];
 
-export const GEAR_SLOTS = ["head", "clothing", "shoes"] as const;
-export type GearSlot = (typeof GEAR_SLOTS)[number];
-
-export const GEAR_FIELDS = ["headId", "clothingId", "shoesId"] as const;
-export const LOADOUT_FIELDS = ["weaponId", ...GEAR_FIELDS] as const;
 export type Loadout = Record<(typeof LOADOUT_FIELDS)[number], string | null>;
-
-/** The fields of a match that refer to a catalogue item. */
-export const REFERENCE_FIELDS = ["ruleId", "stageId", ...LOADOUT_FIELDS] as const;
-export type ReferenceField = (typeof REFERENCE_FIELDS)[number];
-export type References = Record<ReferenceField, string | null>;
-
-export const METRICS = ["splats", "assists", "deaths", "specials", "points"] as const;
-export type Metric = (typeof METRICS)[number];
-export type Metrics = Record<Metric, number | null>;
 
 export interface Player {
   id: string;
   slot: PlayerSlot;
   name: string;
   activePresetId: string | null;
+  trackedFields: OptInField[];
   createdAt: number;
 }
 
-/** A rule, stage, weapon or piece of gear. Only gear has a `slot`. */
+/** An entry of a catalogue list. Only gear has a `slot`. */
 export interface CatalogueItem {
   id: string;
   name: string;
   slot?: GearSlot;
   archived: boolean;
+  /** Other names that an import reads as this item: former ones, and those merged or mapped into it. */
+  aliases?: string[];
 }
 
 export interface Rotation {
+  lobbyId: string | null;
   ruleId: string | null;
   stageId: string | null;
   secondStageId: string | null;
@@ -56,21 +48,42 @@ export interface Preset extends Loadout {
   updatedAt: number;
 }
 
-export interface Match extends References, Metrics {
+/** A player's notes for one stage under one rule. */
+export interface StageNote {
+  playerId: string;
+  ruleId: string | null;
+  stageId: string;
+  text: string;
+  updatedAt: number;
+}
+
+export interface Match extends FieldValues {
   id: string;
   playerId: string;
+  /** For a date-only match, this only gives its place among the matches of its day. */
   playedAt: number;
-  /** True if only the local date of `playedAt` is known. */
-  dateOnly: boolean;
+  /** The date of a match whose time of day is unknown. Null for any other match. */
+  playedOn: DayNumber | null;
   outcome: Outcome;
   stageId: string;
-  note: string | null;
+  /** Identifies the rows or battles that the match was imported from. */
+  fingerprints: string | null;
   createdAt: number;
   updatedAt: number;
 }
 
+export type PlayedTime = Pick<Match, "playedAt" | "playedOn">;
+
 /** What a player or a file says about a match, before it is stored. */
-export type MatchValues = Omit<Match, "id" | "createdAt" | "updatedAt">;
+export type MatchValues = Omit<Match, "id" | "fingerprints" | "createdAt" | "updatedAt">;
+
+export const createMatch = (id: string, values: MatchValues, now = Date.now()): Match => ({
+  id,
+  fingerprints: null,
+  ...values,
+  createdAt: now,
+  updatedAt: now,
+});
 
 export interface AppState {
   /** Null until the first player is created. */

@@ -3,7 +3,8 @@ import { truncateText } from "../../utils/text";
 import { type Documents, getPlayerPresets } from "../database";
 import { MAX_TEXT_LENGTHS } from "../rules/limits";
 import { findFieldItem } from "./catalogue";
-import { LOADOUT_FIELDS, type Loadout, type Player } from "./entities";
+import type { Loadout, Player } from "./entities";
+import { LOADOUT_FIELDS } from "./matchFields";
 
 /** The weapon and gear of `source`, without its other fields. */
 export const getLoadout = (source: Loadout | undefined): Loadout =>

@@ -15,5 +15,6 @@ export const createPlayer = (id: string, slot: PlayerSlot, name: string): Player
   slot,
   name,
   activePresetId: null,
+  trackedFields: [],
   createdAt: Date.now(),
 });

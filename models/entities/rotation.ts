@@ -1,7 +1,12 @@
 import { type Catalogue, findItem } from "./catalogue";
 import type { CatalogueItem, Rotation } from "./entities";
 
-export const EMPTY_ROTATION: Rotation = { ruleId: null, stageId: null, secondStageId: null };
+export const EMPTY_ROTATION: Rotation = {
+  lobbyId: null,
+  ruleId: null,
+  stageId: null,
+  secondStageId: null,
+};
 
 /** The distinct stages of `rotation`: none, one or two. */
 export const getRotationStageIds = ({ stageId, secondStageId }: Rotation): string[] =>
@@ -13,5 +18,5 @@ export const getRotationStages = (catalogue: Catalogue, rotation: Rotation): Cat
 /** Ensures that `secondStageId` is set only beside a different `stageId`. */
 export const normalizeRotation = (rotation: Rotation): Rotation => {
   const [stageId = null, secondStageId = null] = getRotationStageIds(rotation);
-  return { ruleId: rotation.ruleId, stageId, secondStageId };
+  return { lobbyId: rotation.lobbyId, ruleId: rotation.ruleId, stageId, secondStageId };
 };

@@ -1,17 +1,9 @@
 import { findPartitionIndex } from "../../utils/collections";
 import { type ProgressListener, processInBatches, scaleProgress } from "../../utils/progress";
 import { compareText } from "../../utils/text";
-import type { Match, ReferenceField } from "../entities/entities";
-import {
-  type MatchPage,
-  createPage,
-  createReferenceColumn,
-  findMatchRow,
-  freezePage,
-  getRowCount,
-  readMatch,
-  readMatches,
-} from "./MatchPage";
+import type { Match } from "../entities/entities";
+import { type CatalogueList, listFieldsOfList } from "../entities/matchFields";
+import { type MatchPage, createPage, findMatchRow, readMatch, readMatches } from "./matchPage";
 
 /**
  * One player's matches, as sorted pages that do not overlap. Every operation keeps the untouched
@@ -48,6 +40,29 @@ const splitIntoChunks = (matches: readonly Match[], maxRows = MAX_PAGE_ROWS): Ma
 const replacePage = (history: MatchHistory, pageIndex: number, chunks: Match[][]): MatchHistory =>
   history.slice(0, pageIndex).concat(chunks.map(createPage), history.slice(pageIndex + 1));
 
+const MIN_PAGE_ROWS = MAX_PAGE_ROWS / 4;
+
+/** Joins each nearly empty page with a neighbour that has room for its rows. */
+const mergeSmallPages = (history: MatchHistory): MatchHistory => {
+  const pages: MatchHistory = [];
+  for (const page of history) {
+    const previousRowCount = pages[pages.length - 1]?.header.rowCount ?? MAX_PAGE_ROWS;
+    const { rowCount } = page.header;
+    if (
+      previousRowCount + rowCount > MAX_PAGE_ROWS ||
+      Math.min(previousRowCount, rowCount) >= MIN_PAGE_ROWS
+    ) {
+      pages.push(page);
+      continue;
+    }
+    const chunks = splitIntoChunks([...readMatches(pages[pages.length - 1]), ...readMatches(page)]);
+    // Long notes can fill a page that has few rows.
+    if (chunks.length > 1) pages.push(page);
+    else pages[pages.length - 1] = createPage(chunks[0]);
+  }
+  return pages;
+};
+
 /** Adds one or more `matches`, in any order. Rebuilds the pages from the oldest of them on. */
 export const insertMatches = async (
   history: MatchHistory,
@@ -55,7 +70,10 @@ export const insertMatches = async (
   onProgress?: ProgressListener,
 ): Promise<MatchHistory> => {
   const oldestTime = matches.reduce((min, match) => Math.min(min, match.playedAt), Infinity);
-  const firstLaterIndex = findPartitionIndex(history, (page) => page.playedAt[0] >= oldestTime);
+  const firstLaterIndex = findPartitionIndex(
+    history,
+    (page) => page.header.firstPlayedAt >= oldestTime,
+  );
   const pages = history.slice(0, Math.max(firstLaterIndex - 1, 0));
   const laterMatches = [...matches];
   await processInBatches(
@@ -74,7 +92,7 @@ export const insertMatches = async (
 };
 
 export const countMatches = (pages: MatchPage[]): number =>
-  pages.reduce((count, page) => count + getRowCount(page), 0);
+  pages.reduce((count, page) => count + page.header.rowCount, 0);
 
 export const insertMatch = (history: MatchHistory, match: Match): MatchHistory => {
   if (history.length === 0) return [createPage([match])];
@@ -110,32 +128,22 @@ export const removeMatch = (history: MatchHistory, matchId: string): MatchHistor
   if (!location) return history;
   const matches = readMatches(history[location.pageIndex]);
   matches.splice(location.row, 1);
-  return replacePage(history, location.pageIndex, splitIntoChunks(matches));
+  return mergeSmallPages(replacePage(history, location.pageIndex, splitIntoChunks(matches)));
 };
 
-export const replaceReference = (
+/** Rebuilds the pages that `isAffected` accepts. `rewriteMatches` must keep the matches' order. */
+export const rewritePages = async (
   history: MatchHistory,
-  field: ReferenceField,
-  sourceId: string,
-  targetId: string,
-): MatchHistory =>
-  history.map((page) => {
-    const { ids, indexes } = page.references[field];
-    if (!ids.includes(sourceId)) return page;
-    const values = indexes.map((index) => (ids[index] === sourceId ? targetId : ids[index]));
-    const references = { ...page.references, [field]: createReferenceColumn(values) };
-    return freezePage({ ...page, references });
-  });
-
-/** The ids of the catalogue items that any match in `pages` holds in one of `fields`. */
-export const collectReferencedIds = (pages: MatchPage[], fields: readonly ReferenceField[]) => {
-  const referencedIds = new Set<string>();
-  for (const page of pages) {
-    for (const field of fields) {
-      for (const id of page.references[field].ids) {
-        if (id !== null) referencedIds.add(id);
-      }
-    }
-  }
-  return referencedIds;
+  isAffected: (page: MatchPage) => boolean,
+  rewriteMatches: (matches: Match[]) => Match[],
+  onProgress?: ProgressListener,
+): Promise<MatchHistory> => {
+  const pages: MatchHistory = [];
+  const rewritePage = (page: MatchPage) =>
+    isAffected(page) ? splitIntoChunks(rewriteMatches(readMatches(page))).map(createPage) : [page];
+  await processInBatches(history, (page) => pages.push(...rewritePage(page)), onProgress, 1);
+  return mergeSmallPages(pages);
 };
+
+export const isItemInPage = (page: MatchPage, list: CatalogueList, itemId: string): boolean =>
+  listFieldsOfList(list).some((field) => page.getColumn(field).ids.includes(itemId));

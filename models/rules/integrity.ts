@@ -1,11 +1,19 @@
-import { createRecord } from "../../utils/collections";
+// The rules between entities. Backups, recovered data and every change are held to them.
+import { createRecord, dropDuplicates, groupItems } from "../../utils/collections";
 import { memoizeByReference } from "../../utils/memoize";
 import { foldCaseAndWidth } from "../../utils/text";
-import { type Documents, findActivePreset, findPlayer } from "../database";
-import { CATALOGUE_LISTS, getFieldIds } from "../entities/catalogue";
-import { type CatalogueItem, REFERENCE_FIELDS, type References } from "../entities/entities";
-
-// The rules between entities. Backups, stored data and every change are held to them.
+import {
+  type Documents,
+  EMPTY_DOCUMENTS,
+  OWNED_LISTS,
+  findActivePreset,
+  findPlayer,
+} from "../database";
+import { findFieldItem } from "../entities/catalogue";
+import type { CatalogueItem } from "../entities/entities";
+import { CATALOGUE_LISTS } from "../entities/matchFields";
+import { type Referrer, listReferences } from "../entities/references";
+import { LIST_NAMES, type ListName } from "./schemas";
 
 export interface IntegrityViolation {
   code: "duplicateValue" | "brokenReference" | "missingFirstPlayer";
@@ -13,63 +21,54 @@ export interface IntegrityViolation {
   path: (string | number)[];
 }
 
-interface OwnedEntity extends Partial<References> {
-  playerId: string;
-  secondStageId?: string | null;
-}
-
-/** Returns a function that names the first field of an entity that is a broken reference. */
-export const createReferenceChecker = (documents: Documents) => {
-  const idsByField = createRecord(REFERENCE_FIELDS, (field) => getFieldIds(documents, field));
-  return (entity: OwnedEntity): string | undefined => {
-    if (!findPlayer(documents, entity.playerId)) return "playerId";
-    if (entity.secondStageId && !idsByField.stageId.has(entity.secondStageId))
-      return "secondStageId";
-    for (const field of REFERENCE_FIELDS) {
-      const id = entity[field];
-      if (id && !idsByField[field].has(id)) return field;
-    }
-    return undefined;
-  };
+/** Names the first member of `entity` that is a broken reference. */
+export const findBrokenReference = (
+  documents: Documents,
+  entity: Referrer & { playerId: string },
+): string | undefined => {
+  if (!findPlayer(documents, entity.playerId)) return "playerId";
+  return listReferences(entity).find(({ field, id }) => !findFieldItem(documents, field, id))
+    ?.member;
 };
 
 // Looser than the rule for new names: format 1 allowed names that differ only in quotes or dashes.
-export const getStoredNameKey = memoizeByReference(
+const getStoredNameKey = memoizeByReference(
   (item: CatalogueItem) => `${item.slot}:${foldCaseAndWidth(item.name)}`,
 );
 
-const findDuplicateIndex = (values: unknown[]): number => {
-  const seenValues = new Set<unknown>();
-  return values.findIndex((value) => {
-    const isDuplicate = seenValues.has(value);
-    seenValues.add(value);
-    return isDuplicate;
-  });
+const getId = (entity: { id: string }) => entity.id;
+
+/** For each list, the values that no two entries may share, by the member that an error names. */
+const UNIQUE_KEYS: {
+  [Name in ListName]: Record<string, (entry: Documents[Name][number]) => unknown>;
+} = {
+  players: { id: getId, slot: (player) => player.slot },
+  ...createRecord(CATALOGUE_LISTS, () => ({ id: getId, name: getStoredNameKey })),
+  presets: { id: getId },
+  currentSetups: { playerId: (setup) => setup.playerId },
+  lobbySetups: { lobbyId: (setup) => setup.playerId + setup.lobbyId },
+  // A merge can leave a player several notes for one stage and rule.
+  stageNotes: {},
 };
 
-const findDuplicateValue = (documents: Documents): IntegrityViolation | undefined => {
-  const { players, presets, currentSetups } = documents;
-  const uniqueColumns = [
-    { list: "players", field: "id", values: players.map((player) => player.id) },
-    { list: "players", field: "slot", values: players.map((player) => player.slot) },
-    { list: "presets", field: "id", values: presets.map((preset) => preset.id) },
-    {
-      list: "currentSetups",
-      field: "playerId",
-      values: currentSetups.map((setup) => setup.playerId),
-    },
-    ...CATALOGUE_LISTS.flatMap((list) => [
-      { list, field: "id", values: documents[list].map((item) => item.id) },
-      {
-        list,
-        field: "name",
-        values: documents[list].map(getStoredNameKey),
-      },
-    ]),
-  ];
-  for (const { list, field, values } of uniqueColumns) {
-    const index = findDuplicateIndex(values);
-    if (index >= 0) return { code: "duplicateValue", path: [list, index, field] };
+export const dropDuplicateEntries = <Name extends ListName>(
+  name: Name,
+  entries: Documents[Name][number][],
+) =>
+  Object.values(UNIQUE_KEYS[name]).reduce(
+    (remaining, getKey) => dropDuplicates(remaining, getKey),
+    entries,
+  );
+
+const findDuplicatePath = <Name extends ListName>(
+  name: Name,
+  entries: Documents[Name][number][],
+) => {
+  for (const [member, getKey] of Object.entries(UNIQUE_KEYS[name])) {
+    const duplicates = Array.from(groupItems(entries, getKey).values()).find(
+      (group) => group.length > 1,
+    );
+    if (duplicates) return [name, entries.indexOf(duplicates[1]), member];
   }
   return undefined;
 };
@@ -83,22 +82,28 @@ const findBrokenPath = (documents: Documents): IntegrityViolation["path"] | unde
       return ["players", index, "activePresetId"];
     }
   }
-  const findBrokenField = createReferenceChecker(documents);
-  for (const list of ["currentSetups", "presets"] as const) {
+  for (const list of OWNED_LISTS) {
     for (const [index, entity] of documents[list].entries()) {
-      const field = findBrokenField(entity);
-      if (field) return [list, index, field];
+      const member = findBrokenReference(documents, entity);
+      if (member) return [list, index, member];
     }
   }
   return undefined;
 };
 
-export const findIntegrityViolation = (documents: Documents): IntegrityViolation | undefined => {
+/** A list that `documents` shares with `validDocuments` is not searched for duplicates again. */
+export const findIntegrityViolation = (
+  documents: Documents,
+  validDocuments = EMPTY_DOCUMENTS,
+): IntegrityViolation | undefined => {
   if (!documents.players.some((player) => player.slot === 1)) {
     return { code: "missingFirstPlayer", path: ["players"] };
   }
-  const duplicate = findDuplicateValue(documents);
-  if (duplicate) return duplicate;
+  for (const name of LIST_NAMES) {
+    const path =
+      documents[name] !== validDocuments[name] && findDuplicatePath(name, documents[name]);
+    if (path) return { code: "duplicateValue", path };
+  }
   const path = findBrokenPath(documents);
   return path && { code: "brokenReference", path };
 };

@@ -1,8 +1,3 @@
-import type { Metric } from "../entities/entities";
-
-/** The version of both the stored data and the backup file. */
-export const SCHEMA_VERSION = 1;
-
 /** In graphemes, after trimming. */
 export const MAX_TEXT_LENGTHS = {
   player: 20,
@@ -11,23 +6,33 @@ export const MAX_TEXT_LENGTHS = {
   stages: 40,
   weapons: 40,
   gear: 40,
-  note: 200,
+  lobbies: 30,
+  tags: 30,
+  stageNote: 500,
 } as const;
-
-export const MAX_METRIC_VALUES: Record<Metric, number> = {
-  splats: 99,
-  assists: 99,
-  deaths: 99,
-  specials: 99,
-  points: 9999,
-};
 
 export const MIN_TIMESTAMP = 0;
 export const MAX_TIMESTAMP = Date.UTC(9999, 0, 1);
 
-/** Keeps each catalogue document far below the largest value that Android can read. */
+// These keep each document below the largest value that Android can read.
 export const MAX_ITEMS_PER_LIST = 3000;
+export const MAX_ALIASES_PER_ITEM = 8;
+export const MAX_PRESETS = 2000;
+export const MAX_STAGE_NOTES = 1000;
+export const MAX_STORED_VALUE_BYTES = 2_000_000;
 
-export const MAX_IMPORTED_MATCHES = 200_000;
+export const MAX_MATCHES = 200_000;
+export const MAX_FINGERPRINTS_LENGTH = 120;
 export const MAX_FILE_MEGABYTES = 128;
 export const MAX_FILE_BYTES = MAX_FILE_MEGABYTES * 1024 * 1024;
+
+/** The limits on the data as a whole, with the number that their message shows. */
+export const CAPACITY_LIMITS = {
+  tooManyMatches: MAX_MATCHES,
+  tooManyItems: MAX_ITEMS_PER_LIST,
+  tooManyPresets: MAX_PRESETS,
+  tooManyStageNotes: MAX_STAGE_NOTES,
+  listTooLarge: MAX_STORED_VALUE_BYTES / 1e6,
+  backupTooLarge: MAX_FILE_MEGABYTES,
+};
+export type CapacityLimit = keyof typeof CAPACITY_LIMITS;

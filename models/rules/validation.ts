@@ -1,12 +1,14 @@
 import { type Result, createFailure, createSuccess } from "../../utils/result";
-import { isWithinLength, normalizeName, parseWholeNumber } from "../../utils/text";
-import { MAX_TEXT_LENGTHS, MAX_TIMESTAMP, MIN_TIMESTAMP } from "./limits";
+import { isWithinLength, normalizeName } from "../../utils/text";
+import type { NumberSpec } from "../entities/matchFields";
+import { MAX_TIMESTAMP, MIN_TIMESTAMP } from "./limits";
 
 // The rules for single values, shared by forms and file readers.
 
 export type InputError =
   | { code: "required" | "duplicateName" | "duplicatePlayer" | "futureTime" | "missingMeridiem" }
-  | { code: "tooLong" | "outOfRange" | "listFull"; max: number };
+  | { code: "tooLong" | "tooMany" | "listFull"; max: number }
+  | { code: "outOfRange" | "decimalOutOfRange"; min: number; max: number };
 
 /** The rule for stored text. */
 export const parseText = (text: string, maxLength: number): Result<string, InputError> => {
@@ -20,17 +22,40 @@ export const parseText = (text: string, maxLength: number): Result<string, Input
 export const parseName = (text: string, maxLength: number): Result<string, InputError> =>
   normalizeName(text) === "" ? createFailure({ code: "required" }) : parseText(text, maxLength);
 
-export const parseNote = (text: string): Result<string | null, InputError> =>
-  text.trim() === "" ? createSuccess(null) : parseText(text, MAX_TEXT_LENGTHS.note);
+export const parseOptionalText = (
+  text: string,
+  maxLength: number,
+): Result<string | null, InputError> =>
+  text.trim() === "" ? createSuccess(null) : parseText(text, maxLength);
 
-/** Blank text is null, never 0. */
+export const isValidNumber = (
+  value: unknown,
+  { min, max, decimalPlaces }: NumberSpec,
+): value is number => {
+  const scale = 10 ** decimalPlaces;
+  return (
+    typeof value === "number" &&
+    value >= min &&
+    value <= max &&
+    Math.round(value * scale) / scale === value
+  );
+};
+
+const DECIMAL_PATTERN = /^(-?\d+)(?:[.,](\d*))?$/;
+
+/** Reads ASCII or full-width digits, and cuts off surplus decimals. Blank text is null, never 0. */
 export const parseOptionalNumber = (
   text: string,
-  max: number,
+  spec: NumberSpec,
 ): Result<number | null, InputError> => {
   if (text.trim() === "") return createSuccess(null);
-  const value = parseWholeNumber(text, max);
-  return value === undefined ? createFailure({ code: "outOfRange", max }) : createSuccess(value);
+  const { min, max, decimalPlaces } = spec;
+  const [, whole, decimals] = DECIMAL_PATTERN.exec(normalizeName(text)) ?? [];
+  // Adding 0 turns -0 into 0.
+  const value = Number(`${whole}.${decimals?.slice(0, decimalPlaces) ?? ""}`) + 0;
+  if (isValidNumber(value, spec) && (decimalPlaces > 0 || decimals === undefined))
+    return createSuccess(value);
+  return createFailure({ code: decimalPlaces > 0 ? "decimalOutOfRange" : "outOfRange", min, max });
 };
 
 export const isValidTimestamp = (value: unknown): value is number =>

@@ -1,8 +1,10 @@
 import type { IntegrityViolation } from "../rules/integrity";
+import type { CapacityLimit } from "../rules/limits";
 
 /** Why a backup or a spreadsheet was refused. */
 export type FileError =
-  | { code: "unreadable" | "tooLarge" | "notUtf8" | "empty" | "tooManyMatches" | "tooManyItems" }
+  | { code: "unreadable" | "tooLarge" | "notUtf8" | "empty" }
+  | { code: CapacityLimit }
   | { code: "notBackup" | "truncatedJson" | "notSpreadsheet" | "noRows" }
   | { code: "malformedJson"; detail: string }
   | { code: "newerVersion"; version: number }

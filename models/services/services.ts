@@ -49,6 +49,10 @@ export interface Services {
   files: FileService;
   readBackup: BackupReader;
   playHapticTick(): void;
+  /** Resolves to the SHA-256 digest of `text`, in hexadecimal. */
+  hashText(text: string): Promise<string>;
+  /** Receives every error that the app catches. Nothing leaves the device. */
+  reportError(error: unknown): void;
   /** Returns a new UUID. */
   createId(): string;
 }

@@ -1,15 +1,12 @@
 import { type PayloadAction, original } from "@reduxjs/toolkit";
-import { type Database, getAllPages } from "../../models/database";
-import {
-  LIST_BY_FIELD,
-  findFieldItem,
-  getFieldItems,
-  getNameKey,
-} from "../../models/entities/catalogue";
-import type { CatalogueItem, ReferenceField } from "../../models/entities/entities";
+import { type Database, getAllPages, mapOwnedLists } from "../../models/database";
+import { findFieldItem, getFieldItems, getNameKey } from "../../models/entities/catalogue";
+import type { CatalogueItem, CurrentSetup } from "../../models/entities/entities";
+import { FIELD_SPECS, type ReferenceField } from "../../models/entities/matchFields";
+import { replaceReference } from "../../models/entities/references";
 import { normalizeRotation } from "../../models/entities/rotation";
-import { collectReferencedIds, replaceReference } from "../../models/history/matchHistory";
-import { MAX_ITEMS_PER_LIST } from "../../models/rules/limits";
+import { isItemInPage } from "../../models/history/matchHistory";
+import { dropDuplicateEntries } from "../../models/rules/integrity";
 import { normalizeName } from "../../utils/text";
 
 export interface ItemKey {
@@ -21,23 +18,27 @@ const requireItemIndex = (draft: Database, { field, id }: ItemKey): number => {
   const database = original(draft);
   const item = findFieldItem(database, field, id);
   if (!item) throw new Error(`No catalogue item for field ${field} has id ${id}`);
-  return database[LIST_BY_FIELD[field]].indexOf(item);
+  return database[FIELD_SPECS[field].list].indexOf(item);
 };
 
 const requireItem = (draft: Database, key: ItemKey): CatalogueItem =>
-  draft[LIST_BY_FIELD[key.field]][requireItemIndex(draft, key)];
+  draft[FIELD_SPECS[key.field].list][requireItemIndex(draft, key)];
 
-/** Points the presets and setups that refer to the item at `targetId` instead. */
-const redirectDefaults = (draft: Database, { field, id }: ItemKey, targetId: string | null) => {
-  if (field !== "ruleId" && field !== "stageId") {
-    for (const preset of draft.presets) if (preset[field] === id) preset[field] = targetId;
-    return;
-  }
-  for (const setup of draft.currentSetups) {
-    if (setup[field] === id) setup[field] = targetId;
-    if (field === "stageId" && setup.secondStageId === id) setup.secondStageId = targetId;
-    Object.assign(setup, normalizeRotation(setup));
-  }
+/** Points the presets, setups and stage notes that refer to `id` at `targetId` instead. */
+const redirectReferences = (draft: Database, id: string, targetId: string | null) => {
+  const lists = mapOwnedLists(original(draft), (entities) =>
+    entities.map((entity) => replaceReference(entity, id, targetId)),
+  );
+  const normalizeSetups = (setups: CurrentSetup[]) =>
+    setups.map((setup) => ({ ...setup, ...normalizeRotation(setup) }));
+  draft.presets = lists.presets;
+  draft.currentSetups = normalizeSetups(lists.currentSetups);
+  // What was kept for a lobby or a stage goes with it.
+  draft.lobbySetups = dropDuplicateEntries(
+    "lobbySetups",
+    normalizeSetups(lists.lobbySetups).filter((setup) => setup.lobbyId !== null),
+  );
+  draft.stageNotes = lists.stageNotes.filter((note) => note.stageId !== null);
 };
 
 const assertUniqueNames = (otherItems: CatalogueItem[], names: string[]) => {
@@ -58,11 +59,9 @@ export const catalogueReducers = {
       getFieldItems(original(draft), payload.field),
       payload.items.map((item) => item.name),
     );
-    const list = LIST_BY_FIELD[payload.field];
+    const list = FIELD_SPECS[payload.field].list;
     const items = original(draft)[list].concat(payload.items);
-    if (items.length > MAX_ITEMS_PER_LIST) {
-      throw new RangeError(`List ${list} would have ${items.length} items > ${MAX_ITEMS_PER_LIST}`);
-    }
+
     draft[list] = items.map((item) =>
       payload.restoredIds?.includes(item.id) ? { ...item, archived: false } : item,
     );
@@ -89,15 +88,20 @@ export const catalogueReducers = {
 
   itemDeleted(draft: Database, { payload }: PayloadAction<ItemKey>) {
     const { field, id } = payload;
-    if (collectReferencedIds(getAllPages(original(draft)), [field]).has(id)) {
-      throw new Error(`Item ${id} cannot be deleted while field ${field} of a match refers to it`);
+    if (
+      getAllPages(original(draft)).some((page) => isItemInPage(page, FIELD_SPECS[field].list, id))
+    ) {
+      throw new Error(`Item ${id} cannot be deleted while a match refers to it`);
     }
-    draft[LIST_BY_FIELD[field]].splice(requireItemIndex(draft, payload), 1);
-    redirectDefaults(draft, payload, null);
+    draft[FIELD_SPECS[field].list].splice(requireItemIndex(draft, payload), 1);
+    redirectReferences(draft, id, null);
   },
 
-  /** Moves every reference from the item to `targetId`, and archives the item. */
-  itemMerged(draft: Database, { payload }: PayloadAction<ItemKey & { targetId: string }>) {
+  /** Moves every reference from the item to `targetId`, and archives the item. See `mergeItem`. */
+  itemMerged(
+    draft: Database,
+    { payload }: PayloadAction<ItemKey & { targetId: string } & Pick<Database, "histories">>,
+  ) {
     const { field, id, targetId } = payload;
     if (id === targetId) throw new Error(`Item ${id} cannot be merged into itself`);
     const source = requireItem(draft, payload);
@@ -105,9 +109,7 @@ export const catalogueReducers = {
     // Merging an item that is in use must not leave it hidden from the pickers under both names.
     if (!source.archived) target.archived = false;
     source.archived = true;
-    redirectDefaults(draft, payload, targetId);
-    for (const [playerId, history] of Object.entries(original(draft).histories)) {
-      draft.histories[playerId] = replaceReference(history, field, id, targetId);
-    }
+    redirectReferences(draft, id, targetId);
+    draft.histories = payload.histories;
   },
 };

@@ -2,7 +2,7 @@ import { type PayloadAction, original } from "@reduxjs/toolkit";
 import { type Database, getHistory } from "../../models/database";
 import type { Match, Preset } from "../../models/entities/entities";
 import { type MatchHistory, insertMatch, removeMatch } from "../../models/history/matchHistory";
-import { createReferenceChecker } from "../../models/rules/integrity";
+import { findBrokenReference } from "../../models/rules/integrity";
 import { saveActivePreset } from "./presets";
 
 export type MatchKey = Pick<Match, "id" | "playerId">;
@@ -14,13 +14,13 @@ const setHistory = (draft: Database, playerId: string, history: MatchHistory) =>
     delete draft.histories[playerId];
     return;
   }
-  // Its pages are already frozen, and Immer does not traverse a frozen array.
+  // Immer does not traverse a frozen array.
   Object.freeze(history);
   draft.histories[playerId] = history;
 };
 
 const assertValidReferences = (database: Database, match: Match) => {
-  const field = createReferenceChecker(database)(match);
+  const field = findBrokenReference(database, match);
   if (field) throw new Error(`Field ${field} of match ${match.id} is a broken reference`);
 };
 

@@ -1,5 +1,5 @@
-import type { PayloadAction } from "@reduxjs/toolkit";
-import { type Database, findPlayer, sortPlayers } from "../../models/database";
+import { type PayloadAction, original } from "@reduxjs/toolkit";
+import { type Database, findPlayer, mapOwnedLists, sortPlayers } from "../../models/database";
 import type { CurrentSetup, Player } from "../../models/entities/entities";
 
 export const requirePlayer = (draft: Database, playerId: string): Player => {
@@ -32,8 +32,12 @@ export const playerReducers = {
       throw new Error(`Player ${playerId} is in slot 1, which cannot be removed`);
     }
     draft.players = draft.players.filter((player) => player.id !== playerId);
-    draft.presets = draft.presets.filter((preset) => preset.playerId !== playerId);
-    draft.currentSetups = draft.currentSetups.filter((setup) => setup.playerId !== playerId);
+    Object.assign(
+      draft,
+      mapOwnedLists(original(draft), (entities) =>
+        entities.filter((entity) => entity.playerId !== playerId),
+      ),
+    );
     delete draft.histories[playerId];
     setFormExpanded(draft, playerId, false);
     if (draft.appState.activePlayerId === playerId) {

@@ -1,124 +1,188 @@
-import type { Database } from "../../models/database";
-import type { KeyValueStorage } from "../../models/services/services";
+import type { KeyValueStorage, Services } from "../../models/services/services";
 import { type ProgressListener, createCheckpoint } from "../../utils/progress";
-import { type CommitPlan, planCommit } from "./commitPlan";
-import { ALL_DOCUMENT_KEYS, ROOT_KEY, STORAGE_SLOTS, getPageKey } from "./keys";
-import { probePageCount } from "./probe";
-import { EMPTY_ROOT, encodeRoot } from "./rootCodec";
-import { EMPTY_SNAPSHOT, type Snapshot } from "./snapshot";
+import { type StoredValue, verifyChecksum } from "./codecs/envelope";
+import { decodeManifest, encodeManifest } from "./codecs/manifestCodec";
+import { planCommit } from "./commitPlan";
+import { guardStorage } from "./guardStorage";
+import {
+  FREE_CELL_TEXT,
+  MANIFEST_KEY,
+  type ValueId,
+  getCellKey,
+  getCellNumber,
+  isLegacyId,
+} from "./keys";
+import { EMPTY_MANIFEST, type Manifest, type StoredState, indexCells } from "./manifest";
+import { MAX_GAP, probeCellKeys, probeLegacyKeys } from "./probe";
 
-// Android writes a value over 2 MB but cannot read it back. A code unit takes up to 3 bytes.
-const MAX_VALUE_LENGTH = 600_000;
+export type EngineServices = Pick<Services, "hashText" | "reportError">;
 
-const ignoreError = () => undefined;
-
-/** Writes a database atomically. The caller must not start a write before the last has settled. */
+/** Reads and atomically changes one storage. A change must settle before the next one starts. */
 export class StorageEngine {
-  /** True after a failed root write, which may have taken effect, until the root is restored. */
-  private isRootUncertain = false;
+  manifest = EMPTY_MANIFEST;
+  readonly storage: KeyValueStorage;
+  /** The stored manifest, to put back after a failed commit. Null if there is none. */
+  private manifestText: string | null = null;
+  /** True after a failed write of the manifest, which may have taken effect, until it is restored. */
+  private isManifestUncertain = false;
 
   constructor(
-    private readonly storage: KeyValueStorage,
-    private snapshot: Snapshot,
-  ) {}
-
-  /** Stores `database`, or rejects and leaves the previous one. No players means no keys at all. */
-  async write(database: Database, onProgress?: ProgressListener): Promise<void> {
-    const plan = planCommit(
-      this.snapshot.root.isErasing ? EMPTY_SNAPSHOT : this.snapshot,
-      database,
-    );
-    if (plan.writes.length === 0 && plan.obsoleteKeys.length === 0) return;
-
-    await this.restoreRoot();
-    await this.finishErasure();
-    if (database.players.length > 0) {
-      await this.commitPlan(plan, database, onProgress);
-    } else {
-      await this.beginErasure();
-      // The erasure is committed. If a removal fails, the next start or write completes it.
-      await this.finishErasure().catch(ignoreError);
-    }
+    deviceStorage: KeyValueStorage,
+    private readonly services: EngineServices,
+  ) {
+    this.storage = guardStorage(deviceStorage);
   }
 
-  /** Removes every key, if an erasure was committed but not completed. */
-  async finishErasure(): Promise<void> {
-    if (!this.snapshot.root.isErasing) return;
-    const pageCount = await probePageCount(this.storage, this.snapshot.root.pageSlots.length);
-    const pageKeys = Array.from({ length: pageCount }, (_, pageNumber) =>
-      STORAGE_SLOTS.map((slot) => getPageKey(pageNumber, slot)),
-    );
-    await this.removeKeys([ROOT_KEY, ...ALL_DOCUMENT_KEYS, ...pageKeys.flat()]);
-    this.snapshot = EMPTY_SNAPSHOT;
+  /** Rejects if the read fails. Unless the result is "valid", `manifest` stays empty. */
+  async readManifest(): Promise<"valid" | "absent" | "corrupt" | "newerVersion"> {
+    this.manifestText = await this.storage.getItem(MANIFEST_KEY);
+    if (this.manifestText === null) return "absent";
+    const manifest = await decodeManifest(this.manifestText, this.services.hashText);
+    if (typeof manifest === "string") return manifest;
+    this.manifest = manifest;
+    return "valid";
   }
 
-  private async commitPlan(plan: CommitPlan, database: Database, onProgress?: ProgressListener) {
-    if (this.snapshot === EMPTY_SNAPSHOT) {
-      // Values without a root count as damage, so an empty root precedes the first value.
-      const rootText = encodeRoot(EMPTY_ROOT);
-      await this.storage.setItem(ROOT_KEY, rootText);
-      this.snapshot = { ...EMPTY_SNAPSHOT, rootText };
-    }
+  findKey(id: ValueId): string | undefined {
+    const cell = indexCells(this.manifest.cells).get(id);
+    if (cell !== undefined) return getCellKey(cell);
+    return isLegacyId(id) ? id : undefined;
+  }
 
-    const rootText = encodeRoot(plan.root);
+  /** Resolves to undefined if the value is missing or fails its checksum. */
+  async readValue(id: ValueId): Promise<StoredValue | undefined> {
+    const key = this.findKey(id);
+    const text = key && (await this.storage.getItem(key));
+    if (!text) return undefined;
+    return isLegacyId(id) || (await verifyChecksum(text, this.services.hashText)) === id
+      ? { id, text }
+      : undefined;
+  }
+
+  /** Keeps the next commit from reusing or overwriting the cell with `key`, and lets it free it. */
+  quarantineCell(key: string) {
+    const cell = getCellNumber(key);
+    const { cells } = this.manifest;
+    const length = Math.max(cells.length, cell + 1);
+    this.manifest = {
+      ...this.manifest,
+      cells: Array.from({ length }, (_, index) =>
+        index === cell ? "quarantined" : (cells[index] ?? ""),
+      ),
+    };
+  }
+
+  /** Stores `state`, or rejects and leaves the previous one. `values` has those that may be new. */
+  async commit(
+    state: StoredState,
+    values: StoredValue[],
+    onProgress?: ProgressListener,
+  ): Promise<void> {
+    await this.restoreManifest();
+    if (this.manifest.isErasing) await this.eraseValues();
+    // Values without a manifest count as corruption, so an empty one precedes the first value.
+    if (this.manifestText === null && this.manifest === EMPTY_MANIFEST)
+      await this.writeManifest(EMPTY_MANIFEST);
+
+    const { manifest, writes, freedCells, obsoleteLegacyKeys } = planCommit(
+      this.manifest,
+      state,
+      values,
+    );
     const yieldIfDue = createCheckpoint(onProgress);
-    const writtenKeys: string[] = [];
+    const writtenCells: number[] = [];
     try {
-      for (const { key, encode } of plan.writes) {
-        const text = encode();
-        if (text.length > MAX_VALUE_LENGTH) {
-          throw new RangeError(`Value of ${key} has length ${text.length} > ${MAX_VALUE_LENGTH}`);
-        }
-        writtenKeys.push(key);
-        await this.storage.setItem(key, text);
-        await yieldIfDue(writtenKeys.length / plan.writes.length);
+      for (const { cell, text } of writes) {
+        writtenCells.push(cell);
+        await this.storage.setItem(getCellKey(cell), text);
+        await yieldIfDue(writtenCells.length / writes.length);
       }
-      this.isRootUncertain = true;
-      await this.storage.setItem(ROOT_KEY, rootText);
-      this.isRootUncertain = false;
+      await this.writeManifest(manifest);
     } catch (error) {
-      // The spare slots may be removed only once the root is known not to point at them.
-      await this.restoreRoot()
-        .then(() => this.removeKeys(writtenKeys))
-        .catch(ignoreError);
+      // The new cells may be freed only once the manifest is known not to list them.
+      await this.restoreManifest()
+        .then(() => this.freeCells(writtenCells))
+        .catch(this.services.reportError);
       throw error;
     }
 
-    this.snapshot = { root: plan.root, rootText, documents: database, pages: plan.pages };
-    // The change is committed. An obsolete value that stays behind is overwritten later.
-    await this.removeKeys(plan.obsoleteKeys).catch(ignoreError);
+    // The change is committed. An obsolete value that stays behind is overwritten or removed later.
+    await this.freeCells(freedCells)
+      .then(() => this.removeKeys(obsoleteLegacyKeys))
+      .catch(this.services.reportError);
   }
 
-  private async beginErasure() {
-    const root = { ...EMPTY_ROOT, isErasing: true, pageSlots: this.snapshot.root.pageSlots };
-    const rootText = encodeRoot(root);
-    this.isRootUncertain = true;
+  /** Call once the manifest lists no value of format 1. */
+  async removeLegacyKeys(): Promise<void> {
+    if (this.manifest.legacyPageCount === null) return;
+    await this.removeKeys(await probeLegacyKeys(this.storage, this.manifest.legacyPageCount));
+    await this.writeManifest({ ...this.manifest, legacyPageCount: null });
+  }
+
+  /** Commits the deletion of everything. `eraseValues` and `finishErasure` then carry it out. */
+  async beginErasure(): Promise<void> {
+    const { cells, legacyPageCount } = this.manifest;
+    const manifest = {
+      ...EMPTY_MANIFEST,
+      isErasing: true,
+      cells: cells.map(() => ""),
+      legacyPageCount,
+    };
     try {
-      await this.storage.setItem(ROOT_KEY, rootText).catch(async () => {
-        // Full storage can refuse even an overwrite. Removing the root makes room for the marker.
-        await this.storage.removeItem(ROOT_KEY);
-        await this.storage.setItem(ROOT_KEY, rootText).catch(ignoreError);
+      await this.writeManifest(manifest).catch(async () => {
+        // Full storage can refuse even an overwrite. Removing the manifest makes room for the new one.
+        await this.storage.removeItem(MANIFEST_KEY);
+        this.manifest = manifest;
+        this.manifestText = null;
+        await this.writeManifest(manifest).catch(this.services.reportError);
       });
-      this.isRootUncertain = false;
     } catch (error) {
-      await this.restoreRoot().catch(ignoreError);
+      await this.restoreManifest().catch(this.services.reportError);
       throw error;
     }
-    this.snapshot = { ...EMPTY_SNAPSHOT, root, rootText };
   }
 
-  private async restoreRoot() {
-    if (!this.isRootUncertain) return;
-    const { rootText } = this.snapshot;
-    if (rootText === null) await this.storage.removeItem(ROOT_KEY);
-    else await this.storage.setItem(ROOT_KEY, rootText);
-    this.isRootUncertain = false;
+  async eraseValues(): Promise<void> {
+    const { cells, legacyPageCount } = this.manifest;
+    await this.removeKeys(await probeCellKeys(this.storage, cells.length));
+    if (legacyPageCount !== null)
+      await this.removeKeys(await probeLegacyKeys(this.storage, legacyPageCount));
+    this.manifest = { ...this.manifest, cells: [], legacyPageCount: null };
   }
 
-  /** Removes `keys` last to first, so that an interruption leaves no gap in the page numbers. */
-  private async removeKeys(keys: string[]) {
-    for (let index = keys.length - 1; index >= 0; index--) {
-      await this.storage.removeItem(keys[index]);
+  async finishErasure(): Promise<void> {
+    await this.eraseValues();
+    await this.storage.removeItem(MANIFEST_KEY);
+    this.manifest = EMPTY_MANIFEST;
+    this.manifestText = null;
+  }
+
+  private async writeManifest(manifest: Manifest) {
+    const text = await encodeManifest(manifest, this.services.hashText);
+    this.isManifestUncertain = true;
+    await this.storage.setItem(MANIFEST_KEY, text);
+    this.isManifestUncertain = false;
+    this.manifest = manifest;
+    this.manifestText = text;
+  }
+
+  private async restoreManifest() {
+    if (!this.isManifestUncertain) return;
+    if (this.manifestText === null) await this.storage.removeItem(MANIFEST_KEY);
+    else await this.storage.setItem(MANIFEST_KEY, this.manifestText);
+    this.isManifestUncertain = false;
+  }
+
+  /** Goes from the highest cell down, so that an interruption leaves no gap for a probe. */
+  private async freeCells(cells: number[]) {
+    for (const cell of [...cells].reverse()) {
+      const bridgesGap = cell % MAX_GAP === 0 && cell < this.manifest.cells.length;
+      if (bridgesGap) await this.storage.setItem(getCellKey(cell), FREE_CELL_TEXT);
+      else await this.storage.removeItem(getCellKey(cell));
     }
+  }
+
+  private async removeKeys(keys: string[]) {
+    for (const key of [...keys].reverse()) await this.storage.removeItem(key);
   }
 }

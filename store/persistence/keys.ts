@@ -1,10 +1,30 @@
-import type { Documents } from "../../models/database";
+/** The key is the same in every format, so that an older release sees newer data as newer. */
+export const MANIFEST_KEY = "blotbook:root";
 
-/** Every document and page has two slots. The root says which one is live. */
-export const STORAGE_SLOTS = ["a", "b"] as const;
-export type StorageSlot = (typeof STORAGE_SLOTS)[number];
+export const getCellKey = (cell: number) => `blotbook:value:${cell}`;
 
-export const DOCUMENT_NAMES = [
+export const getCellNumber = (key: string) => Number(key.split(":")[2]);
+
+/** Keeps a free cell's key in use, so that a probe continues past it. */
+export const FREE_CELL_TEXT = "null";
+
+/** A value's checksum or, until it is upgraded from format 1, its key. */
+export type ValueId = string;
+
+// Format 1 gave each document and page two keys, its slots "a" and "b".
+
+export const isLegacyId = (id: ValueId) => id.includes(":");
+
+export const getLegacyKey = (name: string, slot: string) => `blotbook:${name}:${slot}`;
+
+export const getLegacyPageName = (pageNumber: number) => `matches:${pageNumber}`;
+
+export const listLegacyKeys = (name: string) => ["a", "b"].map((slot) => getLegacyKey(name, slot));
+
+export const getOtherLegacyKey = (key: string) =>
+  key.slice(0, -1) + (key.endsWith("a") ? "b" : "a");
+
+export const LEGACY_DOCUMENT_NAMES = [
   "appState",
   "preferences",
   "players",
@@ -14,19 +34,4 @@ export const DOCUMENT_NAMES = [
   "gear",
   "currentSetups",
   "presets",
-] as const satisfies (keyof Documents)[];
-export type DocumentName = keyof Documents;
-
-export const ROOT_KEY = "blotbook:root";
-
-export const getDocumentKey = (name: DocumentName, slot: StorageSlot) => `blotbook:${name}:${slot}`;
-
-export const getPageKey = (pageNumber: number, slot: StorageSlot) =>
-  `blotbook:matches:${pageNumber}:${slot}`;
-
-export const getSpareSlot = (liveSlot: StorageSlot | undefined): StorageSlot =>
-  liveSlot === "a" ? "b" : "a";
-
-export const ALL_DOCUMENT_KEYS = DOCUMENT_NAMES.flatMap((name) =>
-  STORAGE_SLOTS.map((slot) => getDocumentKey(name, slot)),
-);
+] as const;

@@ -1,23 +1,40 @@
 import type { KeyValueStorage } from "../../models/services/services";
-import { STORAGE_SLOTS, getPageKey } from "./keys";
+import { LEGACY_DOCUMENT_NAMES, getCellKey, getLegacyPageName, listLegacyKeys } from "./keys";
 
-// Page numbers have no gaps, unless the device has lost values.
-const MAX_MISSING_PAGE_RUN = 8;
+/** No run of unused cell or page numbers below a used one is this long. */
+export const MAX_GAP = 8;
 
 /**
- * One more than the highest page number that may hold a value. The storage interface cannot list
- * keys, so this reads on from `knownCount` to find what an interrupted commit left behind.
+ * The numbered keys that may hold a value. The storage interface cannot list keys, so this takes the
+ * first `knownCount` numbers on trust, and reads on until `MAX_GAP` numbers in a row are unused.
  */
-export const probePageCount = async (storage: KeyValueStorage, knownCount: number) => {
-  let pageCount = knownCount;
-  let probeEnd = knownCount + MAX_MISSING_PAGE_RUN;
-  for (let pageNumber = knownCount; pageNumber < probeEnd; pageNumber++) {
-    for (const slot of STORAGE_SLOTS) {
-      const text = await storage.getItem(getPageKey(pageNumber, slot)).catch(() => undefined);
-      // A key that fails to read is counted, but does not extend the probe: every read may fail.
-      if (text !== null) pageCount = pageNumber + 1;
-      if (typeof text === "string") probeEnd = pageCount + MAX_MISSING_PAGE_RUN;
-    }
+const probeKeys = async (
+  storage: KeyValueStorage,
+  listKeys: (number: number) => string[],
+  knownCount: number,
+) => {
+  const listRange = (start: number, length: number) =>
+    Array.from({ length }, (_, index) => listKeys(start + index)).flat();
+  const keys = listRange(0, knownCount);
+  for (let start = knownCount; ; start += MAX_GAP) {
+    const batch = listRange(start, MAX_GAP);
+    const texts = await Promise.all(
+      batch.map((key) => storage.getItem(key).catch(() => undefined)),
+    );
+    keys.push(...batch.filter((_, index) => texts[index] !== null));
+    // A key that fails to read is listed, but does not extend the probe: every read may fail.
+    if (!texts.some((text) => typeof text === "string")) return keys;
   }
-  return pageCount;
 };
+
+export const probeCellKeys = (storage: KeyValueStorage, knownCount: number) =>
+  probeKeys(storage, (cell) => [getCellKey(cell)], knownCount);
+
+export const probeLegacyKeys = async (storage: KeyValueStorage, knownPageCount: number) => [
+  ...LEGACY_DOCUMENT_NAMES.flatMap(listLegacyKeys),
+  ...(await probeKeys(
+    storage,
+    (pageNumber) => listLegacyKeys(getLegacyPageName(pageNumber)),
+    knownPageCount,
+  )),
+];

@@ -144,7 +144,7 @@ export const TOURS = {
     await pressEscape(app);
     await tapKey(app, "common.close");
     await tapKey(app, "form.discard");
-    await tapKey(app, "listItem.stages");
+    await tapKey(app, "dimension.stages");
     await inspect("stage filter");
     await app.locate("checkbox").first().click();
     await pressEscape(app);
@@ -246,7 +246,7 @@ export const TOURS = {
     await app.launch(buildFullBackup(), `/nowhere${path}`);
     await app.locate("button", translate("common.goHome")).waitFor();
     await inspect("unknown route");
-    await app.page.evaluate(() => localStorage.setItem("blotbook:stages:a", "{"));
+    await app.page.evaluate(() => localStorage.setItem("blotbook:value:3", "{"));
     await app.page.goto(path);
     await tapKey(app, "recovery.keep");
     await inspect("keep readable data");
@@ -254,7 +254,7 @@ export const TOURS = {
     await inspect("recovery");
     await app.chooseFile(translate("transfer.importBackup"), "{");
     await inspect("file not recognised");
-    await app.page.evaluate(() => localStorage.setItem("blotbook:root", '{"schemaVersion":2}'));
+    await app.page.evaluate(() => localStorage.setItem("blotbook:root", '{"schemaVersion":3}'));
     await app.page.goto(path);
     await app.locate("button", translate("common.retry")).waitFor();
     await inspect("newer version");
@@ -262,7 +262,11 @@ export const TOURS = {
     await app.launch(buildFullBackup(), path);
     await app.locate("tab", translate("tabs.history")).waitFor();
     await app.page.evaluate(() => {
-      Object.defineProperty(Intl.DateTimeFormat.prototype, "format", { value: undefined });
+      Object.defineProperty(Intl.DateTimeFormat.prototype, "format", {
+        get: () => {
+          throw new Error("Deliberate crash");
+        },
+      });
     });
     await tapKey(app, "tabs.history", "tab");
     await app.locate("button", translate("recovery.export")).waitFor();

@@ -1,4 +1,5 @@
 // Stands in for Expo's native modules.
+import { createMeteredHasher } from "../../tools/bench/checksumCost";
 import { withIgnoredCalls } from "./withIgnoredCalls";
 
 class EventEmitter {
@@ -23,6 +24,7 @@ class FileSystemEntry extends EventEmitter {
 const MODULES = {
   ExpoAsset: { downloadAsync: async (uri) => uri },
   ExpoCrypto: {
+    digestStringAsync: (_algorithm, text) => createMeteredHasher(0).hashText(text),
     randomUUID: () => `00000000-0000-4000-8000-${String(++idCount).padStart(12, "0")}`,
   },
   ExpoCryptoAES: { EncryptionKey: EventEmitter, SealedData: EventEmitter },

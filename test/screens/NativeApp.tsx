@@ -2,7 +2,7 @@ import { act, fireEvent, render, screen, waitFor, within } from "@testing-librar
 import { Modal, Platform } from "react-native";
 import { Root } from "../../Root";
 import { PICKER_ROLE } from "../../components/rows/SelectRow";
-import { readBackup } from "../../transfer/readBackup";
+import { readBackup } from "../../transfer/backup/readBackup";
 import { ROTATION } from "../scenarios/steps";
 import { TestFiles } from "../support/TestFiles";
 import { TestStorage } from "../support/TestStorage";
@@ -13,6 +13,7 @@ import {
   parseBackup,
   readStoredDatabase,
 } from "../support/databases";
+import { createStorageServices } from "../support/testServices";
 
 /** Queries for the open picker, which covers everything else, or else for the whole app. */
 const getTopLayer = () => within(screen.UNSAFE_queryByType(Modal) ?? screen.UNSAFE_root);
@@ -30,7 +31,9 @@ export class NativeApp {
 
   async launch(backup = undefined) {
     if (backup) this.services.storage = await createSeededStorage(await parseBackup(backup));
-    render(<Root services={{ ...this.services }} />);
+    render(
+      <Root services={{ ...this.services, ...createStorageServices(this.services.storage) }} />,
+    );
     await this.advanceClock(50);
   }
 

@@ -2,8 +2,10 @@ import { screen } from "@testing-library/react-native";
 import * as homeSummary from "../../stats/homeSummary";
 import { SAVE_FAILED } from "../scenarios/steps";
 import { buildBackup, describeMatches } from "../support/backupBuilder";
+import { findDocumentKey, findPageKey, truncateValue } from "../support/corruption";
 import { buildDatabase, createSeededStorage, listMatches, parseBackup } from "../support/databases";
 import { createStubBackupReader } from "../support/stubBackupReader";
+import { takeUnexpectedErrors } from "../support/testServices";
 import { NativeApp } from "./NativeApp";
 
 const DESCRIPTION = { players: ["Aoi", "Ren"], matches: [...describeMatches("WL"), { player: 1 }] };
@@ -17,7 +19,7 @@ const launchWithStorage = async (alterStorage, services = {}) => {
   return { app, storage };
 };
 
-const damageSecondPage = (storage) => storage.values.set("blotbook:matches:1:a", "{");
+const corruptSecondPage = (storage) => truncateValue(storage, findPageKey(storage, 1));
 const countExportedMatches = async (app) =>
   listMatches(await parseBackup(JSON.parse((await app.exportFile("Export what can be read")).text)))
     .length;
@@ -44,27 +46,27 @@ test("a failed read offers Retry, and writes nothing", async () => {
 
 test("data from a newer version offers nothing that would change it", async () => {
   const { app } = await launchWithStorage((storage) =>
-    storage.values.set("blotbook:root", '{"schemaVersion":2}'),
+    storage.values.set("blotbook:root", '{"schemaVersion":3}'),
   );
   await app.expectText("Update Blotbook");
   expect(screen.getAllByRole("button")).toHaveLength(1);
 });
 
-describe("damaged data", () => {
+describe("corrupt data", () => {
   test("is counted", async () => {
-    const { app } = await launchWithStorage(damageSecondPage);
+    const { app } = await launchWithStorage(corruptSecondPage);
     await app.expectText("2 matches can be read. 1 match could not be read.");
   });
 
   test("exports as a valid backup, without a write", async () => {
-    const { app, storage } = await launchWithStorage(damageSecondPage);
+    const { app, storage } = await launchWithStorage(corruptSecondPage);
     expect(await countExportedMatches(app)).toBe(2);
     expect(storage.listWrites()).toEqual([]);
   });
 
   test("can be kept, with placeholder names", async () => {
     const { app } = await launchWithStorage((storage) =>
-      storage.values.delete("blotbook:stages:a"),
+      storage.values.delete(findDocumentKey(storage, "stages")),
     );
     await app.tap("Keep what can be read");
     await app.tap("Keep");
@@ -72,7 +74,7 @@ describe("damaged data", () => {
   });
 
   test("stays on the recovery screen if keeping it fails", async () => {
-    const { app } = await launchWithStorage(damageSecondPage);
+    const { app } = await launchWithStorage(corruptSecondPage);
     await app.setWritesFailing(true);
     await app.tap("Keep what can be read");
     await app.tap("Keep");
@@ -83,14 +85,14 @@ describe("damaged data", () => {
     const readBackup = createStubBackupReader({
       backup: await buildDatabase({ players: ["Mio"] }),
     });
-    const { app } = await launchWithStorage(damageSecondPage, { readBackup });
+    const { app } = await launchWithStorage(corruptSecondPage, { readBackup });
     await app.chooseFile("Import backup", "backup");
     await app.tap("Import");
     await app.expectChecked("Mio");
   });
 
   test("can be given up", async () => {
-    const { app, storage } = await launchWithStorage(damageSecondPage);
+    const { app, storage } = await launchWithStorage(corruptSecondPage);
     await app.tap("Start again");
     await app.tap("Delete all data");
     await app.expectText("Player setup");
@@ -116,9 +118,12 @@ describe("a crash", () => {
     });
     app = new NativeApp();
     await app.launch(buildBackup(DESCRIPTION));
+    expect(takeUnexpectedErrors()).toMatchObject([{ message: "Render failed" }]);
   });
 
   afterEach(() => [consoleSpy, summarySpy].forEach((spy) => spy.mockRestore()));
+
+  test("shows its details", () => app.expectText(/Render failed/));
 
   test("still exports every match", async () => {
     expect(await countExportedMatches(app)).toBe(3);

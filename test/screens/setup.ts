@@ -1,5 +1,6 @@
 import "expo-router/testing-library";
 import { View } from "react-native";
+import { takeUnexpectedErrors } from "../support/testServices";
 import { device } from "./device";
 
 jest.mock("react-native-worklets", () => jest.requireActual("react-native-worklets/src/mock"));
@@ -52,3 +53,5 @@ beforeEach(() => {
   // The dropdown opens only after it has measured itself.
   View.prototype.measureInWindow = (callback) => callback(0, 0, 390, 48);
 });
+
+afterEach(() => expect(takeUnexpectedErrors()).toEqual([]));

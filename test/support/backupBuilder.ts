@@ -1,9 +1,12 @@
 import { createRandom } from "../../dev/random";
-import { LIST_BY_FIELD, createItem } from "../../models/entities/catalogue";
+import { createItem } from "../../models/entities/catalogue";
+import { CATALOGUE_LISTS, FIELD_SPECS, REFERENCE_FIELDS } from "../../models/entities/matchFields";
+import { createRecord } from "../../utils/collections";
 
 export const createTestId = createRandom(2027).nextId;
 
-const NAME_KEYS = ["rule", "stage", "weapon", "head", "clothing", "shoes"];
+/** The key under which a description has `field`, such as "stage" or "tags". */
+export const getDescriptionKey = (field) => FIELD_SPECS[field].csvHeading.toLowerCase();
 
 /**
  * Builds the JSON of a backup from a short description that uses names in place of ids. The key
@@ -19,18 +22,19 @@ export const buildBackup = ({
 } = {}) => {
   const now = Date.now();
   const formatTime = (time = now) => new Date(time).toISOString();
-  const catalogue = { rules: [], stages: [], weapons: [], gear: [] };
+  const catalogue = createRecord(CATALOGUE_LISTS, () => []);
   const itemsByKey = new Map();
 
   const resolveName = (field, name) => {
     if (!name) return null;
-    const key = `${field}:${name}`;
+    if (Array.isArray(name)) return name.map((entry) => resolveName(field, entry));
+    const key = `${FIELD_SPECS[field].list}:${FIELD_SPECS[field].slot}:${name}`;
     if (!itemsByKey.has(key)) {
       itemsByKey.set(key, {
         ...createItem(field, createTestId(), name),
         archived: archived.includes(name),
       });
-      catalogue[LIST_BY_FIELD[field]].push(itemsByKey.get(key));
+      catalogue[FIELD_SPECS[field].list].push(itemsByKey.get(key));
     }
     return itemsByKey.get(key).id;
   };
@@ -50,7 +54,8 @@ export const buildBackup = ({
       updatedAt: formatTime(),
     };
     for (const [key, value] of Object.entries(description)) {
-      if (NAME_KEYS.includes(key)) entity[`${key}Id`] = resolveName(`${key}Id`, value);
+      const field = REFERENCE_FIELDS.find((candidate) => getDescriptionKey(candidate) === key);
+      if (field) entity[field] = resolveName(field, value);
       else if (key === "secondStage") entity.secondStageId = resolveName("stageId", value);
       else entity[key] = value;
     }
@@ -65,7 +70,7 @@ export const buildBackup = ({
   }
 
   return {
-    schemaVersion: 1,
+    schemaVersion: 2,
     appState: { activePlayerId: playerEntities[0].id },
     players: playerEntities,
     ...catalogue,

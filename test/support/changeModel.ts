@@ -1,18 +1,21 @@
 // A plain reference for every kind of change. Each generator takes flattened content and returns a
 // random change with the content that it must produce, or undefined if none is possible.
 import { EMPTY_DATABASE } from "../../models/database";
+import { createItem, getFieldItems } from "../../models/entities/catalogue";
 import {
   CATALOGUE_LISTS,
-  LIST_BY_FIELD,
-  createItem,
-  getFieldItems,
-} from "../../models/entities/catalogue";
-import { LOADOUT_FIELDS, METRICS, REFERENCE_FIELDS } from "../../models/entities/entities";
+  FIELD_SPECS,
+  LOADOUT_FIELDS,
+  REFERENCE_FIELDS,
+  createFieldRecord,
+} from "../../models/entities/matchFields";
+import { mergeItem } from "../../store/changeBuilders";
 import { changes } from "../../store/changes";
 import { applyImportPlan } from "../../transfer/csv/importPlan";
 import { createRecord } from "../../utils/collections";
 import { describeMatches } from "./backupBuilder";
 import { buildDatabase, flattenDatabase } from "./databases";
+import { getDayNumber } from "./statsCases";
 
 const replaceEntity = (entities, id, update) =>
   entities.map((entity) => (entity.id === id ? { ...entity, ...update } : entity));
@@ -33,11 +36,20 @@ const generateMatch = (content, random) => {
     id: random.nextId(),
     playerId: random.pickItem(content.players).id,
     playedAt,
-    dateOnly: random.nextFraction() < 0.2,
+    playedOn: random.nextFraction() < 0.2 ? getDayNumber(playedAt) : null,
     outcome: random.pickItem(["win", "lose"]),
-    ...createRecord(REFERENCE_FIELDS, (field) => pickId(content, random, field)),
-    ...createRecord(METRICS, () => random.pickItem([null, 0, 44, 99])),
-    note: random.pickItem([null, '惜しい "\\" 🦑']),
+    ...createFieldRecord({
+      item: (field) => pickId(content, random, field),
+      items: (field) => {
+        const ids = Array.from({ length: random.nextInteger(4) }, () =>
+          pickId(content, random, field),
+        ).filter(Boolean);
+        return FIELD_SPECS[field].allowsDuplicates ? ids : Array.from(new Set(ids));
+      },
+      number: (field) => random.pickItem([null, 0, FIELD_SPECS[field].min, FIELD_SPECS[field].max]),
+      text: () => random.pickItem([null, '惜しい "\\" 🦑']),
+    }),
+    fingerprints: random.pickItem([null, "abc123"]),
     createdAt: playedAt + random.nextInteger(2),
     updatedAt: 1.8e12,
   };
@@ -45,9 +57,14 @@ const generateMatch = (content, random) => {
 };
 
 const redirectReferences = (content, sourceId, targetId) => {
+  const redirectValue = (key, value) => {
+    if (!Array.isArray(value)) return value === sourceId ? targetId : value;
+    const ids = value.map((id) => redirectValue(key, id));
+    return key === "tagIds" ? Array.from(new Set(ids)) : ids;
+  };
   const redirect = (entity) =>
     Object.fromEntries(
-      Object.entries(entity).map(([key, value]) => [key, value === sourceId ? targetId : value]),
+      Object.entries(entity).map(([key, value]) => [key, redirectValue(key, value)]),
     );
   const normalizeStages = (setup) => {
     const [stageId = null, secondStageId = null] = new Set(
@@ -65,7 +82,7 @@ const redirectReferences = (content, sourceId, targetId) => {
 const createItemUpdater = (createChange, getUpdate) => (content, random) => {
   const key = pickItemKey(content, random);
   if (!key) return undefined;
-  const list = LIST_BY_FIELD[key.field];
+  const list = FIELD_SPECS[key.field].list;
   const update = getUpdate(random);
   return [
     createChange({ ...key, ...update }),
@@ -116,7 +133,7 @@ const GENERATORS = {
     const items = [random.nextId(), random.nextId()].map((id) =>
       createItem(field, id, id.slice(0, 13)),
     );
-    const list = LIST_BY_FIELD[field];
+    const list = FIELD_SPECS[field].list;
     return [changes.itemsAdded({ field, items }), { [list]: [...content[list], ...items] }];
   },
   itemRenamed: createItemUpdater(changes.itemRenamed, (random) => ({
@@ -126,8 +143,9 @@ const GENERATORS = {
   itemRestored: createItemUpdater(changes.itemRestored, () => ({ archived: false })),
   itemDeleted: (content, random) => {
     const key = pickItemKey(content, random);
-    if (!key || content.matches.some((match) => match[key.field] === key.id)) return undefined;
-    const list = LIST_BY_FIELD[key.field];
+    if (!key || content.matches.some((match) => Object.values(match).flat().includes(key.id)))
+      return undefined;
+    const list = FIELD_SPECS[key.field].list;
     return [
       changes.itemDeleted(key),
       { ...redirectReferences(content, key.id, null), [list]: removeEntity(content[list], key.id) },
@@ -137,13 +155,13 @@ const GENERATORS = {
     const field = random.pickItem(REFERENCE_FIELDS);
     const [source, target] = [0, 1].map(() => random.pickItem(getFieldItems(content, field)));
     if (source === target) return undefined;
-    const list = LIST_BY_FIELD[field];
+    const list = FIELD_SPECS[field].list;
     const withSource = replaceEntity(content[list], source.id, { archived: true });
     const items = replaceEntity(withSource, target.id, {
       archived: source.archived && target.archived,
     });
     return [
-      changes.itemMerged({ field, id: source.id, targetId: target.id }),
+      mergeItem({ field, id: source.id }, target.id),
       { ...redirectReferences(content, source.id, target.id), [list]: items },
     ];
   },
@@ -198,7 +216,14 @@ const GENERATORS = {
   playersAdded: (content, random) => {
     const slot = random.pickItem([2, 3]);
     if (content.players.some((player) => player.slot === slot)) return undefined;
-    const player = { id: random.nextId(), slot, name: "Ren", activePresetId: null, createdAt: 3 };
+    const player = {
+      id: random.nextId(),
+      slot,
+      name: "Ren",
+      activePresetId: null,
+      trackedFields: [],
+      createdAt: 3,
+    };
     return [
       changes.playersAdded([player]),
       { players: [...content.players, player].sort((left, right) => left.slot - right.slot) },
@@ -244,6 +269,7 @@ const GENERATORS = {
       ruleId: pickId(content, random, "ruleId"),
       stageId: pickId(content, random, "stageId"),
       secondStageId: null,
+      lobbyId: null,
       updatedAt: 4,
     };
     return [
@@ -291,7 +317,14 @@ const GENERATORS = {
 export const CHANGE_KINDS = Object.keys(GENERATORS);
 
 const generateFirstPlayer = (_content, random) => {
-  const player = { id: random.nextId(), slot: 1, name: "Aoi", activePresetId: null, createdAt: 0 };
+  const player = {
+    id: random.nextId(),
+    slot: 1,
+    name: "Aoi",
+    activePresetId: null,
+    trackedFields: [],
+    createdAt: 0,
+  };
   return [
     changes.playersAdded([player]),
     { players: [player], appState: { activePlayerId: player.id } },

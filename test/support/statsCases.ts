@@ -1,22 +1,25 @@
 import * as fc from "fast-check";
 import { createRandom } from "../../dev/random";
 import { getHistory } from "../../models/database";
-import { CATALOGUE_LISTS } from "../../models/entities/catalogue";
-import { METRICS } from "../../models/entities/entities";
+import { DIMENSIONS, getDimensionList } from "../../models/entities/matchFields";
 import { applyFilter } from "../../stats/filter";
+import { METRICS } from "../../stats/metrics";
 import { DAY_MS, MINUTE_MS } from "../../utils/calendar";
 import { createRecord } from "../../utils/collections";
 import { buildDatabase, listMatches } from "./databases";
 
 const GAPS_IN_MINUTES = [0, 5, 5, 5, 5, 60, 61, 300, 1440];
 
-export const listItemIds = (match, list) =>
+export const listItemIds = (match, dimension) =>
   ({
     rules: [match.ruleId],
     stages: [match.stageId],
     weapons: [match.weaponId],
     gear: [match.headId, match.clothingId, match.shoesId].filter(Boolean),
-  })[list];
+    lobbies: [match.lobbyId],
+    tags: match.tagIds,
+    opponents: match.opponentWeaponIds,
+  })[dimension];
 
 /** The number of local calendar days from 1970 to `time`. */
 export const getDayNumber = (time) => {
@@ -48,18 +51,27 @@ const generateCase = async (seed, matchCount) => {
       dateOnly: random.nextFraction() < 0.1,
       outcome: random.pickItem(["win", "lose"]),
       stage: pickName() ?? "D",
-      ...createRecord(["rule", "weapon", "head", "clothing", "shoes"], pickName),
+      ...createRecord(["rule", "weapon", "head", "clothing", "shoes", "lobby"], pickName),
+      tags: ["A", "B", "C"].filter(() => random.nextFraction() < 0.3),
+      opponents: Array.from({ length: 4 }, pickName).filter(Boolean),
+      power: random.pickItem([null, null, random.nextInteger(30_000) / 10]),
       ...createRecord(METRICS, () => random.pickItem([null, 0, random.nextInteger(100)])),
     })),
   });
 
-  const pickIds = (list, chance) =>
+  const pickIds = (dimension, chance) =>
     random.nextFraction() < chance
-      ? database[list].filter(() => random.nextFraction() < 0.5).map((item) => item.id)
+      ? database[getDimensionList(dimension)]
+          .filter(() => random.nextFraction() < 0.5)
+          .map((item) => item.id)
       : [];
   const filter = {
-    ...createRecord(CATALOGUE_LISTS, (list) => pickIds(list, 0.3)),
-    requiredGear: pickIds("gear", 0.15).slice(0, 1),
+    ...createRecord(DIMENSIONS, (dimension) => pickIds(dimension, 0.2)),
+    requiredItems: ["gear", "opponents"].flatMap((dimension) =>
+      pickIds(dimension, 0.1)
+        .slice(0, 1)
+        .map((id) => ({ dimension, id })),
+    ),
     period: random.pickItem([
       "all",
       "all",
@@ -72,13 +84,13 @@ const generateCase = async (seed, matchCount) => {
 
   const allMatches = listMatches(database);
   const history = getHistory(database, database.players[0].id);
-  const hasAnyId = (match, list, ids) =>
-    ids.length === 0 || listItemIds(match, list).some((id) => ids.includes(id));
+  const hasAnyId = (match, dimension, ids) =>
+    ids.length === 0 || listItemIds(match, dimension).some((id) => ids.includes(id));
   const matches = allMatches.filter(
     (match) =>
       isInPeriod(match.playedAt, filter.period, now) &&
-      hasAnyId(match, "gear", filter.requiredGear) &&
-      CATALOGUE_LISTS.every((list) => hasAnyId(match, list, filter[list])),
+      filter.requiredItems.every(({ dimension, id }) => hasAnyId(match, dimension, [id])) &&
+      DIMENSIONS.every((dimension) => hasAnyId(match, dimension, filter[dimension])),
   );
   return {
     database,

@@ -1,7 +1,7 @@
 import * as fc from "fast-check";
 import { MAX_FILE_BYTES } from "../../models/rules/limits";
+import { readBackup } from "../../transfer/backup/readBackup";
 import { readFileText } from "../../transfer/fileText";
-import { readBackup } from "../../transfer/readBackup";
 import { describeFileError } from "../../views/transfer/fileMessages";
 import { createTestFile } from "../support/TestFiles";
 import { buildBackup, createTestId } from "../support/backupBuilder";
@@ -85,7 +85,7 @@ test.each([
   ["players[1].slot repeats", (backup) => (backup.players[1].slot = 1)],
   ["stages[1].name repeats", (backup) => (backup.stages[1].name = "ＨＡＲＢＯＲ  deck")],
   ["nobody in slot 1", (backup) => (backup.players[0].slot = 3)],
-  ["newer version", (backup) => (backup.schemaVersion = 2)],
+  ["newer version", (backup) => (backup.schemaVersion = 3)],
   ["isn't a Blotbook backup", (backup) => delete backup.schemaVersion],
   ["200,000 matches", (backup) => (backup.matches = Array(200_001).fill(0))],
 ])("refuses with the cause: %s", async (expectedCause, corruptBackup) => {

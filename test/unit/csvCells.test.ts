@@ -1,3 +1,4 @@
+import { DAY_MS } from "../../utils/calendar";
 import { readCsvText } from "../support/csvHarness";
 
 const readRow = ({ result = "win", stage = "Pier 9", date = "2026-03-14", points = "" }) =>
@@ -50,7 +51,7 @@ test.each([
   ["0", 0],
   ["N/A", null],
 ])("the number %s is %s", async (points, expected) => {
-  expect((await readRow({ points })).matches[0].metrics.points).toBe(expected);
+  expect((await readRow({ points })).matches[0].fields.points).toBe(expected);
 });
 
 describe("times", () => {
@@ -72,7 +73,7 @@ describe("times", () => {
     "Saturday, March 14th, 2026 at 9:05 pm",
   ])("%s is 21:05 on 14 March in New York", async (date) => {
     expect((await readRow({ date })).matches).toMatchObject([
-      { playedAt: Date.UTC(2026, 2, 15, 1, 5), dateOnly: false },
+      { playedAt: Date.UTC(2026, 2, 15, 1, 5), playedOn: null },
     ]);
   });
 
@@ -83,25 +84,28 @@ describe("times", () => {
 
   test("a column that is all midnight holds plain dates, whose identical rows are not repeats", async () => {
     const { matches } = await readDates(["2026-03-14 00:00:00", "2026-03-14 00:00:00"]);
-    expect(matches[1]).toMatchObject({ dateOnly: true, isRepeat: false });
+    expect(matches[1]).toMatchObject({ playedOn: Date.UTC(2026, 2, 14) / DAY_MS, isRepeat: false });
   });
 
   test("one midnight among other times is a time", async () => {
-    expect((await readDates(["2026-03-14 00:00", "2026-03-14 00:05"])).matches[0].dateOnly).toBe(
-      false,
-    );
+    expect(
+      (await readDates(["2026-03-14 00:00", "2026-03-14 00:05"])).matches[0].playedOn,
+    ).toBeNull();
   });
 
   test("a column of match durations is not a time of day", async () => {
     const { matches } = await readCsvText(
       "日付,時間,勝敗,ステージ\n2026-03-14,3:00,勝ち,A\n2026-03-14,5:12,負け,A",
     );
-    expect(matches).toMatchObject([{ dateOnly: true }, { dateOnly: true }]);
+    expect(matches).toMatchObject([
+      { playedOn: Date.UTC(2026, 2, 14) / DAY_MS },
+      { playedOn: Date.UTC(2026, 2, 14) / DAY_MS },
+    ]);
   });
 
   test("a date without a time is date-only, at local noon", async () => {
     expect((await readRow({})).matches).toMatchObject([
-      { playedAt: Date.UTC(2026, 2, 14, 16), dateOnly: true },
+      { playedAt: Date.UTC(2026, 2, 14, 16), playedOn: Date.UTC(2026, 2, 14) / DAY_MS },
     ]);
   });
 

@@ -39,7 +39,7 @@ const mapHeadings = (headings) => {
 
 test("any ordinary way of saving gives the same matches as the clean file", async () => {
   const expected = await readCsvText(formatRows({}));
-  expect(expected.matches.map((match) => match.note)).toEqual(['a, "b"; c', "two\nlines"]);
+  expect(expected.matches.map((match) => match.fields.note)).toEqual(['a, "b"; c', "two\nlines"]);
   const layoutArbitrary = fc.record({
     delimiter: fc.constantFrom(",", ";", "\t"),
     space: fc.constantFrom("", " "),

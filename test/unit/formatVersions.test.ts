@@ -1,16 +1,14 @@
-// The fixtures were written by format version 1. They must never be regenerated.
+// The fixtures were written by format version 1, in Tokyo. They must never be regenerated.
 import backupVersion1 from "../fixtures/backup-v1.json";
 import storageVersion1 from "../fixtures/storage-v1.json";
 import { TestStorage } from "../support/TestStorage";
-import {
-  flattenDatabase,
-  listNamedMatches,
-  parseBackup,
-  readStoredDatabase,
-} from "../support/databases";
+import { flattenDatabase, listNamedMatches, parseBackup } from "../support/databases";
+import { openTestStore } from "../support/storeHarness";
 
-const openStoredFixture = () =>
-  readStoredDatabase(new TestStorage(Object.entries(storageVersion1)));
+const openStoredFixture = async () =>
+  (await openTestStore(new TestStorage(Object.entries(storageVersion1)))).getDatabase();
+
+beforeEach(() => globalThis.setTimeZone("Asia/Tokyo"));
 
 const EXPECTED_MATCHES = [
   {

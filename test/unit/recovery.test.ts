@@ -1,31 +1,31 @@
 import * as fc from "fast-check";
-import { EMPTY_DATABASE, countAllMatches } from "../../models/database";
-import { openStore } from "../../store/openStore";
-import { DOCUMENT_NAMES } from "../../store/persistence/keys";
-import { salvageDatabase } from "../../store/persistence/salvage";
-import { readBackup } from "../../transfer/readBackup";
-import { writeBackup } from "../../transfer/writeBackup";
+import { deepStrictEqual } from "node:assert";
+import { generateSampleDatabase } from "../../dev/sampleDatabase";
+import { countAllMatches } from "../../models/database";
+import { changes } from "../../store/changes";
+import { BODY_START } from "../../store/persistence/codecs/envelope";
+import { MANIFEST_KEY } from "../../store/persistence/keys";
+import { recoverDatabase } from "../../store/recovery/recoverDatabase";
+import { readBackup } from "../../transfer/backup/readBackup";
+import { writeBackup } from "../../transfer/backup/writeBackup";
+import { compareText } from "../../utils/text";
+import { TestStorage } from "../support/TestStorage";
 import { createTestId, describeMatches } from "../support/backupBuilder";
+import { editValue, findDocumentKey, findPageKey, flipBit } from "../support/corruption";
 import {
   buildDatabase,
   createSeededStorage,
   flattenDatabase,
+  listMatches,
   listNamedMatches,
+  readStoredDatabase,
 } from "../support/databases";
-import { openTestStore } from "../support/storeHarness";
+import { openTestStore, tryOpenStore } from "../support/storeHarness";
+import { createStorageServices } from "../support/testServices";
 
 const MATCH_COUNT = 303;
-const PLACEHOLDERS = { createId: createTestId, getName: (list, ordinal) => `${list} ${ordinal}` };
-// The seeded data has no preferences, so that document is not stored.
-const DOCUMENT_KEYS = DOCUMENT_NAMES.filter((name) => name !== "preferences").map(
-  (name) => `blotbook:${name}:a`,
-);
-const ALL_KEYS = [
-  "blotbook:root",
-  ...DOCUMENT_KEYS,
-  "blotbook:matches:0:a",
-  "blotbook:matches:2:a",
-];
+const DOCUMENTS = ["appState", "players", "rules", "stages", "gear", "currentSetups", "presets"];
+const VALUES = ["manifest", ...DOCUMENTS, "full page", "small page"];
 
 let baseStorage;
 
@@ -37,43 +37,79 @@ beforeAll(async () => {
       rotation: { stage: "Harbor Deck", secondStage: "Pier 9" },
       presets: [{ name: "Main", ...loadout }],
       matches: [
-        ...describeMatches("WL".repeat(150), { rule: "Relic Run", ...loadout }),
-        ...describeMatches("WWL", { player: 1, note: "Close" }),
+        ...describeMatches("WWL", { note: "Close" }),
+        ...describeMatches("WL".repeat(150), { player: 1, rule: "Relic Run", ...loadout }),
       ],
     }),
   );
 });
 
-const createDamagedStorage = (key, damageValue = (value) => value.slice(0, 20)) => {
+const findKey = (name) => {
+  if (name === "manifest") return MANIFEST_KEY;
+  const rowCount = { "full page": 250, "small page": 3 }[name];
+  return rowCount ? findPageKey(baseStorage, rowCount) : findDocumentKey(baseStorage, name);
+};
+
+const createCorruptStorage = (name, editText = (text) => text.slice(0, 20)) => {
   const storage = baseStorage.clone();
-  const value = damageValue(storage.values.get(key));
-  if (value === undefined) storage.values.delete(key);
-  else storage.values.set(key, value);
+  editValue(storage, findKey(name), editText);
   return storage;
 };
 
-const expectValidBackup = async (database) =>
-  expect(await readBackup((await writeBackup(database, 0)).text)).not.toHaveProperty("error");
+const recover = (storage) =>
+  recoverDatabase(createStorageServices(storage), {
+    createId: createTestId,
+    getName: (list, ordinal) => `${list} ${ordinal}`,
+  });
 
-describe.each(ALL_KEYS)("%s", (key) => {
-  test("cut short is damage, and nothing is written", async () => {
-    const storage = createDamagedStorage(key);
-    expect((await openStore(storage)).error).toBe("damaged");
-    await salvageDatabase(storage, PLACEHOLDERS);
+const getFailureKind = async (storage) => (await tryOpenStore(storage)).error?.kind;
+
+const checkBitFlips = (names, numRuns, check) =>
+  fc.assert(
+    fc.asyncProperty(
+      fc.constantFrom(...names),
+      fc.noBias(fc.nat()),
+      fc.nat(6),
+      (name, position, bit) =>
+        check(createCorruptStorage(name, (text) => flipBit(text, position, bit))),
+    ),
+    { numRuns },
+  );
+
+describe.each(VALUES)("the %s value", (name) => {
+  test("is corrupt if cut short, and nothing is written", async () => {
+    const storage = createCorruptStorage(name);
+    expect(await getFailureKind(storage)).toBe("corrupt");
+    await recover(storage);
     expect(storage.listWrites()).toEqual([]);
   });
 
-  test("missing is damage, not a new install", async () => {
-    expect((await openStore(createDamagedStorage(key, () => undefined))).error).toBe("damaged");
+  test("is corrupt if missing, which is not a new install", async () => {
+    const storage = baseStorage.clone();
+    storage.values.delete(findKey(name));
+    expect(await getFailureKind(storage)).toBe("corrupt");
   });
 
-  test("failing to read is reported, and a retry succeeds", async () => {
+  test("is read on a retry after a failed read", async () => {
     const storage = baseStorage.clone();
-    storage.getFault = (call) => (call.key === key ? "reject" : undefined);
-    expect((await openStore(storage)).error).toBe("unreadable");
+    storage.getFault = (call) => (call.key === findKey(name) ? "reject" : undefined);
+    expect(await getFailureKind(storage)).toBe("unreadable");
     storage.getFault = () => undefined;
     expect((await openTestStore(storage)).getContent().matches).toHaveLength(MATCH_COUNT);
   });
+});
+
+test("no flipped bit in a page goes unnoticed", () =>
+  checkBitFlips(["full page", "small page"], 1000, async (storage) => {
+    expect(await getFailureKind(storage)).toBe("corrupt");
+  }));
+
+test("no flipped bit in the start of the manifest looks like another version", async () => {
+  for (let position = 0; position < BODY_START; position++) {
+    expect(
+      await getFailureKind(createCorruptStorage("manifest", (text) => flipBit(text, position, 0))),
+    ).toBe("corrupt");
+  }
 });
 
 test("keys that iOS hides after failed reads never look like a new install", async () => {
@@ -82,89 +118,103 @@ test("keys that iOS hides after failed reads never look like a new install", asy
   const isFirstRead = (key) => storage.calls.filter((call) => call.key === key).length === 1;
   storage.getFault = ({ key }) =>
     storage.values.has(key) && isFirstRead(key) ? "reject" : undefined;
-  for (let attempt = 0; attempt < 4; attempt++) expect((await openStore(storage)).ok).toBe(false);
+  for (let attempt = 0; attempt < 4; attempt++) expect(await getFailureKind(storage)).toBeDefined();
 });
 
 test("data from a newer version is left untouched", async () => {
-  const storage = createDamagedStorage("blotbook:root", () => '{"schemaVersion":2}');
-  expect((await openStore(storage)).error).toBe("newerVersion");
+  const storage = createCorruptStorage("manifest", () => '{"schemaVersion":3}');
+  expect(await getFailureKind(storage)).toBe("newerVersion");
   expect(storage.listWrites()).toEqual([]);
 });
 
-describe("salvage", () => {
-  test("a damaged page costs that page alone", async () => {
-    const { database, lostMatchCount } = await salvageDatabase(
-      createDamagedStorage("blotbook:matches:1:a"),
-      PLACEHOLDERS,
-    );
-    expect([countAllMatches(database), lostMatchCount]).toEqual([MATCH_COUNT - 50, 50]);
+describe("recovery", () => {
+  test("loses only the page that is cut short", async () => {
+    const { database, lostMatchCount } = await recover(createCorruptStorage("small page"));
+    expect([countAllMatches(database), lostMatchCount]).toEqual([MATCH_COUNT - 3, 3]);
   });
 
-  test.each(["blotbook:root", ...DOCUMENT_KEYS])("damage to %s costs no match", async (key) => {
-    const { database } = await salvageDatabase(createDamagedStorage(key), PLACEHOLDERS);
-    const expected = (await openTestStore(baseStorage.clone())).getContent().matches;
-    expect(flattenDatabase(database).matches).toEqual(expected);
+  test("keeps the matches of a page with a changed character, as unverified", async () => {
+    const storage = createCorruptStorage("small page", (text) => text.replace("Close", "Clone"));
+    expect(await recover(storage)).toMatchObject({ lostMatchCount: 0, unverifiedMatchCount: 3 });
   });
 
-  test("lost entities come back under placeholder names", async () => {
-    const { database } = await salvageDatabase(
-      createDamagedStorage("blotbook:gear:a"),
-      PLACEHOLDERS,
+  test.each(["manifest", ...DOCUMENTS])("loses no match with the %s value", async (name) => {
+    const { database } = await recover(createCorruptStorage(name));
+    const sortById = (matches) => matches.toSorted((left, right) => compareText(left.id, right.id));
+    deepStrictEqual(
+      sortById(listMatches(database)),
+      sortById(listMatches(await readStoredDatabase(baseStorage))),
     );
-    expect(listNamedMatches(database)[0]).toMatchObject({
+  });
+
+  test("finds every value without a manifest, after the lowest cells were freed", async () => {
+    const [first, second] = await Promise.all(
+      [1, 2].map((seed) => generateSampleDatabase({ matchCount: 5000, seed })),
+    );
+    const storage = await createSeededStorage(first);
+    await (await openTestStore(storage)).commit(changes.databaseReplaced(second));
+    storage.values.delete(MANIFEST_KEY);
+    expect(countAllMatches((await recover(new TestStorage(storage.values))).database)).toBe(5000);
+  });
+
+  test("gives lost entities placeholder names", async () => {
+    const { database, placeholderCount } = await recover(createCorruptStorage("gear"));
+    expect(listNamedMatches(database).at(-1)).toMatchObject({
       head: "gear 1",
       shoes: "gear 2",
       weapon: "Roller X",
     });
+    expect(placeholderCount).toBe(2);
   });
 
-  test("after damage to any one character, the backup is valid", () =>
-    fc.assert(
-      fc.asyncProperty(
-        fc.constantFrom(...ALL_KEYS),
-        fc.nat(),
-        fc.constantFrom("", "0", "x", "9", '"', "-"),
-        async (key, position, text) => {
-          const storage = createDamagedStorage(key, (value) => {
-            const index = position % value.trim().length;
-            return value.slice(0, index) + text + value.slice(index + 1);
-          });
-          const { database } = await salvageDatabase(storage, PLACEHOLDERS);
-          await expectValidBackup(database);
-        },
-      ),
-      { numRuns: 300 },
-    ));
+  test.each(["stages", "players"])(
+    "keeps every name and slot if one id in %s is corrupt",
+    async (name) => {
+      const { database } = await recover(
+        createCorruptStorage(name, (text) => text.replace(/"id":"./, '"id":"?')),
+      );
+      expect(listNamedMatches(database)).toEqual(
+        listNamedMatches(await readStoredDatabase(baseStorage)),
+      );
+    },
+  );
 
-  test("keeping the salvage makes the data open again", () =>
-    fc.assert(
-      fc.asyncProperty(fc.subarray(ALL_KEYS, { minLength: 1 }), async (keys) => {
-        const storage = baseStorage.clone();
-        for (const key of keys) storage.values.set(key, "{");
-        const { database, engine } = await salvageDatabase(storage, PLACEHOLDERS);
-        await engine.write(database);
-        expect((await openTestStore(storage)).getContent()).toEqual(flattenDatabase(database));
-      }),
-    ));
+  test("reports lost presets as lost, without placeholders", async () => {
+    expect(await recover(createCorruptStorage("presets"))).toMatchObject({
+      corruptDocuments: ["presets"],
+      placeholderCount: 0,
+    });
+  });
 
-  test.each(["blotbook:root", "blotbook:stages:a"])(
-    "a crash while keeping the salvage of %s loses no match",
-    async (key) => {
+  test("gives a valid backup after any flipped bit", () =>
+    checkBitFlips(VALUES, 300, async (storage) => {
+      const { text } = await writeBackup((await recover(storage)).database, 0);
+      expect((await readBackup(text)).error).toBeUndefined();
+    }));
+
+  test("makes the data open again once its result is written", () =>
+    checkBitFlips(VALUES, 100, async (storage) => {
+      const { database, repository } = await recover(storage);
+      await repository.write(database);
+      expect(flattenDatabase(await readStoredDatabase(storage))).toEqual(flattenDatabase(database));
+    }));
+
+  test.each(["manifest", "stages"])(
+    "of the %s value loses no match to a crash while it is written",
+    async (name) => {
       for (let callIndex = 0, result = "crashed"; result === "crashed"; callIndex++) {
-        const storage = createDamagedStorage(key);
-        const { database, engine } = await salvageDatabase(storage, PLACEHOLDERS);
+        const storage = createCorruptStorage(name);
+        const { database, repository } = await recover(storage);
         storage.scheduleFault(callIndex, "crash");
-        result = await Promise.race([engine.write(database), storage.crashed]);
-        expect(
-          countAllMatches((await salvageDatabase(storage.clone(), PLACEHOLDERS)).database),
-        ).toBe(MATCH_COUNT);
+        result = await Promise.race([repository.write(database), storage.crashed]);
+        expect(countAllMatches((await recover(storage.clone())).database)).toBe(MATCH_COUNT);
       }
     },
   );
 
-  test("starting again removes every key", async () => {
-    const storage = createDamagedStorage("blotbook:root");
-    await (await salvageDatabase(storage, PLACEHOLDERS)).engine.write(EMPTY_DATABASE);
+  test("can remove every key without a manifest", async () => {
+    const storage = createCorruptStorage("manifest");
+    await (await recover(storage)).repository.erase();
     expect(storage.values.size).toBe(0);
   });
 });

@@ -1,10 +1,9 @@
-import { CATALOGUE_LISTS } from "../../models/entities/catalogue";
-import { METRICS } from "../../models/entities/entities";
+import { DIMENSIONS } from "../../models/entities/matchFields";
 import { EMPTY_FILTER, applyFilter, narrowFilter } from "../../stats/filter";
 import { getHomeSummary } from "../../stats/homeSummary";
 import { getInsights } from "../../stats/insights";
 import { listMatchDays } from "../../stats/matchDays";
-import { getMetricAverage, getSplatsPerDeath } from "../../stats/metrics";
+import { METRICS, getMetricAverage, getSplatsPerDeath } from "../../stats/metrics";
 import { listNewestMatches } from "../../stats/selection";
 import { getStageRuleGrid } from "../../stats/stageRuleGrid";
 import { getTotals, getTotalsByItem, getTotalsByPeriod } from "../../stats/totals";
@@ -31,7 +30,7 @@ const countTotals = (matches) => ({
 
 const splitSessions = (matches) => {
   const sessions = [];
-  for (const match of matches.filter((other) => !other.dateOnly)) {
+  for (const match of matches.filter((other) => other.playedOn === null)) {
     const previous = sessions.at(-1)?.at(-1);
     if (previous && match.playedAt - previous.playedAt <= HOUR_MS) sessions.at(-1).push(match);
     else sessions.push([match]);
@@ -53,14 +52,14 @@ test("overall totals equal the reference", () =>
     expect(getTotals(selection)).toEqual(countTotals(matches)),
   ));
 
-test.each(CATALOGUE_LISTS)("totals by %s equal the reference", (list) =>
+test.each(DIMENSIONS)("totals by %s equal the reference", (dimension) =>
   checkStatsProperty(({ selection, matches }) => {
-    const ids = new Set(matches.flatMap((match) => listItemIds(match, list)));
+    const ids = new Set(matches.flatMap((match) => listItemIds(match, dimension)));
     const expected = Array.from(ids, (id) => [
       id,
-      countTotals(matches.filter((match) => listItemIds(match, list).includes(id))),
+      countTotals(matches.filter((match) => listItemIds(match, dimension).includes(id))),
     ]);
-    expect(getTotalsByItem(selection, list)).toEqual(new Map(expected));
+    expect(getTotalsByItem(selection, dimension)).toEqual(new Map(expected));
   }),
 );
 
@@ -113,7 +112,7 @@ test("the stage by rule grid equals the reference", () =>
 test("records by time of day equal the reference, without date-only matches", () =>
   checkStatsProperty(({ history, selection, matches }) => {
     const getPart = (match) =>
-      match.dateOnly ? null : Math.floor(new Date(match.playedAt).getHours() / 6);
+      match.playedOn !== null ? null : Math.floor(new Date(match.playedAt).getHours() / 6);
     const expected = [0, 1, 2, 3].map((part) =>
       countRecord(matches.filter((match) => getPart(match) === part)),
     );
@@ -142,7 +141,7 @@ test("the record after two losses follows the unfiltered sessions", () =>
         .length,
       afterTwoLosses: countRecord(matches.filter((match) => afterLosses.includes(match))),
       otherMatches: countRecord(
-        matches.filter((match) => !match.dateOnly && !afterLosses.includes(match)),
+        matches.filter((match) => match.playedOn === null && !afterLosses.includes(match)),
       ),
     });
   }));
@@ -173,11 +172,11 @@ test("the last 100 matches are compared with the 100 before", () =>
 
 test("opening a row shows the same record as the row", () =>
   checkStatsProperty(({ history, selection, filter, now }) => {
-    for (const list of CATALOGUE_LISTS) {
-      for (const [id, totals] of getTotalsByItem(selection, list)) {
-        expect(getTotals(applyFilter(history, narrowFilter(filter, list, id), now))).toEqual(
-          totals,
-        );
+    for (const dimension of DIMENSIONS) {
+      for (const [id, totals] of getTotalsByItem(selection, dimension)) {
+        expect(
+          getTotals(applyFilter(history, narrowFilter(filter, { dimension, id }), now)),
+        ).toEqual(totals);
       }
     }
   }));

@@ -2,8 +2,9 @@ import * as fc from "fast-check";
 import { deepStrictEqual } from "node:assert";
 import { isDeepStrictEqual } from "node:util";
 import { createRandom } from "../../dev/random";
-import { readBackup } from "../../transfer/readBackup";
-import { writeBackup } from "../../transfer/writeBackup";
+import { estimateBackupBytes } from "../../models/rules/capacity";
+import { readBackup } from "../../transfer/backup/readBackup";
+import { writeBackup } from "../../transfer/backup/writeBackup";
 import { TestStorage } from "../support/TestStorage";
 import { CHANGE_KINDS, generateChange } from "../support/changeModel";
 import { flattenDatabase, unwrapResult } from "../support/databases";
@@ -70,6 +71,7 @@ test("every reachable state survives an export and import unchanged", () =>
       const app = await runSteps(steps.map((step) => ({ ...step, fault: undefined })));
       fc.pre(app.getContent().players.length > 0);
       const { text } = await writeBackup(app.getDatabase(), 0);
+      expect(Buffer.byteLength(text)).toBeLessThanOrEqual(estimateBackupBytes(app.getDatabase()));
       const imported = flattenDatabase(unwrapResult(await readBackup(text)));
       deepStrictEqual(imported, { ...app.getContent(), preferences: imported.preferences });
     }),

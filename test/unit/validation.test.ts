@@ -1,4 +1,5 @@
 import { createPlayedDraft, parsePlayedDraft } from "../../models/drafts/playedDraft";
+import { FIELD_SPECS } from "../../models/entities/matchFields";
 import { parseName, parseOptionalNumber } from "../../models/rules/validation";
 import { MINUTE_MS } from "../../utils/calendar";
 import { normalizeName, truncateText } from "../../utils/text";
@@ -38,16 +39,32 @@ describe("names", () => {
 });
 
 test.each(["1.5", "-1", "1e2", "100", "1 2", "abc"])("%s is not a count from 0 to 99", (text) => {
-  expect(parseOptionalNumber(text, 99).error).toEqual({ code: "outOfRange", max: 99 });
+  expect(parseOptionalNumber(text, FIELD_SPECS.splats).error).toEqual({
+    code: "outOfRange",
+    min: 0,
+    max: 99,
+  });
+});
+
+test.each([
+  ["2143.59", 2143.5],
+  ["-12.39", -12.3],
+  ["１４０９．８", 1409.8],
+  ["2143,5", 2143.5],
+  ["9999.99", 9999.9],
+  ["-0.04", 0],
+  ["10000", undefined],
+])("the power %s is read as %s", (text, expected) => {
+  expect(parseOptionalNumber(text, FIELD_SPECS.power).value).toBe(expected);
 });
 
 describe("the Played field", () => {
   const now = new Date(2026, 5, 10, 9).getTime();
-  const draft = createPlayedDraft({ playedAt: now - 2 * MINUTE_MS, dateOnly: false });
+  const draft = createPlayedDraft({ playedAt: now - 2 * MINUTE_MS, playedOn: null }, true);
 
   test("a blank time makes a date-only match on that day", () => {
-    const { playedAt, dateOnly } = parsePlayedDraft({ ...draft, hour: "", minute: "" }, now).value;
-    expect([getDayNumber(playedAt), dateOnly]).toEqual([getDayNumber(now), true]);
+    const { playedAt, playedOn } = parsePlayedDraft({ ...draft, hour: "", minute: "" }, now).value;
+    expect([getDayNumber(playedAt), playedOn]).toEqual([getDayNumber(now), getDayNumber(now)]);
   });
 
   test("an hour without a minute is an error", () => {

@@ -1,5 +1,7 @@
 import type { Outcome } from "../../models/entities/entities";
-import { normalizeName, parseWholeNumber } from "../../utils/text";
+import type { NumberSpec } from "../../models/entities/matchFields";
+import { parseOptionalNumber } from "../../models/rules/validation";
+import { normalizeName } from "../../utils/text";
 
 export type CsvOutcome = Outcome | "draw" | "exemptedLoss";
 
@@ -17,19 +19,33 @@ export const parseOutcomeCell = (text: string): CsvOutcome | undefined => {
 };
 
 const BLANK_NUMBER_PATTERN = /^([-–—]?|#?n\/?a|nan|null|none)$/;
-const GROUPED_THOUSANDS_PATTERN = /^([1-9])[,. '](\d{3})(?:[.,]0+)?$/;
+const GROUPED_THOUSANDS_PATTERN = /^(-?[1-9])[,. '](\d{3})(?=$|[.,])/;
 
-/** Returns null for a blank cell, and undefined unless it is a whole number from 0 to `max`. */
-export const parseNumberCell = (text: string, max: number): number | null | undefined => {
+/** Returns null for a blank cell, and undefined unless it is a number that fits `spec`. */
+export const parseNumberCell = (text: string, spec: NumberSpec): number | null | undefined => {
   const cell = normalizeName(text);
   if (BLANK_NUMBER_PATTERN.test(cell)) return null;
   // The game writes turf points as "1234p".
-  const digits = cell.replace(/ ?p$/, "");
-  return (
-    parseWholeNumber(digits.replace(GROUPED_THOUSANDS_PATTERN, "$1$2"), max) ??
-    parseWholeNumber(digits.replace(/[.,]0+$/, ""), max)
-  );
+  const digits = cell
+    .replace(/ ?p$/, "")
+    .replace(GROUPED_THOUSANDS_PATTERN, "$1$2")
+    .replace(/[.,]0+$/, "");
+  const number = parseOptionalNumber(digits, spec);
+  return number.ok ? (number.value ?? undefined) : undefined;
 };
+
+const LIST_ENTRY_PATTERN = /\s*"((?:[^"]|"")*)"\s*(?=[,;|、\n]|$)|[^,;|、\n]+/g;
+
+/** The names in a cell that lists several. */
+export const parseListCell = (text: string): string[] =>
+  Array.from(text.matchAll(LIST_ENTRY_PATTERN), ([entry, quoted]) =>
+    (quoted?.replaceAll('""', '"') ?? entry).trim(),
+  ).filter((name) => name !== "");
+
+export const formatListCell = (names: string[]): string =>
+  names
+    .map((name) => (/[,;|、\n"]/.test(name) ? `"${name.replaceAll('"', '""')}"` : name))
+    .join("; ");
 
 // Text that a spreadsheet would run as a formula or convert to a number or date. Leading
 // apostrophes are part of the pattern so that escaping is reversible.

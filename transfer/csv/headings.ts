@@ -1,14 +1,6 @@
-import { METRICS, REFERENCE_FIELDS } from "../../models/entities/entities";
+import { MATCH_FIELDS } from "../../models/entities/matchFields";
 
-export const CSV_FIELDS = [
-  "outcome",
-  "playedAt",
-  "timeOfDay",
-  ...REFERENCE_FIELDS,
-  ...METRICS,
-  "note",
-  "player",
-] as const;
+export const CSV_FIELDS = ["outcome", "playedAt", "timeOfDay", ...MATCH_FIELDS, "player"] as const;
 export type CsvField = (typeof CSV_FIELDS)[number];
 
 export const REQUIRED_CSV_FIELDS: CsvField[] = ["outcome", "stageId"];
@@ -42,6 +34,10 @@ const HEADINGS: Record<CsvField, string> = {
   points: `turf points | playerPaintPoint | player_result.game_paint_point | game_paint_point |
     inked | turf inked | 塗りポイント | points | paint | 塗り | ポイント`,
   note: "note | notes | メモ | comment | comments | memo | 備考 | コメント",
+  lobbyId: "lobby | battle_type | game_mode.name | lobby_type | match type | ロビー",
+  power: "power | x power (after) | x_power_after | x power | xp | Xパワー(後) | Xパワー | パワー",
+  tagIds: "tags | tag | タグ",
+  opponentWeaponIds: "opponents | opponent weapons | enemy weapons | 相手のブキ | 敵ブキ",
   player: "player slot | slot | player | プレイヤー",
 };
 

@@ -1,9 +1,6 @@
 import { type Database, addMatches, countAllMatches } from "../../models/database";
-import { createMatch } from "../../models/drafts/matchDraft";
 import {
-  CATALOGUE_LISTS,
   type Catalogue,
-  FIELDS_BY_LIST,
   createItem,
   getFieldItems,
   getNameKey,
@@ -12,10 +9,16 @@ import {
   type CatalogueItem,
   type Match,
   type MatchValues,
+  createMatch,
+} from "../../models/entities/entities";
+import {
+  CATALOGUE_LISTS,
+  FIELDS_BY_DIMENSION,
   REFERENCE_FIELDS,
   type ReferenceField,
-} from "../../models/entities/entities";
-import { MAX_IMPORTED_MATCHES, MAX_ITEMS_PER_LIST } from "../../models/rules/limits";
+} from "../../models/entities/matchFields";
+import { listReferences, mapReferences } from "../../models/entities/references";
+import { MAX_ITEMS_PER_LIST, MAX_MATCHES } from "../../models/rules/limits";
 import type { FileError } from "../../models/services/fileErrors";
 import { createRecord } from "../../utils/collections";
 import { memoizeByValue } from "../../utils/memoize";
@@ -58,7 +61,7 @@ const createItemResolver = (
   });
   const listNewItems = (matches: MatchValues[]) => {
     if (createdItems.length === 0) return [];
-    const usedIds = new Set(matches.map((match) => match[field]));
+    const usedIds = new Set(matches.flatMap(listReferences).map(({ id }) => id));
     return createdItems.filter((item) => usedIds.has(item.id));
   };
   return { resolveName, listNewItems };
@@ -72,28 +75,26 @@ export const planImport = async (
   createId: () => string,
   onProgress?: ProgressListener,
 ): Promise<Result<ImportPlan, FileError>> => {
-  const resolvers = createRecord(REFERENCE_FIELDS, (field) =>
+  const getResolver = memoizeByValue((field: ReferenceField) =>
     createItemResolver(database, field, createId),
+  );
+  const resolvers = createRecord(REFERENCE_FIELDS, (field) =>
+    getResolver(field === "opponentWeaponIds" ? "weaponId" : field),
   );
   const candidates: MatchValues[] = [];
   const addCandidate = (row: CsvMatch) => {
     const playerId = choices.playerIds.get(row.player);
     if (!playerId || (row.isRepeat && !choices.keepsRepeats)) return;
-    const ids = createRecord(REFERENCE_FIELDS, (field) =>
-      resolvers[field].resolveName(row.names[field]),
-    );
-    const { playedAt, dateOnly, outcome, note } = row;
+    const fields = mapReferences(row.fields, (name, field) => resolvers[field].resolveName(name));
+    const { playedAt, playedOn, outcome } = row;
     // Rows without a stage were rejected when the file was read.
-    const stageId = ids.stageId as string;
     candidates.push({
       playerId,
       playedAt,
-      dateOnly,
+      playedOn,
       outcome,
-      ...ids,
-      stageId,
-      ...row.metrics,
-      note,
+      ...fields,
+      stageId: fields.stageId as string,
     });
   };
   await processInBatches(rows, addCandidate, scaleProgress(onProgress, 0, 0.5));
@@ -103,11 +104,11 @@ export const planImport = async (
     candidates,
     scaleProgress(onProgress, 0.5, 1),
   );
-  if (countAllMatches(database) + newMatches.length > MAX_IMPORTED_MATCHES) {
+  if (countAllMatches(database) + newMatches.length > MAX_MATCHES) {
     return createFailure({ code: "tooManyMatches" });
   }
   const newItems = createRecord(CATALOGUE_LISTS, (list) =>
-    FIELDS_BY_LIST[list].flatMap((field) => resolvers[field].listNewItems(newMatches)),
+    FIELDS_BY_DIMENSION[list].flatMap((field) => resolvers[field].listNewItems(newMatches)),
   );
   if (
     CATALOGUE_LISTS.some(

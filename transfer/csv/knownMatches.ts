@@ -1,12 +1,12 @@
 import { type Database, getHistory } from "../../models/database";
 import type { Match, MatchValues } from "../../models/entities/entities";
-import { getRowCount, readMatches } from "../../models/history/MatchPage";
-import { DAY_MS, getDayStart } from "../../utils/calendar";
+import { readMatches } from "../../models/history/matchPage";
+import { DAY_MS } from "../../utils/calendar";
 import { type ProgressListener, processInBatches, scaleProgress } from "../../utils/progress";
 
 // The identity holds no catalogue item, so that a rename or merge does not make a match look new.
-const getIdentity = ({ playerId, outcome, dateOnly, playedAt }: MatchValues): string =>
-  `${playerId}:${outcome}:${dateOnly ? `day${getDayStart(playedAt)}` : Math.floor(playedAt / 1000)}`;
+const getIdentity = ({ playerId, outcome, playedOn, playedAt }: MatchValues): string =>
+  `${playerId}:${outcome}:${playedOn !== null ? `day${playedOn}` : Math.floor(playedAt / 1000)}`;
 
 const getDetailedIdentity = (identity: string, match: MatchValues): string =>
   `${identity}:${match.stageId}:${match.splats}:${match.deaths}`;
@@ -26,7 +26,7 @@ const listOverlappingPages = (database: Database, candidates: MatchValues[]) => 
   const end = candidates.reduce((max, match) => Math.max(max, match.playedAt), -Infinity) + DAY_MS;
   return Array.from(new Set(candidates.map((match) => match.playerId)))
     .flatMap((playerId) => getHistory(database, playerId))
-    .filter((page) => page.playedAt[0] <= end && page.playedAt[getRowCount(page) - 1] >= start);
+    .filter((page) => page.header.firstPlayedAt <= end && page.header.lastPlayedAt >= start);
 };
 
 /** Drops one candidate for each stored match that has the same player, time and outcome. */

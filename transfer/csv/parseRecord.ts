@@ -1,21 +1,21 @@
 import { parseItemName } from "../../models/entities/catalogue";
+import { type Outcome, PLAYER_SLOTS } from "../../models/entities/entities";
 import {
-  METRICS,
-  type Metrics,
-  type Outcome,
-  PLAYER_SLOTS,
-  REFERENCE_FIELDS,
+  FIELD_SPECS,
+  type FieldValues,
+  MATCH_FIELDS,
   type ReferenceField,
-} from "../../models/entities/entities";
-import { getDateOnlyTimestamp } from "../../models/history/playedTime";
-import { MAX_METRIC_VALUES } from "../../models/rules/limits";
-import { isValidTimestamp, parseNote } from "../../models/rules/validation";
+  createFieldRecord,
+} from "../../models/entities/matchFields";
+import { createDateOnlyTime } from "../../models/history/playedTime";
+import { isValidTimestamp, parseOptionalText } from "../../models/rules/validation";
+import { DAY_MS, type DayNumber } from "../../utils/calendar";
 import { createRecord } from "../../utils/collections";
 import { memoizeByValue } from "../../utils/memoize";
 import { type Result, createFailure, createSuccess } from "../../utils/result";
 import { createExcerpt } from "../../utils/text";
 import { createTimestamp } from "../../utils/timestamp";
-import { parseNumberCell, parseOutcomeCell, unescapeTextCell } from "./cells";
+import { parseListCell, parseNumberCell, parseOutcomeCell, unescapeTextCell } from "./cells";
 import { type DateCell, type DateOrder, parseClockCell } from "./dateCells";
 import type { CsvField } from "./headings";
 
@@ -33,11 +33,9 @@ export interface CsvMatch {
   /** A slot number or a name. Empty if the file does not say whose match it is. */
   player: string;
   playedAt: number;
-  dateOnly: boolean;
+  playedOn: DayNumber | null;
   outcome: Outcome;
-  names: Record<ReferenceField, string | null>;
-  metrics: Metrics;
-  note: string | null;
+  fields: FieldValues;
   /** True if the row has a time of day and equals an earlier row in every cell. */
   isRepeat: boolean;
 }
@@ -76,7 +74,7 @@ const rejectCell = (record: CsvRecord, field: CsvField, reason: RejectionReason)
 const parsePlayedTime = (record: CsvRecord, dateFormat: DateFormat, now: number) => {
   const { dateCell, cells } = record;
   if (dateCell && "timestamp" in dateCell) {
-    return createSuccess({ playedAt: dateCell.timestamp, dateOnly: false });
+    return createSuccess({ playedAt: dateCell.timestamp, playedOn: null });
   }
   // Spreadsheets count days from either 1900 or 1904, and the file does not say which.
   if (/^\d{5}([.,]\d+)?$/.test(cells.playedAt)) {
@@ -87,27 +85,45 @@ const parsePlayedTime = (record: CsvRecord, dateFormat: DateFormat, now: number)
   const ownClock = dateFormat.ignoresClocks ? null : dateCell.clock;
   const clock = ownClock ?? (cells.timeOfDay === "" ? null : parseClockCell(cells.timeOfDay));
   if (clock === undefined) return rejectCell(record, "timeOfDay", "invalidDate");
-  const playedAt = clock
-    ? createTimestamp(date, clock)
-    : getDateOnlyTimestamp(new Date(date.year, date.month - 1, date.day).getTime(), now);
-  if (!isValidTimestamp(playedAt)) return rejectCell(record, "playedAt", "invalidDate");
-  return createSuccess({ playedAt, dateOnly: clock === null });
+  const time = clock
+    ? { playedAt: createTimestamp(date, clock), playedOn: null }
+    : createDateOnlyTime(Date.UTC(date.year, date.month - 1, date.day) / DAY_MS, now);
+  return isValidTimestamp(time.playedAt)
+    ? createSuccess(time)
+    : rejectCell(record, "playedAt", "invalidDate");
 };
 
 /** Returns a parser for the records of one file. It parses each distinct cell value only once. */
 export const createRecordParser = (dateFormat: DateFormat, now: number) => {
   const parseOutcome = memoizeByValue(parseOutcomeCell);
   const parsePlayer = memoizeByValue((text: string) =>
-    String(parseNumberCell(text, PLAYER_SLOTS.length) ?? unescapeTextCell(text)),
-  );
-  const metricParsers = createRecord(METRICS, (metric) =>
-    memoizeByValue((text: string) => parseNumberCell(text, MAX_METRIC_VALUES[metric])),
-  );
-  const nameParsers = createRecord(REFERENCE_FIELDS, (field) =>
-    memoizeByValue((text: string) =>
-      text === "" ? createSuccess(null) : parseItemName(field, unescapeTextCell(text)),
+    String(
+      parseNumberCell(text, { min: 1, max: PLAYER_SLOTS.length, decimalPlaces: 0 }) ??
+        unescapeTextCell(text),
     ),
   );
+  const parseNameCell = (field: ReferenceField, text: string) => {
+    const name = parseItemName(field, text);
+    return name.ok ? name.value : undefined;
+  };
+  const parsers = createFieldRecord({
+    item: (field) =>
+      memoizeByValue((text: string) =>
+        text === "" ? null : parseNameCell(field, unescapeTextCell(text)),
+      ),
+    items: (field) => (text: string) => {
+      const names = parseListCell(unescapeTextCell(text));
+      return names.length <= FIELD_SPECS[field].maxCount &&
+        names.every((name) => parseNameCell(field, name))
+        ? names
+        : undefined;
+    },
+    number: (field) => memoizeByValue((text: string) => parseNumberCell(text, FIELD_SPECS[field])),
+    text: (field) => (text: string) => {
+      const value = parseOptionalText(unescapeTextCell(text), FIELD_SPECS[field].maxLength);
+      return value.ok ? value.value : undefined;
+    },
+  });
 
   return (record: CsvRecord): Result<CsvMatch, RejectedRow> => {
     const { cells, line } = record;
@@ -122,33 +138,23 @@ export const createRecordParser = (dateFormat: DateFormat, now: number) => {
     const playedTime = parsePlayedTime(record, dateFormat, now);
     if (!playedTime.ok) return playedTime;
 
-    const names = {} as CsvMatch["names"];
-    for (const field of REFERENCE_FIELDS) {
-      const name = nameParsers[field](cells[field]);
-      if (!name.ok) return rejectCell(record, field, "textTooLong");
-      names[field] = name.value;
-    }
+    const fields = createRecord(MATCH_FIELDS, (field) => parsers[field](cells[field]));
+    const invalidField = MATCH_FIELDS.find((field) => fields[field] === undefined);
+    if (invalidField)
+      return rejectCell(
+        record,
+        invalidField,
+        FIELD_SPECS[invalidField].kind === "number" ? "invalidNumber" : "textTooLong",
+      );
 
-    const metrics = {} as Metrics;
-    for (const metric of METRICS) {
-      const value = metricParsers[metric](cells[metric]);
-      if (value === undefined) return rejectCell(record, metric, "invalidNumber");
-      metrics[metric] = value;
-    }
-
-    const note = parseNote(unescapeTextCell(cells.note));
-    if (!note.ok) return rejectCell(record, "note", "textTooLong");
-
-    const { playedAt, dateOnly } = playedTime.value;
-    const isRepeat = record.equalsEarlierRow && !dateOnly;
+    const { playedAt, playedOn } = playedTime.value;
+    const isRepeat = record.equalsEarlierRow && playedOn === null;
     return createSuccess({
       player: parsePlayer(cells.player),
       playedAt,
-      dateOnly,
+      playedOn,
       outcome,
-      names,
-      metrics,
-      note: note.value,
+      fields: fields as FieldValues,
       isRepeat,
     });
   };

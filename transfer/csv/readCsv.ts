@@ -1,4 +1,4 @@
-import { MAX_IMPORTED_MATCHES } from "../../models/rules/limits";
+import { MAX_MATCHES } from "../../models/rules/limits";
 import type { FileError } from "../../models/services/fileErrors";
 import { formatIsoDate, getDayNumberStart } from "../../utils/calendar";
 import { createRecord } from "../../utils/collections";
@@ -31,7 +31,7 @@ export interface CsvReading {
 }
 
 // Leaves room for rows that are left out, and bounds the memory that a wrong file can take.
-const MAX_ROW_COUNT = 1.25 * MAX_IMPORTED_MATCHES;
+const MAX_ROW_COUNT = 1.25 * MAX_MATCHES;
 
 const readRecords = async (
   source: CsvSource,
@@ -104,6 +104,6 @@ export const readCsv = async (
     else rejectedRows.push(result.error);
   };
   await processInBatches(records.value, addRecord, scaleProgress(onProgress, 0.7, 1));
-  if (matches.length > MAX_IMPORTED_MATCHES) return createFailure({ code: "tooManyMatches" });
+  if (matches.length > MAX_MATCHES) return createFailure({ code: "tooManyMatches" });
   return createSuccess({ possibleDateOrders, matches, rejectedRows });
 };

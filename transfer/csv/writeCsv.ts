@@ -1,13 +1,20 @@
 import Papa from "papaparse";
 import { type Database, findPlayer } from "../../models/database";
 import { findFieldItem } from "../../models/entities/catalogue";
-import type { Match, ReferenceField } from "../../models/entities/entities";
-import { type MatchPage, readMatch } from "../../models/history/MatchPage";
+import type { Match } from "../../models/entities/entities";
+import {
+  FIELD_SPECS,
+  MATCH_FIELDS,
+  type MatchField,
+  type ReferenceField,
+  createFieldRecord,
+} from "../../models/entities/matchFields";
+import { type MatchPage, readMatches } from "../../models/history/matchPage";
 import type { ExportFile } from "../../models/services/services";
-import { formatIsoDate, formatLocalIsoTime } from "../../utils/calendar";
+import { formatDayNumber, formatIsoDate, formatLocalIsoTime } from "../../utils/calendar";
 import { memoizeByValue } from "../../utils/memoize";
 import { type ProgressListener, processInBatches } from "../../utils/progress";
-import { escapeTextCell } from "./cells";
+import { escapeTextCell, formatListCell } from "./cells";
 
 type CellFormatter = (match: Match) => string | number | null | undefined;
 
@@ -23,29 +30,29 @@ const createColumns = (database: Database): Record<string, CellFormatter> => {
   const formatPlayer = memoizeByValue((id: string) =>
     formatTextCell(findPlayer(database, id)?.name),
   );
-  const createNameColumn = (field: ReferenceField): CellFormatter => {
-    const formatItem = memoizeByValue((id: string | null) =>
-      formatTextCell(findFieldItem(database, field, id)?.name),
-    );
-    return (match) => formatItem(match[field]);
-  };
+  const getItemName = (field: ReferenceField, id: string | null) =>
+    findFieldItem(database, field, id)?.name ?? "";
+  const fieldFormatters: Record<MatchField, CellFormatter> = createFieldRecord({
+    item: (field) => {
+      const formatItem = memoizeByValue((id: string | null) =>
+        formatTextCell(getItemName(field, id)),
+      );
+      return (match: Match) => formatItem(match[field]);
+    },
+    items: (field) => (match: Match) =>
+      formatTextCell(formatListCell(match[field].map((id) => getItemName(field, id)))),
+    number: (field) => (match: Match) => match[field],
+    text: (field) => (match: Match) => formatTextCell(match[field]),
+  });
   return {
     "Player slot": (match) => findPlayer(database, match.playerId)?.slot,
     Player: (match) => formatPlayer(match.playerId),
-    "Played at": (match) => (match.dateOnly ? formatIsoDate : formatLocalIsoTime)(match.playedAt),
+    "Played at": ({ playedAt, playedOn }) =>
+      playedOn === null ? formatLocalIsoTime(playedAt) : formatDayNumber(playedOn),
     Outcome: (match) => match.outcome,
-    Stage: createNameColumn("stageId"),
-    Rule: createNameColumn("ruleId"),
-    Weapon: createNameColumn("weaponId"),
-    Head: createNameColumn("headId"),
-    Clothing: createNameColumn("clothingId"),
-    Shoes: createNameColumn("shoesId"),
-    Splats: (match) => match.splats,
-    Assists: (match) => match.assists,
-    Deaths: (match) => match.deaths,
-    Specials: (match) => match.specials,
-    Points: (match) => match.points,
-    Note: (match) => formatTextCell(match.note),
+    ...Object.fromEntries(
+      MATCH_FIELDS.map((field) => [FIELD_SPECS[field].csvHeading, fieldFormatters[field]]),
+    ),
   };
 };
 
@@ -62,7 +69,7 @@ export const writeCsv = async (
   const blocks = [BYTE_ORDER_MARK, Object.keys(columns).join(","), LINE_END];
   await processInBatches(
     slices,
-    ({ page, rows }) => blocks.push(rows.map((row) => formatLine(readMatch(page, row))).join("")),
+    ({ page, rows }) => blocks.push(readMatches(page, rows).map(formatLine).join("")),
     onProgress,
     1,
   );

@@ -18,14 +18,10 @@ import {
   usePalette,
 } from "../../components";
 import { formatMatchCount, joinDetails, translate } from "../../i18n";
-import {
-  CATALOGUE_LISTS,
-  type CatalogueList,
-  getItemField,
-  searchItems,
-  sortItemsByName,
-} from "../../models/entities/catalogue";
+import { getItemField, searchItems, sortItemsByName } from "../../models/entities/catalogue";
 import type { CatalogueItem } from "../../models/entities/entities";
+import type { CatalogueList } from "../../models/entities/matchFields";
+import { listTrackedLists } from "../../models/entities/tracking";
 import { createUsageCounter } from "../../stats/itemUsage";
 import { Screen } from "../common/Screen";
 import { createCardRows, createHeadingRow } from "../common/cardRows";
@@ -83,7 +79,7 @@ export const CatalogueScreen = () => {
   const header = (
     <View style={styles.header}>
       <Segments
-        values={CATALOGUE_LISTS}
+        values={listTrackedLists(database.players)}
         selectedValue={list}
         getLabel={(option) => translate(`list.${option}`)}
         onSelect={selectList}

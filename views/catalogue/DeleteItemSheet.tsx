@@ -1,6 +1,7 @@
 import { TrashIcon } from "../../components";
 import { joinList, joinSentences, translate } from "../../i18n";
-import type { CatalogueItem, ReferenceField } from "../../models/entities/entities";
+import type { CatalogueItem } from "../../models/entities/entities";
+import type { ReferenceField } from "../../models/entities/matchFields";
 import { findItemDefaults } from "../../stats/itemUsage";
 import { changes } from "../../store/changes";
 import { ConfirmationSheet } from "../common/sheets/ConfirmationSheet";

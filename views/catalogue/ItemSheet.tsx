@@ -13,7 +13,8 @@ import {
 } from "../../components";
 import { formatMatchCount, translate } from "../../i18n";
 import { getFieldItems } from "../../models/entities/catalogue";
-import type { CatalogueItem, ReferenceField } from "../../models/entities/entities";
+import type { CatalogueItem } from "../../models/entities/entities";
+import type { ReferenceField } from "../../models/entities/matchFields";
 import { changes } from "../../store/changes";
 import { SaveError } from "../common/saving/SaveError";
 import { useSaveAction } from "../common/saving/useSaveAction";
@@ -33,7 +34,7 @@ interface ItemSheetProps {
 /** The actions on one catalogue item. */
 export const ItemSheet = ({ field, item, matchCount, onClose }: ItemSheetProps) => {
   const commitChange = useCommitChange();
-  const { runSave, hasFailed } = useSaveAction();
+  const { runSave, failure } = useSaveAction();
   const database = useDatabase();
   const [step, setStep] = useState<"delete" | "pickMergeTarget">();
   const [mergeTarget, setMergeTarget] = useState<CatalogueItem>();
@@ -69,7 +70,7 @@ export const ItemSheet = ({ field, item, matchCount, onClose }: ItemSheetProps) 
           ? translate("catalogue.inUse", { matches: formatMatchCount(matchCount) })
           : translate("catalogue.unused")}
       </AppText>
-      {hasFailed && <SaveError />}
+      {failure && <SaveError error={failure.error} />}
       <RowGroup>
         <ActionRow icon={PencilIcon} title={translate("catalogue.rename")} onPress={openRename} />
         {getFieldItems(database, field).length > 1 && (

@@ -1,10 +1,11 @@
 import { useMemo } from "react";
 import { MergeIcon } from "../../components";
 import { formatMatchCount, translate } from "../../i18n";
-import { LIST_BY_FIELD } from "../../models/entities/catalogue";
-import type { CatalogueItem, ReferenceField } from "../../models/entities/entities";
+import type { CatalogueItem } from "../../models/entities/entities";
+import { FIELD_SPECS, type ReferenceField } from "../../models/entities/matchFields";
 import { createUsageCounter, findItemDefaults } from "../../stats/itemUsage";
-import { changes } from "../../store/changes";
+import { mergeItem } from "../../store/changeBuilders";
+import { scaleProgress } from "../../utils/progress";
 import { useProgressRunner } from "../common/saving/ProgressHost";
 import { ConfirmationSheet } from "../common/sheets/ConfirmationSheet";
 import { useCommitChange, useInitialDatabase } from "../common/storeHooks";
@@ -22,11 +23,10 @@ export const MergeSheet = ({ field, item, target, ...callbacks }: MergeSheetProp
   const commitChange = useCommitChange();
   const runWithProgress = useProgressRunner();
   const countUsage = useMemo(
-    () => createUsageCounter(database, LIST_BY_FIELD[field]),
+    () => createUsageCounter(database, FIELD_SPECS[field].list),
     [database, field],
   );
   const { presets, rotationPlayers } = findItemDefaults(database, item.id);
-  const change = changes.itemMerged({ field, id: item.id, targetId: target.id });
 
   return (
     <ConfirmationSheet
@@ -41,7 +41,10 @@ export const MergeSheet = ({ field, item, target, ...callbacks }: MergeSheetProp
       confirmLabel={translate("catalogue.merge")}
       onConfirm={() =>
         runWithProgress(translate("transfer.saving"), (onProgress) =>
-          commitChange(change, onProgress),
+          commitChange(
+            mergeItem({ field, id: item.id }, target.id, scaleProgress(onProgress, 0, 0.6)),
+            scaleProgress(onProgress, 0.6, 1),
+          ),
         )
       }
       {...callbacks}

@@ -1,7 +1,8 @@
 import { useMemo } from "react";
 import { translate } from "../../i18n";
 import { getSortedFieldItems } from "../../models/entities/catalogue";
-import type { CatalogueItem, ReferenceField } from "../../models/entities/entities";
+import type { CatalogueItem } from "../../models/entities/entities";
+import type { ReferenceField } from "../../models/entities/matchFields";
 import { SearchPicker } from "../common/forms/SearchPicker";
 import { formatItemName } from "../common/labels";
 import { useInitialDatabase } from "../common/storeHooks";

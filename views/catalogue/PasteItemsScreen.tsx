@@ -2,7 +2,8 @@ import { useMemo, useState } from "react";
 import { View } from "react-native";
 import { AppText, ChoiceRow, ClipboardListIcon, RowGroup, TextField } from "../../components";
 import { joinList, joinSentences, translate } from "../../i18n";
-import { LIST_BY_FIELD, createItem, parseNameList } from "../../models/entities/catalogue";
+import { createItem, parseNameList } from "../../models/entities/catalogue";
+import { FIELD_SPECS } from "../../models/entities/matchFields";
 import { MAX_ITEMS_PER_LIST, MAX_TEXT_LENGTHS } from "../../models/rules/limits";
 import { changes } from "../../store/changes";
 import { createExcerpt } from "../../utils/text";
@@ -48,7 +49,7 @@ export const PasteItemsScreen = () => {
     duplicateCount > 0 && translate("catalogue.duplicateName", { count: duplicateCount }),
     tooLong.length > 0 &&
       translate("catalogue.tooLong", {
-        max: MAX_TEXT_LENGTHS[LIST_BY_FIELD[field]],
+        max: MAX_TEXT_LENGTHS[FIELD_SPECS[field].list],
         names: quoteNames(tooLong),
       }),
     listFull.length > 0 &&

@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from "expo-router";
 import { findFieldItem } from "../../models/entities/catalogue";
-import { REFERENCE_FIELDS } from "../../models/entities/entities";
+import { REFERENCE_FIELDS } from "../../models/entities/matchFields";
 import { NotFoundScreen } from "../common/NotFoundScreen";
 import { useInitialDatabase } from "../common/storeHooks";
 import { RenameItemForm } from "./RenameItemForm";

@@ -1,14 +1,14 @@
 import { useLocalSearchParams } from "expo-router";
 import { useState } from "react";
 import { translate } from "../../i18n";
-import { CATALOGUE_LISTS, FIELDS_BY_LIST } from "../../models/entities/catalogue";
+import { CATALOGUE_LISTS, FIELDS_BY_DIMENSION } from "../../models/entities/matchFields";
 import { ChipGroup } from "../common/forms/ChipGroup";
 
 /** The kind of item to add: the route's `list` parameter and, for gear, a chosen slot. */
 export const useTargetField = () => {
   const params = useLocalSearchParams<{ list?: string }>();
   const list = CATALOGUE_LISTS.find((candidate) => candidate === params.list) ?? "stages";
-  const fields = FIELDS_BY_LIST[list];
+  const fields = FIELDS_BY_DIMENSION[list];
   const [field, setField] = useState(fields[0]);
 
   const slotChooser = fields.length > 1 && (

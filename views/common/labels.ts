@@ -1,8 +1,8 @@
 import { assignRuleColors } from "../../components";
 import { formatDate, translate } from "../../i18n";
-import type { PlayedTime } from "../../models/drafts/playedDraft";
 import { type Catalogue, findFieldItem } from "../../models/entities/catalogue";
-import { type CatalogueItem, LOADOUT_FIELDS, type Loadout } from "../../models/entities/entities";
+import type { CatalogueItem, Loadout, PlayedTime } from "../../models/entities/entities";
+import { LOADOUT_FIELDS } from "../../models/entities/matchFields";
 import type { InputError } from "../../models/rules/validation";
 import type { Result } from "../../utils/result";
 
@@ -28,12 +28,12 @@ export const listLoadoutNames = (catalogue: Catalogue, loadout: Loadout): string
 export const getRuleColor = (catalogue: Catalogue, id: string | null | undefined) =>
   id ? assignRuleColors(catalogue.rules).get(id) : undefined;
 
-export const formatPlayedTime = ({ playedAt, dateOnly }: PlayedTime): string =>
-  formatDate(playedAt, dateOnly ? "date" : "dateAndTime");
+export const formatPlayedTime = ({ playedAt, playedOn }: PlayedTime): string =>
+  formatDate(playedAt, playedOn === null ? "dateAndTime" : "date");
 
 export const describeInputError = (error: InputError): string =>
   "max" in error
-    ? translate(`inputError.${error.code}`, error)
+    ? translate(`inputError.${error.code}`, { min: 0, ...error })
     : translate(`inputError.${error.code}`);
 
 /** The message to show beside a field. An empty required field has none: it only disables Save. */

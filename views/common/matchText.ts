@@ -1,12 +1,17 @@
 import type { MatchSummaryProps } from "../../components";
 import { formatLabelled, joinDetails, joinList, translate } from "../../i18n";
 import { type Catalogue, findFieldItem } from "../../models/entities/catalogue";
-import { METRICS, type MatchValues, type ReferenceField } from "../../models/entities/entities";
+import type { MatchValues } from "../../models/entities/entities";
+import type { SingleItemField } from "../../models/entities/matchFields";
+import { METRICS } from "../../stats/metrics";
 import { NO_VALUE } from "./figures";
 import { formatPlayedTime, getRuleColor } from "./labels";
 
-export const getReferenceName = (catalogue: Catalogue, match: MatchValues, field: ReferenceField) =>
-  findFieldItem(catalogue, field, match[field])?.name ?? "";
+export const getReferenceName = (
+  catalogue: Catalogue,
+  match: MatchValues,
+  field: SingleItemField,
+) => findFieldItem(catalogue, field, match[field])?.name ?? "";
 
 const listCounts = ({ splats, assists, deaths, specials }: MatchValues) => {
   const counts: MatchSummaryProps["counts"] = [];

@@ -105,7 +105,7 @@ export const CsvPreviewScreen = ({ fileName, source }: { fileName: string; sourc
 
   const footer = (
     <>
-      {form.hasFailed && <SaveError />}
+      {form.failure && <SaveError error={form.failure.error} />}
       {preview.isRunning ? (
         <ProgressBar label={translate("transfer.reading")} fraction={preview.progress} />
       ) : (

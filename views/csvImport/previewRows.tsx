@@ -1,7 +1,8 @@
 import { StyleSheet } from "react-native";
 import { AppText, type ListRow, SPACING } from "../../components";
 import { formatLabelled, translate } from "../../i18n";
-import { CATALOGUE_LISTS, type Catalogue, getItemField } from "../../models/entities/catalogue";
+import { type Catalogue, getItemField } from "../../models/entities/catalogue";
+import { CATALOGUE_LISTS } from "../../models/entities/matchFields";
 import type { RejectedRow } from "../../transfer/csv/parseRecord";
 import { createCardRows, createHeadingRow } from "../common/cardRows";
 import { describeRejectedRow } from "../transfer/fileMessages";

@@ -2,11 +2,13 @@ import { useEffect, useState } from "react";
 import type { FileError } from "../../models/services/fileErrors";
 import { type ProgressListener, TASK_CANCELLED } from "../../utils/progress";
 import { type Result, createFailure } from "../../utils/result";
+import { useServices } from "../common/services";
 
 type Task<Value> = (onProgress: ProgressListener) => Promise<Result<Value, FileError>>;
 
 /** Runs `task` whenever it changes. While it runs, `result` is still the previous task's. */
 export const useTaskResult = <Value>(task: Task<Value>) => {
+  const { reportError } = useServices();
   const [finished, setFinished] = useState<{
     task: Task<Value>;
     result: Result<Value, FileError>;
@@ -20,14 +22,17 @@ export const useTaskResult = <Value>(task: Task<Value>) => {
       setProgress({ task, fraction });
     };
     task(reportProgress)
-      .catch(() => createFailure({ code: "unreadable" }))
+      .catch((error) => {
+        if (error !== TASK_CANCELLED) reportError(error);
+        return createFailure({ code: "unreadable" });
+      })
       .then((result) => {
         if (!isCancelled) setFinished({ task, result });
       });
     return () => {
       isCancelled = true;
     };
-  }, [task]);
+  }, [task, reportError]);
 
   const result = finished?.result;
   return {

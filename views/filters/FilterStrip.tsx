@@ -2,12 +2,13 @@ import { useRef, useState } from "react";
 import { type LayoutChangeEvent, ScrollView, StyleSheet } from "react-native";
 import { Chip, SPACING } from "../../components";
 import { formatLabelled, joinList, translate } from "../../i18n";
-import { CATALOGUE_LISTS, type CatalogueList } from "../../models/entities/catalogue";
+import type { Dimension } from "../../models/entities/matchFields";
+import { listTrackedDimensions } from "../../models/entities/tracking";
 import type { MatchFilter } from "../../stats/filter";
-import { useDatabase } from "../common/storeHooks";
+import { useActivePlayer } from "../common/storeHooks";
 import { ItemFilterSheet } from "./ItemFilterSheet";
 import { PeriodSheet } from "./PeriodSheet";
-import { formatPeriod, listItemNames } from "./filterLabels";
+import { formatDimensionItem, formatPeriod, listItemNames } from "./filterLabels";
 
 interface FilterStripProps {
   filter: MatchFilter;
@@ -17,8 +18,8 @@ interface FilterStripProps {
 }
 
 export const FilterStrip = ({ filter, hasPeriodChip, onChange }: FilterStripProps) => {
-  const database = useDatabase();
-  const [openSheet, setOpenSheet] = useState<CatalogueList | "period">();
+  const { database, player } = useActivePlayer();
+  const [openSheet, setOpenSheet] = useState<Dimension | "period">();
   const closeSheet = () => setOpenSheet(undefined);
 
   const scrollRef = useRef<ScrollView>(null);
@@ -26,7 +27,7 @@ export const FilterStrip = ({ filter, hasPeriodChip, onChange }: FilterStripProp
   const scrollToChip = ({ nativeEvent }: LayoutChangeEvent) =>
     scrollRef.current?.scrollTo({ x: nativeEvent.layout.x - SPACING.section, animated: false });
 
-  const renderChip = (sheet: CatalogueList | "period", title: string, values: string[]) => {
+  const renderChip = (sheet: Dimension | "period", title: string, values: string[]) => {
     const isOn = values.length > 0;
     const summary = values.length > 1 ? `${title} (${values.length})` : values[0];
     return (
@@ -51,22 +52,24 @@ export const FilterStrip = ({ filter, hasPeriodChip, onChange }: FilterStripProp
         style={styles.strip}
         contentContainerStyle={styles.chips}
       >
-        {CATALOGUE_LISTS.map((list) =>
+        {listTrackedDimensions(player).map((dimension) =>
           renderChip(
-            list,
-            translate(`listItem.${list}`),
-            listItemNames(database, list, filter[list]),
+            dimension,
+            translate(`dimension.${dimension}`),
+            listItemNames(database, dimension, filter[dimension]),
           ),
         )}
-        {filter.requiredGear.length > 0 && (
+        {filter.requiredItems.length > 0 && (
           <Chip
             role="checkbox"
             aria-checked
             isOn
-            label={translate("filter.requiredGear", {
-              name: joinList(listItemNames(database, "gear", filter.requiredGear)),
+            label={translate("filter.requiredItems", {
+              name: joinList(
+                filter.requiredItems.map((item) => formatDimensionItem(database, item)),
+              ),
             })}
-            onPress={() => onChange({ ...filter, requiredGear: [] })}
+            onPress={() => onChange({ ...filter, requiredItems: [] })}
           />
         )}
         {hasPeriodChip &&
@@ -85,7 +88,7 @@ export const FilterStrip = ({ filter, hasPeriodChip, onChange }: FilterStripProp
       )}
       {openSheet !== undefined && openSheet !== "period" && (
         <ItemFilterSheet
-          list={openSheet}
+          dimension={openSheet}
           selectedIds={filter[openSheet]}
           onChange={(ids) => onChange({ ...filter, [openSheet]: ids })}
           onClose={closeSheet}

@@ -11,7 +11,8 @@ import {
   TextField,
 } from "../../components";
 import { formatMatchCount, joinDetails, translate } from "../../i18n";
-import { type CatalogueList, searchItems } from "../../models/entities/catalogue";
+import { searchItems } from "../../models/entities/catalogue";
+import type { Dimension } from "../../models/entities/matchFields";
 import type { ItemIds } from "../../stats/filter";
 import { listFilterOptions } from "../../stats/filterOptions";
 import { toggleItem } from "../../utils/collections";
@@ -21,7 +22,7 @@ import { PanelTitle } from "../common/sheets/PanelTitle";
 import { useActivePlayer } from "../common/storeHooks";
 
 interface ItemFilterSheetProps {
-  list: CatalogueList;
+  dimension: Dimension;
   selectedIds: ItemIds;
   onChange: (ids: ItemIds) => void;
   onClose: () => void;
@@ -31,8 +32,13 @@ const MAX_OPTIONS_WITHOUT_SEARCH = 12;
 const HEADER_HEIGHT = 88;
 const OPTION_HEIGHT = 54;
 
-/** Offers the items of `list` that the active player has played, most played first. */
-export const ItemFilterSheet = ({ list, selectedIds, onChange, onClose }: ItemFilterSheetProps) => {
+/** Offers the items of `dimension` that the active player has played, most played first. */
+export const ItemFilterSheet = ({
+  dimension,
+  selectedIds,
+  onChange,
+  onClose,
+}: ItemFilterSheetProps) => {
   const { database, history } = useActivePlayer();
   const { fontScale } = useWindowDimensions();
   const ScrollComponent = useBottomSheetScrollableCreator();
@@ -40,8 +46,8 @@ export const ItemFilterSheet = ({ list, selectedIds, onChange, onClose }: ItemFi
   // A ticked item stays listed while the sheet is open, even if no match has it any more.
   const [initialIds] = useState(selectedIds);
   const options = useMemo(
-    () => listFilterOptions(history, database, list, initialIds),
-    [history, database, list, initialIds],
+    () => listFilterOptions(history, database, dimension, initialIds),
+    [history, database, dimension, initialIds],
   );
   const foundItems = new Set(
     searchItems(
@@ -49,7 +55,7 @@ export const ItemFilterSheet = ({ list, selectedIds, onChange, onClose }: ItemFi
       query,
     ),
   );
-  const title = translate(`listItem.${list}`);
+  const title = translate(`dimension.${dimension}`);
 
   const rows = createCardRows(
     "option",

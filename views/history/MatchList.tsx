@@ -22,7 +22,7 @@ interface MatchListProps {
 const INITIAL_LIMIT = 100;
 
 const formatTimeOfDay = (match: Match) =>
-  match.dateOnly ? "" : formatDate(match.playedAt, "time");
+  match.playedOn !== null ? "" : formatDate(match.playedAt, "time");
 
 /** Lists the newest matches first, and doubles their number whenever the end comes near. */
 export const MatchList = ({

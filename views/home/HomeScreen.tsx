@@ -3,8 +3,8 @@ import { useMemo } from "react";
 import { AppText, ScrollBody, layout, useIsLargeText } from "../../components";
 import { translate } from "../../i18n";
 import { findActivePreset, getRotation } from "../../models/database";
-import { createMatch, parseMatchDraft } from "../../models/drafts/matchDraft";
-import type { CatalogueItem, Outcome } from "../../models/entities/entities";
+import { parseMatchDraft } from "../../models/drafts/matchDraft";
+import { type CatalogueItem, type Outcome, createMatch } from "../../models/entities/entities";
 import { getRotationStages } from "../../models/entities/rotation";
 import { getHomeSummary } from "../../stats/homeSummary";
 import { changes } from "../../store/changes";
@@ -26,7 +26,7 @@ export const HomeScreen = () => {
   const { database, player, history } = useActivePlayer();
   const dispatch = useAppDispatch();
   const commitChange = useCommitChange();
-  const { trackSave, hasFailed } = useSaveAction();
+  const { trackSave, failure } = useSaveAction();
   const isLargeText = useIsLargeText();
   const now = useCurrentMinute();
   const today = useToday();
@@ -57,9 +57,9 @@ export const HomeScreen = () => {
   const pairs = stages.length > 0 ? stages.map(renderPair) : renderPair(undefined);
 
   // Large text makes the cards taller than the screen, so the buttons are pinned below them.
-  const footer = (hasFailed || isLargeText) && (
+  const footer = (failure || isLargeText) && (
     <>
-      {hasFailed && <SaveError />}
+      {failure && <SaveError error={failure.error} />}
       {isLargeText && pairs}
     </>
   );

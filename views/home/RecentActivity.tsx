@@ -19,8 +19,9 @@ const formatStreak = ({ outcome, length }: CurrentSession["streak"]) =>
     ? undefined
     : translate(outcome === "win" ? "home.winStreak" : "home.lossStreak", { count: length });
 
-const formatRecentTime = ({ playedAt, dateOnly }: Match, now: number) => {
-  if (!dateOnly && getDayStart(playedAt) === getDayStart(now)) return formatDate(playedAt, "time");
+const formatRecentTime = ({ playedAt, playedOn }: Match, now: number) => {
+  if (playedOn === null && getDayStart(playedAt) === getDayStart(now))
+    return formatDate(playedAt, "time");
   const isThisYear = new Date(playedAt).getFullYear() === new Date(now).getFullYear();
   return formatDate(playedAt, isThisYear ? "monthAndDay" : "date");
 };

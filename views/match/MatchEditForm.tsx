@@ -2,41 +2,37 @@ import { useState } from "react";
 import { IconAction, TrashIcon } from "../../components";
 import { is24HourClock, translate } from "../../i18n";
 import { findPlayer } from "../../models/database";
-import { areDraftsEqual, createEditDraft, parseMatchDraft } from "../../models/drafts/matchDraft";
+import { createEditDraft } from "../../models/drafts/matchDraft";
 import type { Match } from "../../models/entities/entities";
 import { editMatch } from "../../store/matchThunks";
-import { useCurrentMinute } from "../common/clock";
+import { Observable } from "../../utils/Observable";
 import { ChipGroup } from "../common/forms/ChipGroup";
 import { FormScreen } from "../common/forms/FormScreen";
 import { useFormRoute } from "../common/forms/useFormRoute";
 import { useAppDispatch, useDatabase } from "../common/storeHooks";
 import { DeleteMatchSheet } from "./DeleteMatchSheet";
-import { MatchFields, listInvalidFieldLabels } from "./MatchFields";
+import { MatchFields } from "./MatchFields";
+import { readDraftValues, useDraftField, useDraftStatus } from "./draftStore";
 
 export const MatchEditForm = ({ match }: { match: Match }) => {
   const database = useDatabase();
   const dispatch = useAppDispatch();
   const [initialDraft] = useState(() => createEditDraft(match, is24HourClock()));
-  const [draft, setDraft] = useState(initialDraft);
+  const [draft] = useState(() => new Observable(initialDraft));
+  const [playerId, setPlayerId] = useDraftField(draft, "playerId");
   const [isDeleting, setIsDeleting] = useState(false);
-  const form = useFormRoute(!areDraftsEqual(draft, initialDraft));
-  // A time that is in the future becomes valid as the clock moves on.
-  useCurrentMinute();
-  const { errors, values: currentValues } = parseMatchDraft(draft);
+  const { isDirty, canSave, invalidFieldLabels } = useDraftStatus(draft, initialDraft);
+  const form = useFormRoute(isDirty);
 
-  const writeMatch = async () => {
-    // Parsed again, so that "Now" is the moment of the tap.
-    const { values } = parseMatchDraft(draft);
-    return values !== undefined && dispatch(editMatch(match, values));
-  };
+  const writeMatch = async () => dispatch(editMatch(match, readDraftValues(draft)));
 
   return (
     <FormScreen
       form={form}
-      invalidFieldLabels={listInvalidFieldLabels(errors)}
+      invalidFieldLabels={invalidFieldLabels}
       title={translate("match.edit")}
       subtitle={translate("match.owner", {
-        name: findPlayer(database, draft.playerId)?.name ?? "",
+        name: findPlayer(database, playerId)?.name ?? "",
       })}
       actions={
         <IconAction
@@ -46,15 +42,15 @@ export const MatchEditForm = ({ match }: { match: Match }) => {
           onPress={() => setIsDeleting(true)}
         />
       }
-      onSave={currentValues && (() => form.submitForm(writeMatch))}
+      onSave={canSave ? () => form.submitForm(writeMatch) : undefined}
     >
-      <MatchFields draft={draft} errors={errors} setDraft={setDraft}>
+      <MatchFields draft={draft}>
         {database.players.length > 1 && (
           <ChipGroup
             label={translate("field.player")}
             options={database.players.map((player) => ({ value: player.id, label: player.name }))}
-            selectedValue={draft.playerId}
-            onSelect={(playerId) => setDraft({ ...draft, playerId })}
+            selectedValue={playerId}
+            onSelect={setPlayerId}
           />
         )}
       </MatchFields>

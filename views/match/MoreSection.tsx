@@ -1,86 +1,68 @@
-import { useRef, useState } from "react";
-import { StyleSheet, type TextInput, View } from "react-native";
+import { Fragment, useRef, useState } from "react";
+import { StyleSheet, type TextInput, View, type ViewStyle } from "react-native";
 import {
   Button,
   ChevronDownIcon,
   ChevronUpIcon,
-  ErrorMessage,
   SPACING,
-  TextField,
   layout,
   useIsLargeText,
 } from "../../components";
-import { formatLabelled, translate } from "../../i18n";
-import type { MatchDraft, MatchDraftErrors } from "../../models/drafts/matchDraft";
-import { METRICS, type Metric } from "../../models/entities/entities";
+import { translate } from "../../i18n";
+import type { TypedField } from "../../models/drafts/matchDraft";
+import { FREE_TEXT_FIELDS, listFieldsWith } from "../../models/entities/matchFields";
+import { isFieldTracked } from "../../models/entities/tracking";
 import { changes } from "../../store/changes";
-import { describeInputError } from "../common/labels";
 import { SaveError } from "../common/saving/SaveError";
 import { useSaveAction } from "../common/saving/useSaveAction";
 import { useActivePlayer, useCommitChange } from "../common/storeHooks";
+import { DraftFieldError, DraftTextField } from "./DraftTextField";
+import type { DraftStore } from "./draftStore";
 
-interface MoreSectionProps {
-  draft: MatchDraft;
-  errors: MatchDraftErrors;
-  onChangeMetric: (metric: Metric, text: string) => void;
-  onChangeNote: (text: string) => void;
-}
+const COUNT_FIELDS = listFieldsWith({ section: "counts" });
+const DETAIL_FIELDS = [
+  ...listFieldsWith({ section: "details", kind: "number" }),
+  ...FREE_TEXT_FIELDS,
+];
 
-const COUNT_METRICS = METRICS.filter((metric) => metric !== "points");
-
-export const MoreSection = ({ draft, errors, onChangeMetric, onChangeNote }: MoreSectionProps) => {
+export const MoreSection = ({ draft }: { draft: DraftStore }) => {
   const isLargeText = useIsLargeText();
   const { database, player } = useActivePlayer();
   const commitChange = useCommitChange();
-  // In the order of `METRICS`, followed by the note.
-  const inputsRef = useRef<(TextInput | null)[]>([]);
-  const hasContent = draft.note !== "" || METRICS.some((metric) => draft.metrics[metric] !== "");
+  const { trackSave, failure } = useSaveAction();
+  const inputsRef = useRef<Partial<Record<TypedField, TextInput | null>>>({});
+  const detailFields = DETAIL_FIELDS.filter((field) => isFieldTracked(player, field));
+  const typedFields = [...COUNT_FIELDS, ...detailFields];
   const [isExpanded, setIsExpanded] = useState(
-    hasContent || database.preferences.expandedFormPlayerIds.includes(player.id),
+    () =>
+      database.preferences.expandedFormPlayerIds.includes(player.id) ||
+      typedFields.some((field) => draft.getValue()[field].length > 0),
   );
   const [wasToggled, setWasToggled] = useState(false);
-  const { trackSave, hasFailed } = useSaveAction();
 
   const toggleExpansion = () => {
     setIsExpanded(!isExpanded);
     setWasToggled(true);
-    const change = changes.formExpansionChanged({ playerId: player.id, isExpanded: !isExpanded });
-    trackSave(() => commitChange(change));
-  };
-
-  const renderMetric = (metric: Metric) => {
-    const index = METRICS.indexOf(metric);
-    const countStyle = isLargeText ? styles.halfWidth : styles.quarterWidth;
-    return (
-      <TextField
-        key={metric}
-        ref={(input) => {
-          inputsRef.current[index] = input;
-        }}
-        label={translate(metric === "specials" ? "match.specialsShort" : `field.${metric}`)}
-        aria-label={translate(`field.${metric}`)}
-        autoFocus={wasToggled && index === 0}
-        inputMode="numeric"
-        returnKeyType="next"
-        // The iOS number pad has no return key, so React Native adds this button above it.
-        inputAccessoryViewButtonLabel={translate("match.next")}
-        submitBehavior="submit"
-        value={draft.metrics[metric]}
-        isInvalid={errors[metric] !== undefined}
-        onChangeText={(text) => onChangeMetric(metric, text)}
-        onSubmitEditing={() => inputsRef.current[index + 1]?.focus()}
-        style={metric !== "points" && countStyle}
-      />
+    trackSave(() =>
+      commitChange(changes.formExpansionChanged({ playerId: player.id, isExpanded: !isExpanded })),
     );
   };
 
-  // Errors are rendered apart from their fields, so that they stay in view when collapsed.
-  const renderError = (field: Metric | "note") => {
-    const error = errors[field];
-    if (!error) return null;
-    const message = formatLabelled(translate(`field.${field}`), describeInputError(error));
-    return <ErrorMessage key={`${field}Error`} message={message} />;
-  };
+  const renderField = (field: TypedField, style?: ViewStyle) => (
+    <DraftTextField
+      key={field}
+      ref={(input) => {
+        inputsRef.current[field] = input;
+      }}
+      draft={draft}
+      field={field}
+      autoFocus={wasToggled && field === typedFields[0]}
+      onSubmitEditing={() =>
+        inputsRef.current[typedFields[typedFields.indexOf(field) + 1]]?.focus()
+      }
+      style={style}
+    />
+  );
 
   return (
     <View style={layout.stack}>
@@ -92,27 +74,23 @@ export const MoreSection = ({ draft, errors, onChangeMetric, onChangeNote }: Mor
         onPress={toggleExpansion}
         style={styles.toggle}
       />
-      {hasFailed && <SaveError />}
-      {isExpanded && <View style={layout.fieldRow}>{COUNT_METRICS.map(renderMetric)}</View>}
-      {COUNT_METRICS.map(renderError)}
-      {isExpanded && renderMetric("points")}
-      {renderError("points")}
+      {failure && <SaveError error={failure.error} />}
       {isExpanded && (
-        <TextField
-          ref={(input) => {
-            inputsRef.current[METRICS.length] = input;
-          }}
-          label={translate("field.note")}
-          multiline
-          // iOS scrolls a multiline field above the keyboard only if the field itself cannot scroll.
-          scrollEnabled={false}
-          autoCorrect
-          value={draft.note}
-          isInvalid={errors.note !== undefined}
-          onChangeText={onChangeNote}
-        />
+        <View style={layout.fieldRow}>
+          {COUNT_FIELDS.map((field) =>
+            renderField(field, isLargeText ? styles.halfWidth : styles.quarterWidth),
+          )}
+        </View>
       )}
-      {renderError("note")}
+      {COUNT_FIELDS.map((field) => (
+        <DraftFieldError key={field} draft={draft} field={field} />
+      ))}
+      {detailFields.map((field) => (
+        <Fragment key={field}>
+          {isExpanded && renderField(field)}
+          <DraftFieldError draft={draft} field={field} />
+        </Fragment>
+      ))}
     </View>
   );
 };

@@ -10,22 +10,17 @@ import {
   layout,
 } from "../../components";
 import { formatDate, formatLabelled, translate } from "../../i18n";
-import {
-  MERIDIEMS,
-  type PlayedDraft,
-  type PlayedError,
-  parsePlayedDraft,
-} from "../../models/drafts/playedDraft";
+import { MERIDIEMS, type PlayedError, parsePlayedDraft } from "../../models/drafts/playedDraft";
 import { type DayNumber, getDayNumber, getDayNumberStart } from "../../utils/calendar";
-import { useToday } from "../common/clock";
+import { useCurrentMinute, useToday } from "../common/clock";
 import { DateSegments } from "../common/forms/DateSegments";
 import { describeInputError, formatPlayedTime } from "../common/labels";
 import { DaySheet } from "../common/sheets/DaySheet";
+import { type DraftStore, useDraftField } from "./draftStore";
 
 interface PlayedFieldProps {
-  draft: PlayedDraft;
+  matchDraft: DraftStore;
   isInitiallyOpen: boolean;
-  onChange: (draft: PlayedDraft) => void;
 }
 
 const TIME_PARTS = ["hour", "minute"] as const;
@@ -35,7 +30,9 @@ const describePlayedError = ({ part, error }: PlayedError) =>
     ? describeInputError(error)
     : formatLabelled(translate(`match.${part}`), describeInputError(error));
 
-export const PlayedField = ({ draft, isInitiallyOpen, onChange }: PlayedFieldProps) => {
+export const PlayedField = ({ matchDraft, isInitiallyOpen }: PlayedFieldProps) => {
+  const [draft, setDraft] = useDraftField(matchDraft, "played");
+  const minute = useCurrentMinute();
   const [isOpen, setIsOpen] = useState(isInitiallyOpen);
   const [isCalendarOpen, setIsCalendarOpen] = useState(false);
   const today = getDayNumber(useToday());
@@ -46,8 +43,8 @@ export const PlayedField = ({ draft, isInitiallyOpen, onChange }: PlayedFieldPro
   ]);
   const { day, meridiem } = draft;
   const hourLabelKey = meridiem === undefined ? "match.hourOf24" : "match.hourOf12";
-  const played = parsePlayedDraft(draft);
-  const selectDay = (selectedDay: DayNumber | null) => onChange({ ...draft, day: selectedDay });
+  const played = parsePlayedDraft(draft, minute);
+  const selectDay = (selectedDay: DayNumber | null) => setDraft({ ...draft, day: selectedDay });
 
   const formatValue = () => {
     if (day === null) return translate("match.now");
@@ -87,7 +84,7 @@ export const PlayedField = ({ draft, isInitiallyOpen, onChange }: PlayedFieldPro
                 isInvalid={
                   !played.ok && (played.error.part === part || played.error.part === "whole")
                 }
-                onChangeText={(text) => onChange({ ...draft, [part]: text })}
+                onChangeText={(text) => setDraft({ ...draft, [part]: text })}
                 style={layout.fill}
               />
             ))}
@@ -97,7 +94,7 @@ export const PlayedField = ({ draft, isInitiallyOpen, onChange }: PlayedFieldPro
                   values={MERIDIEMS}
                   selectedValue={meridiem}
                   getLabel={(option) => translate(`match.${option}`)}
-                  onSelect={(option) => onChange({ ...draft, meridiem: option })}
+                  onSelect={(option) => setDraft({ ...draft, meridiem: option })}
                 />
               </View>
             )}

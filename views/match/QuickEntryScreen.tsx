@@ -2,25 +2,20 @@ import { useLocalSearchParams } from "expo-router";
 import { useState } from "react";
 import { Button, ChoiceRow, RowGroup } from "../../components";
 import { is24HourClock, translate } from "../../i18n";
-import {
-  areDraftsEqual,
-  createDefaultDraft,
-  createMatch,
-  createNextDraft,
-  parseMatchDraft,
-} from "../../models/drafts/matchDraft";
+import { createDefaultDraft, createNextDraft } from "../../models/drafts/matchDraft";
 import { createBlankPlayedDraft } from "../../models/drafts/playedDraft";
-import { type Match, OUTCOMES, type Preset } from "../../models/entities/entities";
+import { type Match, OUTCOMES, type Preset, createMatch } from "../../models/entities/entities";
 import { getLoadout, suggestPreset } from "../../models/entities/loadout";
 import { logMatch } from "../../store/matchThunks";
+import { Observable } from "../../utils/Observable";
 import { getDayNumber } from "../../utils/calendar";
-import { useCurrentMinute } from "../common/clock";
 import { FormScreen } from "../common/forms/FormScreen";
 import { useFormRoute } from "../common/forms/useFormRoute";
 import { useServices } from "../common/services";
 import { useActivePlayer, useAppDispatch } from "../common/storeHooks";
 import { UndoToast } from "../shell/UndoToast";
-import { MatchFields, listInvalidFieldLabels } from "./MatchFields";
+import { MatchFields } from "./MatchFields";
+import { readDraftValues, useDraftSelector, useDraftStatus } from "./draftStore";
 
 /** Without an `outcome` parameter, this is "Add a past match". */
 export const QuickEntryScreen = () => {
@@ -40,15 +35,17 @@ export const QuickEntryScreen = () => {
       createBlankPlayedDraft(isPastMatch ? getDayNumber(Date.now()) : null, is24HourClock()),
     ),
   );
-  const [draft, setDraft] = useState(initialDraft);
+  const [draft] = useState(() => new Observable(initialDraft));
   const [keepsPreset, setKeepsPreset] = useState(false);
-  const form = useFormRoute(!areDraftsEqual(draft, initialDraft));
-  // A time that is in the future becomes valid as the clock moves on.
-  useCurrentMinute();
-  const { errors, values: currentValues } = parseMatchDraft(draft);
-  const suggestedPreset = suggestPreset(database, player, draft.references);
+  const { isDirty, canSave, invalidFieldLabels } = useDraftStatus(draft, initialDraft);
+  const form = useFormRoute(isDirty);
+  const presetName = useDraftSelector(
+    draft,
+    (current) => suggestPreset(database, player, current)?.name,
+  );
 
   const createPreset = (match: Match): Preset | undefined => {
+    const suggestedPreset = suggestPreset(database, player, match);
     if (!keepsPreset || !suggestedPreset) return undefined;
     return {
       id: suggestedPreset.id ?? createId(),
@@ -60,49 +57,46 @@ export const QuickEntryScreen = () => {
   };
 
   const writeMatch = async () => {
-    // Parsed again, so that "Now" is the moment of the tap.
-    const { values } = parseMatchDraft(draft);
-    if (!values) return false;
-    const match = createMatch(createId(), values);
+    const match = createMatch(createId(), readDraftValues(draft));
     return dispatch(logMatch(match, createPreset(match)));
   };
 
   const saveAndStartNext = async () => {
     if (!(await form.saveForm(writeMatch))) return;
-    const nextDraft = createNextDraft(draft);
+    const nextDraft = createNextDraft(draft.getValue());
     setInitialDraft(nextDraft);
-    setDraft(nextDraft);
+    draft.setValue(nextDraft);
     setKeepsPreset(false);
   };
 
   return (
     <FormScreen
       form={form}
-      invalidFieldLabels={listInvalidFieldLabels(errors)}
+      invalidFieldLabels={invalidFieldLabels}
       title={translate(isPastMatch ? "match.addPast" : "match.quickEntry")}
       subtitle={translate("match.owner", { name: player.name })}
       scrollResetKey={initialDraft}
-      onSave={currentValues && (() => form.submitForm(writeMatch))}
+      onSave={canSave ? () => form.submitForm(writeMatch) : undefined}
       footer={
         isPastMatch && (
           <>
             <UndoToast />
             <Button
               label={translate("match.saveAndAdd")}
-              disabled={!currentValues}
+              disabled={!canSave}
               onPress={saveAndStartNext}
             />
           </>
         )
       }
     >
-      <MatchFields draft={draft} errors={errors} setDraft={setDraft} isPastMatch={isPastMatch}>
-        {suggestedPreset && (
+      <MatchFields draft={draft} isPastMatch={isPastMatch}>
+        {presetName !== undefined && (
           <RowGroup>
             <ChoiceRow
               role="checkbox"
               title={translate("match.keepPreset")}
-              subtitle={translate("match.keepPresetName", { name: suggestedPreset.name })}
+              subtitle={translate("match.keepPresetName", { name: presetName })}
               isChecked={keepsPreset}
               onPress={() => setKeepsPreset(!keepsPreset)}
             />

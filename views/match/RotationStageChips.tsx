@@ -3,14 +3,11 @@ import { getRotation } from "../../models/database";
 import { getRotationStages } from "../../models/entities/rotation";
 import { ChipGroup } from "../common/forms/ChipGroup";
 import { useActivePlayer } from "../common/storeHooks";
-
-interface RotationStageChipsProps {
-  stageId: string | null;
-  onSelect: (stageId: string) => void;
-}
+import { type DraftStore, useDraftField } from "./draftStore";
 
 /** One-tap choices for a rotation of two stages, neither of which the form prefills. */
-export const RotationStageChips = ({ stageId, onSelect }: RotationStageChipsProps) => {
+export const RotationStageChips = ({ draft }: { draft: DraftStore }) => {
+  const [stageId, setStageId] = useDraftField(draft, "stageId");
   const { database, player } = useActivePlayer();
   const stages = getRotationStages(database, getRotation(database, player.id)).filter(
     (stage) => !stage.archived,
@@ -22,7 +19,7 @@ export const RotationStageChips = ({ stageId, onSelect }: RotationStageChipsProp
       label={translate("match.rotationStages")}
       options={stages.map((stage) => ({ value: stage.id, label: stage.name }))}
       selectedValue={stageId ?? undefined}
-      onSelect={onSelect}
+      onSelect={setStageId}
     />
   );
 };

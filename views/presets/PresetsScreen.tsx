@@ -13,7 +13,7 @@ import { PresetCard } from "./PresetCard";
 export const PresetsScreen = () => {
   const { database, player } = useActivePlayer();
   const commitChange = useCommitChange();
-  const { runSave, hasFailed } = useSaveAction();
+  const { runSave, failure } = useSaveAction();
   const presets = getPlayerPresets(database, player.id);
 
   const activatePreset = async (preset: Preset) => {
@@ -27,7 +27,7 @@ export const PresetsScreen = () => {
       subtitle={player.name}
       footer={
         <>
-          {hasFailed && <SaveError />}
+          {failure && <SaveError error={failure.error} />}
           <Button
             variant="primary"
             icon={PlusIcon}

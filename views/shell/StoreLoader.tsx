@@ -3,8 +3,11 @@ import { useFonts } from "expo-font";
 import { hide as hideSplashScreen, preventAutoHideAsync } from "expo-splash-screen";
 import { type ReactNode, useEffect, useState } from "react";
 import { Provider } from "react-redux";
-import { DISPLAY_FONT_FAMILY } from "../../components";
+import { DISPLAY_FONT_FAMILY, useChangeEffect } from "../../components";
+import { alignToTimeZone } from "../../store/changeBuilders";
+import { commitChange } from "../../store/commitChange";
 import { openStore } from "../../store/openStore";
+import { useClockSettings } from "../common/clock";
 import { useServices } from "../common/services";
 import { LoadingScreen } from "./LoadingScreen";
 import { RecoveryScreen } from "./recovery/RecoveryScreen";
@@ -13,7 +16,7 @@ preventAutoHideAsync();
 
 /** Keeps the splash screen up until the data and the font are loaded, however long that takes. */
 export const StoreLoader = ({ children }: { children: ReactNode }) => {
-  const { storage, files } = useServices();
+  const services = useServices();
   const [result, setResult] = useState<Awaited<ReturnType<typeof openStore>>>();
   const [isFontLoaded, fontError] = useFonts({
     [DISPLAY_FONT_FAMILY]: MPLUSRounded1c_800ExtraBold,
@@ -22,12 +25,16 @@ export const StoreLoader = ({ children }: { children: ReactNode }) => {
   const isReady = result !== undefined && (isFontLoaded || fontError !== null);
 
   useEffect(() => {
-    if (result === undefined) openStore(storage).then(setResult);
-  }, [result, storage]);
+    if (result === undefined) openStore(services).then(setResult);
+  }, [result, services]);
   useEffect(() => {
     if (isReady) hideSplashScreen();
   }, [isReady]);
-  useEffect(() => files.deleteCachedFiles(), [files]);
+  useEffect(() => services.files.deleteCachedFiles(), [services]);
+  useChangeEffect(useClockSettings().timeZoneKey, () => {
+    if (result?.ok)
+      result.value.dispatch(commitChange(alignToTimeZone)).catch(services.reportError);
+  });
 
   if (!isReady) return <LoadingScreen />;
   if (!result.ok)

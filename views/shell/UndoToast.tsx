@@ -23,6 +23,7 @@ import type { RootState } from "../../store/types";
 import { undoDismissed } from "../../store/undoSlice";
 import { getReferenceName } from "../common/matchText";
 import { SaveError } from "../common/saving/SaveError";
+import { useServices } from "../common/services";
 import { useAppDispatch, useAppSelector } from "../common/storeHooks";
 
 const SAVED_ANIMATION = {
@@ -36,6 +37,7 @@ const SAVED_ANIMATION = {
 
 /** Takes up its own space at the bottom of the focused screen, so that it never covers a button. */
 export const UndoToast = () => {
+  const { reportError } = useServices();
   const palette = usePalette();
   const dispatch = useAppDispatch();
   const store = useStore<RootState>();
@@ -57,7 +59,7 @@ export const UndoToast = () => {
       {translate("toast.undo")}
     </AppText>
   );
-  const undoMatch = () => dispatch(undoLoggedMatch());
+  const undoMatch = () => dispatch(undoLoggedMatch()).catch(reportError);
 
   return (
     <View role="status" style={[layout.row, styles.toast, { backgroundColor: palette.accentTint }]}>

@@ -3,10 +3,11 @@ import { useMemo, useState } from "react";
 import { View } from "react-native";
 import { AppText, Button, ListIcon, RowList, Segments, layout } from "../../components";
 import { joinDetails, translate } from "../../i18n";
-import { CATALOGUE_LISTS } from "../../models/entities/catalogue";
-import { METRICS } from "../../models/entities/entities";
+import type { Player } from "../../models/entities/entities";
+import { isMultiValued } from "../../models/entities/matchFields";
+import { listTrackedDimensions } from "../../models/entities/tracking";
 import type { MatchFilter } from "../../stats/filter";
-import { getMetricAverage, getSplatsPerDeath } from "../../stats/metrics";
+import { METRICS, getMetricAverage, getSplatsPerDeath } from "../../stats/metrics";
 import { type SortOrder, rankItems } from "../../stats/ranking";
 import type { MatchSelection } from "../../stats/selection";
 import { getWinRecord } from "../../stats/winRecord";
@@ -43,10 +44,10 @@ const getSummary = (selection: MatchSelection) => {
 };
 
 /** The lists that the drill-down has not yet narrowed to one item. A match has three of gear. */
-const listOpenDimensions = (subject: Subject, filter: MatchFilter) =>
-  CATALOGUE_LISTS.filter((list) => {
-    if ("list" in subject && subject.list === list) return false;
-    return list === "gear" || filter[list].length !== 1;
+const listOpenDimensions = (player: Player, subject: Subject, filter: MatchFilter) =>
+  listTrackedDimensions(player).filter((dimension) => {
+    if ("dimension" in subject && subject.dimension === dimension) return false;
+    return isMultiValued(dimension) || filter[dimension].length !== 1;
   });
 
 export const BreakdownContent = ({ breakdown }: { breakdown: Breakdown }) => {
@@ -55,16 +56,16 @@ export const BreakdownContent = ({ breakdown }: { breakdown: Breakdown }) => {
   const today = useToday();
   const filter = useMemo(() => getBreakdownFilter(breakdown, today), [breakdown, today]);
   const matches = useFilteredMatches(filter);
-  const otherLists = listOpenDimensions(subject, filter);
-  const [list, setList] = useState(otherLists.at(0));
+  const otherLists = listOpenDimensions(matches.player, subject, filter);
+  const [dimension, setList] = useState(otherLists.at(0));
   const [sortOrder, setSortOrder] = useState<SortOrder>("matches");
   const summary = useMemo(() => getSummary(matches.selection), [matches.selection]);
 
   const rows = useMemo(() => {
-    if (!list || matches.selection.length === 0) return [];
-    const ranking = rankItems(matches.selection, matches.database, list, sortOrder);
-    return createItemTableRows(matches, list, getRankingEntries(list, ranking));
-  }, [matches, list, sortOrder]);
+    if (!dimension || matches.selection.length === 0) return [];
+    const ranking = rankItems(matches.selection, matches.database, dimension, sortOrder);
+    return createItemTableRows(matches, dimension, getRankingEntries(dimension, ranking));
+  }, [matches, dimension, sortOrder]);
 
   const openHistory = () => {
     dispatch(browsingChanged({ historyFilter: filter }));
@@ -73,7 +74,9 @@ export const BreakdownContent = ({ breakdown }: { breakdown: Breakdown }) => {
 
   const { name, details } = describeSubject(matches.database, subject);
   const title =
-    "list" in subject ? listItemNames(matches.database, subject.list, [subject.id])[0] : name;
+    "dimension" in subject
+      ? listItemNames(matches.database, subject.dimension, [subject.id])[0]
+      : name;
   const context = joinDetails([...details, ...listFilterValues(matches.database, parentFilter)]);
   const header = (
     <>
@@ -85,16 +88,16 @@ export const BreakdownContent = ({ breakdown }: { breakdown: Breakdown }) => {
         )}
         <SummaryCard {...summary} />
         <Button icon={ListIcon} label={translate("stats.viewMatches")} onPress={openHistory} />
-        {list && (
+        {dimension && (
           <Segments
             values={otherLists}
-            selectedValue={list}
+            selectedValue={dimension}
             getLabel={(option) => translate(`stats.${option}`)}
             onSelect={setList}
           />
         )}
       </View>
-      {list && <SortControl sortOrder={sortOrder} onChange={setSortOrder} />}
+      {dimension && <SortControl sortOrder={sortOrder} onChange={setSortOrder} />}
     </>
   );
 

@@ -49,7 +49,7 @@ export const StatsScreen = () => {
 
   const header = (
     <View style={styles.header}>
-      <Segments
+      <Segments<StatsTab>
         values={STATS_TABS}
         selectedValue={tab}
         getLabel={(option) => translate(`stats.${option}`)}

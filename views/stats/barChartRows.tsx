@@ -24,7 +24,7 @@ const renderBar = (catalogue: Catalogue, { subject, totals }: TableEntry) => {
   );
 };
 
-/** The bar chart, with each bar as a list row, so that "Show all" stays virtualised. */
+/** The bar chart, with each bar as a dimension row, so that "Show all" stays virtualised. */
 export const createBarChartRows = (
   catalogue: Catalogue,
   entries: TableEntry[],

@@ -1,6 +1,6 @@
 import { View } from "react-native";
 import { type ListRow, SPACING, createSingleRow } from "../../components";
-import type { CatalogueList } from "../../models/entities/catalogue";
+import type { Dimension } from "../../models/entities/matchFields";
 import { findExtremes, rankItems } from "../../stats/ranking";
 import type { FilteredMatches } from "../filters/useFilteredMatches";
 import { Extremes } from "./Extremes";
@@ -13,15 +13,15 @@ import { createItemTableRows, getRankingEntries } from "./tableRows";
 /** The rows of By Rule, By Stage, By Weapon or By Gear, below the summary. */
 export const createItemTabRows = (
   matches: FilteredMatches,
-  list: CatalogueList,
+  dimension: Dimension,
   { sortOrder, showsAllBars }: TabOptions,
   updateOptions: TabOptionsUpdater,
 ): ListRow[] => {
-  const ranking = rankItems(matches.selection, matches.database, list, sortOrder);
-  const entries = getRankingEntries(list, ranking);
+  const ranking = rankItems(matches.selection, matches.database, dimension, sortOrder);
+  const entries = getRankingEntries(dimension, ranking);
   const itemEntries = [...entries.ranked, ...entries.unranked];
   const allEntries = [...itemEntries, ...entries.notSet];
-  const tableRows = createItemTableRows(matches, list, entries);
+  const tableRows = createItemTableRows(matches, dimension, entries);
   if (allEntries.length === 0) return tableRows;
 
   const rows = createBarChartRows(matches.database, allEntries, showsAllBars, () =>
@@ -46,7 +46,7 @@ export const createItemTabRows = (
     )),
     ...tableRows,
   );
-  if (list === "stages") {
+  if (dimension === "stages") {
     const stages = [...ranking.ranked, ...ranking.unranked];
     rows.push(createSingleRow("grid", () => <StageRuleCard matches={matches} stages={stages} />));
   }

@@ -1,37 +1,48 @@
+import * as v from "@badrap/valita";
 import { router } from "expo-router";
-import { z } from "zod";
 import { formatDate, translate } from "../../i18n";
-import { CATALOGUE_LISTS, type Catalogue, findItem } from "../../models/entities/catalogue";
-import { narrowFilter } from "../../stats/filter";
+import { type Catalogue, findDimensionItem } from "../../models/entities/catalogue";
+import { DIMENSIONS } from "../../models/entities/matchFields";
+import { createEnumSchema } from "../../models/rules/schemas";
+import { isValidTimestamp } from "../../models/rules/validation";
+import { type DimensionItem, type MatchFilter, narrowFilter } from "../../stats/filter";
 import { RELATIVE_PERIODS, intersectPeriod } from "../../stats/period";
 import type { Totals } from "../../stats/totals";
-import { CALENDAR_UNITS, getCalendarRange } from "../../utils/calendar";
+import { CALENDAR_UNITS, type CalendarUnit, DAY_MS, getCalendarRange } from "../../utils/calendar";
 import { createRecord } from "../../utils/collections";
 import { parseJson } from "../../utils/text";
 import { formatGearSlot, getRuleColor } from "../common/labels";
 import type { FilteredMatches } from "../filters/useFilteredMatches";
 
-const itemIdSchema = z.string().nullable();
-const timeSchema = z.number().refine((time) => !Number.isNaN(new Date(time).getTime()));
+/** What one row of a table is about: an item, or a day, week or month. */
+export type Subject = DimensionItem | { unit: CalendarUnit; start: number };
 
-const breakdownSchema = z.object({
-  subject: z.union([
-    z.object({ list: z.enum(CATALOGUE_LISTS), id: itemIdSchema }),
-    z.object({ unit: z.enum(CALENDAR_UNITS), start: timeSchema }),
-  ]),
-  parentFilter: z.object({
-    ...createRecord([...CATALOGUE_LISTS, "requiredGear"] as const, () => z.array(itemIdSchema)),
-    period: z.union([
-      z.enum(RELATIVE_PERIODS),
-      z.object({ firstDay: timeSchema, lastDay: timeSchema }),
-    ]),
+export interface Breakdown {
+  subject: Subject;
+  parentFilter: MatchFilter;
+}
+
+const itemIdSchema = v.string().nullable();
+const itemSchema = v.object({ dimension: createEnumSchema(DIMENSIONS), id: itemIdSchema });
+const daySchema = v.number().assert((day) => isValidTimestamp(day * DAY_MS));
+
+const breakdownSchema: v.Type<Breakdown> = v.object({
+  subject: v.union(
+    itemSchema,
+    v.object({
+      unit: createEnumSchema(CALENDAR_UNITS),
+      start: v.number().assert(isValidTimestamp),
+    }),
+  ),
+  parentFilter: v.object({
+    ...createRecord(DIMENSIONS, () => v.array(itemIdSchema)),
+    requiredItems: v.array(itemSchema),
+    period: v.union(
+      createEnumSchema(RELATIVE_PERIODS),
+      v.object({ firstDay: daySchema, lastDay: daySchema }),
+    ),
   }),
 });
-
-export type Breakdown = z.infer<typeof breakdownSchema>;
-
-/** What one row of a table is about: a catalogue item, or a day, week or month. */
-export type Subject = Breakdown["subject"];
 
 export interface TableEntry {
   subject: Subject;
@@ -39,7 +50,7 @@ export interface TableEntry {
 }
 
 export const getSubjectKey = (subject: Subject) =>
-  String("list" in subject ? subject.id : subject.start);
+  String("dimension" in subject ? subject.id : subject.start);
 
 const formatPeriodStart = ({ unit, start }: Extract<Subject, { unit: string }>) => {
   if (unit === "week") return translate("stats.weekOf", { date: formatDate(start, "date") });
@@ -48,7 +59,7 @@ const formatPeriodStart = ({ unit, start }: Extract<Subject, { unit: string }>) 
 
 export const describeSubject = (catalogue: Catalogue, subject: Subject) => {
   if ("unit" in subject) return { name: formatPeriodStart(subject), details: [], color: undefined };
-  const item = findItem(catalogue[subject.list], subject.id);
+  const item = findDimensionItem(catalogue, subject.dimension, subject.id);
   return {
     name: item?.name ?? translate("common.notSet"),
     details: [item && formatGearSlot(item), item?.archived && translate("catalogue.archived")],
@@ -61,11 +72,13 @@ export const openBreakdown = ({ filter }: FilteredMatches, subject: Subject) => 
   router.push({ pathname: "/breakdown", params: { of: JSON.stringify(breakdown) } });
 };
 
-export const parseBreakdown = (parameter: string): Breakdown | undefined =>
-  breakdownSchema.safeParse(parseJson(parameter)).data;
+export const parseBreakdown = (parameter: string): Breakdown | undefined => {
+  const result = breakdownSchema.try(parseJson(parameter));
+  return result.ok ? result.value : undefined;
+};
 
 export const getBreakdownFilter = ({ subject, parentFilter }: Breakdown, today: number) => {
-  if ("list" in subject) return narrowFilter(parentFilter, subject.list, subject.id);
+  if ("dimension" in subject) return narrowFilter(parentFilter, subject);
   const range = getCalendarRange(subject.start, subject.unit);
   return { ...parentFilter, period: intersectPeriod(parentFilter.period, range, today) };
 };

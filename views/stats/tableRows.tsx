@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import { AppText, type ListRow, SPACING, TableColumns, createSingleRow } from "../../components";
 import { translate } from "../../i18n";
-import type { CatalogueList } from "../../models/entities/catalogue";
+import type { Dimension } from "../../models/entities/matchFields";
 import type { ItemTotals, Ranking } from "../../stats/ranking";
 import { createCardRows, createHeadingRow } from "../common/cardRows";
 import type { FilteredMatches } from "../filters/useFilteredMatches";
@@ -27,21 +27,21 @@ export const createEntryRows = (matches: FilteredMatches, entries: TableEntry[])
     (entry) => <TableRow matches={matches} entry={entry} />,
   );
 
-export const getRankingEntries = (list: CatalogueList, ranking: Ranking) => {
+export const getRankingEntries = (dimension: Dimension, ranking: Ranking) => {
   const createEntry = ({ item, totals }: ItemTotals): TableEntry => ({
-    subject: { list, id: item.id },
+    subject: { dimension, id: item.id },
     totals,
   });
   return {
     ranked: ranking.ranked.map(createEntry),
     unranked: ranking.unranked.map(createEntry),
-    notSet: ranking.notSet ? [{ subject: { list, id: null }, totals: ranking.notSet }] : [],
+    notSet: ranking.notSet ? [{ subject: { dimension, id: null }, totals: ranking.notSet }] : [],
   };
 };
 
 export const createItemTableRows = (
   matches: FilteredMatches,
-  list: CatalogueList,
+  dimension: Dimension,
   { ranked, unranked, notSet }: ReturnType<typeof getRankingEntries>,
 ): ListRow[] => {
   if (ranked.length + unranked.length + notSet.length === 0) {
@@ -53,7 +53,7 @@ export const createItemTableRows = (
       )),
     ];
   }
-  const header = createTableHeaderRow(translate(`listItem.${list}`));
+  const header = createTableHeaderRow(translate(`dimension.${dimension}`));
   if (unranked.length === 0) return [header, ...createEntryRows(matches, [...ranked, ...notSet])];
   return [
     header,

@@ -1,27 +1,18 @@
-import { formatLabelled, getLanguageTag, translate } from "../../i18n";
-import {
-  MAX_FILE_MEGABYTES,
-  MAX_IMPORTED_MATCHES,
-  MAX_ITEMS_PER_LIST,
-} from "../../models/rules/limits";
+import { formatLabelled, translate } from "../../i18n";
+import { CAPACITY_LIMITS, type CapacityLimit, MAX_FILE_MEGABYTES } from "../../models/rules/limits";
 import { type FileError, formatPath } from "../../models/services/fileErrors";
 import type { RejectedRow } from "../../transfer/csv/parseRecord";
 import type { CsvQuestion } from "../../transfer/csv/readCsv";
+import { describeLimit } from "../common/saving/describeLimit";
 
-const LIMITS = {
-  tooLarge: MAX_FILE_MEGABYTES,
-  tooManyMatches: MAX_IMPORTED_MATCHES,
-  tooManyItems: MAX_ITEMS_PER_LIST,
-};
+const isCapacityError = (error: FileError): error is { code: CapacityLimit } =>
+  error.code in CAPACITY_LIMITS;
 
 export const describeFileError = (error: FileError): string => {
+  if (isCapacityError(error)) return describeLimit(error.code);
   switch (error.code) {
     case "tooLarge":
-    case "tooManyMatches":
-    case "tooManyItems":
-      return translate(`fileError.${error.code}`, {
-        max: LIMITS[error.code].toLocaleString(getLanguageTag()),
-      });
+      return translate("fileError.tooLarge", { max: MAX_FILE_MEGABYTES });
     case "malformedJson":
       return translate("fileError.malformedJson", error);
     case "newerVersion":

@@ -17,7 +17,7 @@ export const describeContents = (database: Database) => ({
 /** `replacementWarning` says what the import will replace. It is null if there is nothing. */
 export const useBackupImport = (
   replacementWarning: string | null,
-  replaceDatabase: (database: Database, onProgress: ProgressListener) => Promise<boolean>,
+  replaceDatabase: (database: Database, onProgress: ProgressListener) => Promise<void>,
 ) => {
   const runWithProgress = useProgressRunner();
   const { file, chooseFile, clearFile, errorSheet } = useFileReader(useServices().readBackup);

@@ -1,20 +1,22 @@
 import { useEffect, useRef, useState } from "react";
 import { AppState } from "react-native";
 import { ShareIcon } from "../../components";
-import { translate } from "../../i18n";
+import { joinSentences, translate } from "../../i18n";
+import { LimitError, callDevice } from "../../models/errors";
 import type { ExportFile } from "../../models/services/services";
 import type { ProgressListener } from "../../utils/progress";
 import { useProgressRunner } from "../common/saving/ProgressHost";
+import { describeLimit } from "../common/saving/describeLimit";
 import { useServices } from "../common/services";
 import { AlertSheet } from "../common/sheets/AlertSheet";
 
 /** Builds a file and shares it. There is no success message: a cancelled share looks the same. */
 export const useFileExport = () => {
-  const { files } = useServices();
+  const { files, reportError } = useServices();
   const runWithProgress = useProgressRunner();
   // Android throws if the share sheet is opened twice.
   const isExportingRef = useRef(false);
-  const [failure, setFailure] = useState<"sharingUnavailable" | "exportFailed">();
+  const [failure, setFailure] = useState<{ title: string; message: string }>();
 
   // A share sheet that has handed over to another app does not always report its end.
   useEffect(() => {
@@ -29,24 +31,28 @@ export const useFileExport = () => {
     isExportingRef.current = true;
     try {
       if (await files.isSharingAvailable()) {
-        await files.shareFile(await runWithProgress(translate("transfer.exporting"), buildFile));
+        const file = await runWithProgress(translate("transfer.exporting"), buildFile);
+        await callDevice(`Sharing ${file.name}`, () => files.shareFile(file));
       } else {
-        setFailure("sharingUnavailable");
+        setFailure({
+          title: translate("transfer.sharingUnavailableTitle"),
+          message: translate("transfer.sharingUnavailableMessage"),
+        });
       }
-    } catch {
-      setFailure("exportFailed");
+    } catch (error) {
+      reportError(error);
+      const message =
+        error instanceof LimitError
+          ? joinSentences([describeLimit(error.limit), translate("transfer.exportOverLimit")])
+          : translate("transfer.exportFailedMessage");
+      setFailure({ title: translate("transfer.exportFailedTitle"), message });
     } finally {
       isExportingRef.current = false;
     }
   };
 
   const exportSheet = failure && (
-    <AlertSheet
-      icon={ShareIcon}
-      title={translate(`transfer.${failure}Title`)}
-      message={translate(`transfer.${failure}Message`)}
-      onClose={() => setFailure(undefined)}
-    />
+    <AlertSheet icon={ShareIcon} {...failure} onClose={() => setFailure(undefined)} />
   );
   return { exportFile, exportSheet };
 };

@@ -1,6 +1,7 @@
 import { useRef, useState } from "react";
 import { FileXIcon } from "../../components";
 import { translate } from "../../i18n";
+import { callDevice } from "../../models/errors";
 import type { FileError } from "../../models/services/fileErrors";
 import { readFileText } from "../../transfer/fileText";
 import { type ProgressListener, TASK_CANCELLED } from "../../utils/progress";
@@ -17,7 +18,7 @@ type TextParser<Content> = (
 
 /** Picks a file and parses it with `parseText`. `errorSheet` explains a refusal. */
 export const useFileReader = <Content,>(parseText: TextParser<Content>) => {
-  const { files } = useServices();
+  const { files, reportError } = useServices();
   const runWithProgress = useProgressRunner();
   // The system picker throws if it is opened twice.
   const isPickingRef = useRef(false);
@@ -28,7 +29,7 @@ export const useFileReader = <Content,>(parseText: TextParser<Content>) => {
     if (isPickingRef.current) return;
     isPickingRef.current = true;
     try {
-      const pickedFile = await files.pickFile();
+      const pickedFile = await callDevice("Picking a file", () => files.pickFile());
       if (!pickedFile) return;
       const result = await runWithProgress(
         translate("transfer.reading"),
@@ -41,7 +42,9 @@ export const useFileReader = <Content,>(parseText: TextParser<Content>) => {
       if (result.ok) setFile({ name: pickedFile.name, content: result.value });
       else setError(result.error);
     } catch (cause) {
-      if (cause !== TASK_CANCELLED) setError({ code: "unreadable" });
+      if (cause === TASK_CANCELLED) return;
+      reportError(cause);
+      setError({ code: "unreadable" });
     } finally {
       isPickingRef.current = false;
     }

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { AppText, Button, FormBody, layout } from "../../../components";
-import { joinList, translate } from "../../../i18n";
+import { translate } from "../../../i18n";
 import { Screen, type ScreenProps } from "../Screen";
 import { SaveError } from "../saving/SaveError";
 import { DiscardSheet } from "./DiscardSheet";
@@ -11,7 +11,7 @@ interface FormScreenProps extends Omit<ScreenProps, "kind" | "footer"> {
   /** Undefined disables Save. */
   onSave: (() => void) | undefined;
   /** The labels of the fields that block Save, whose own errors may be scrolled out of view. */
-  invalidFieldLabels?: string[];
+  invalidFieldLabels?: string;
   /** Pinned above Save. */
   footer?: ReactNode;
   scrollResetKey?: unknown;
@@ -20,7 +20,7 @@ interface FormScreenProps extends Omit<ScreenProps, "kind" | "footer"> {
 export const FormScreen = ({
   form,
   onSave,
-  invalidFieldLabels = [],
+  invalidFieldLabels = "",
   footer,
   scrollResetKey,
   children,
@@ -32,10 +32,10 @@ export const FormScreen = ({
       contentStyle={layout.sections}
       footer={
         <>
-          {form.hasFailed && <SaveError />}
+          {form.failure && <SaveError error={form.failure.error} />}
           {invalidFieldLabels.length > 0 && (
             <AppText variant="caption" tone="danger" style={layout.centredText}>
-              {translate("form.checkFields", { fields: joinList(invalidFieldLabels) })}
+              {translate("form.checkFields", { fields: invalidFieldLabels })}
             </AppText>
           )}
           {footer}

@@ -2,7 +2,7 @@ import { useState } from "react";
 import { SelectRow } from "../../../components";
 import { translate } from "../../../i18n";
 import { findFieldItem, hasSelectableItems } from "../../../models/entities/catalogue";
-import type { ReferenceField } from "../../../models/entities/entities";
+import type { ReferenceField } from "../../../models/entities/matchFields";
 import { formatItemName } from "../labels";
 import { useDatabase } from "../storeHooks";
 import { ItemPicker } from "./ItemPicker";

@@ -17,7 +17,7 @@ import {
   parseNewItemName,
   searchItems,
 } from "../../../models/entities/catalogue";
-import type { ReferenceField } from "../../../models/entities/entities";
+import type { ReferenceField } from "../../../models/entities/matchFields";
 import { listPickerOptions } from "../../../stats/pickerOptions";
 import { type Change, changes } from "../../../store/changes";
 import { getFieldError, getRuleColor } from "../labels";
@@ -47,7 +47,7 @@ export const ItemPicker = ({
   const { createId } = useServices();
   const { database, history } = useActivePlayer();
   const commitChange = useCommitChange();
-  const { runSave, hasFailed } = useSaveAction();
+  const { runSave, failure } = useSaveAction();
   const inputRef = useRef<TextInput>(null);
   const [query, setQuery] = useState("");
   const [wasNameRequested, setWasNameRequested] = useState(false);
@@ -113,7 +113,7 @@ export const ItemPicker = ({
         // While the text still matches other names, the return key only ends the search.
         onSubmitEditing={() => (namedItem || options.length === 0) && addOrSelectName()}
       />
-      {hasFailed && <SaveError />}
+      {failure && <SaveError error={failure.error} />}
       <Button
         variant={options.length === 0 ? "primary" : "secondary"}
         icon={namedItem?.archived ? ArchiveRestoreIcon : PlusIcon}

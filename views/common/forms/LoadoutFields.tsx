@@ -1,5 +1,6 @@
 import { RowGroup } from "../../../components";
-import { LOADOUT_FIELDS, type Loadout } from "../../../models/entities/entities";
+import type { Loadout } from "../../../models/entities/entities";
+import { LOADOUT_FIELDS } from "../../../models/entities/matchFields";
 import { ItemField } from "./ItemField";
 
 interface LoadoutFieldsProps {

@@ -11,7 +11,7 @@ const SLOW_WRITE_MS = 150;
 /** Saving and leaving for a form that has its own route. Pass the result to `FormScreen`. */
 export const useFormRoute = (isDirty: boolean) => {
   const navigation = useNavigation();
-  const { runSave, hasFailed, getPendingSave } = useSaveAction();
+  const { runSave, failure, getPendingSave } = useSaveAction();
   const isClosingRef = useRef(false);
   const [isWriteSlow, setIsWriteSlow] = useState(false);
   const [blockedAction, setBlockedAction] = useState<Parameters<typeof navigation.dispatch>[0]>();
@@ -41,7 +41,7 @@ export const useFormRoute = (isDirty: boolean) => {
   );
 
   /** Runs `write` and stays on the form. */
-  const saveForm = async (write: () => Promise<boolean>) => {
+  const saveForm = async (write: () => Promise<void>) => {
     if (isClosingRef.current || getPendingSave()) return false;
     const timer = setTimeout(() => setIsWriteSlow(true), SLOW_WRITE_MS);
     const isSaved = await runSave(write);
@@ -51,7 +51,7 @@ export const useFormRoute = (isDirty: boolean) => {
   };
 
   /** Runs `write` and, if it succeeds, leaves. */
-  const submitForm = async (write: () => Promise<boolean>) => {
+  const submitForm = async (write: () => Promise<void>) => {
     if (await saveForm(write)) closeForm();
   };
 
@@ -68,7 +68,7 @@ export const useFormRoute = (isDirty: boolean) => {
     saveForm,
     submitForm,
     closeForm,
-    hasFailed,
+    failure,
     isAskingToDiscard,
     keepEditing,
     discardChanges,

@@ -1,34 +1,46 @@
 import { useRef, useState, useSyncExternalStore } from "react";
 import { Observable } from "../../../utils/Observable";
+import { useServices } from "../services";
+
+export interface SaveFailure {
+  /** Identifies the `useSaveAction` that started the write. */
+  action: object;
+  error: unknown;
+}
 
 // Shared by all screens, so that an error is gone once another save starts anywhere.
-const failedAction = new Observable<object | undefined>(undefined);
+const lastFailure = new Observable<SaveFailure | undefined>(undefined);
 
-/** Runs one write at a time and tracks whether the last one failed. */
+/** Runs one write at a time, and tracks and reports its failure. */
 export const useSaveAction = () => {
+  const { reportError } = useServices();
   // A ref, because a second tap can arrive before the next render.
   const pendingSaveRef = useRef<Promise<boolean>>(undefined);
   const [action] = useState({});
-  const hasFailed = useSyncExternalStore(
-    failedAction.subscribe,
-    () => failedAction.getValue() === action,
+  const failure = useSyncExternalStore(lastFailure.subscribe, () =>
+    lastFailure.getValue()?.action === action ? lastFailure.getValue() : undefined,
   );
 
-  /** Runs `write` even if an earlier one is still running. */
-  const trackSave = async (write: () => Promise<boolean>): Promise<boolean> => {
-    failedAction.setValue(undefined);
-    const isSaved = await write().catch(() => false);
-    if (!isSaved) failedAction.setValue(action);
-    return isSaved;
+  /** Runs `write` even if an earlier one is still running, and resolves to whether it succeeded. */
+  const trackSave = (write: () => Promise<void>): Promise<boolean> => {
+    lastFailure.setValue(undefined);
+    return write().then(
+      () => true,
+      (error) => {
+        reportError(error);
+        lastFailure.setValue({ action, error });
+        return false;
+      },
+    );
   };
 
   /** Resolves to false if `write` fails or an earlier write is still running. */
-  const runSave = async (write: () => Promise<boolean>): Promise<boolean> => {
+  const runSave = async (write: () => Promise<void>): Promise<boolean> => {
     if (pendingSaveRef.current) return false;
     pendingSaveRef.current = trackSave(write).finally(() => {
       pendingSaveRef.current = undefined;
     });
     return pendingSaveRef.current;
   };
-  return { runSave, trackSave, hasFailed, getPendingSave: () => pendingSaveRef.current };
+  return { runSave, trackSave, failure, getPendingSave: () => pendingSaveRef.current };
 };

@@ -8,7 +8,7 @@ interface ConfirmationSheetProps extends MessageSheetProps {
   confirmLabel: string;
   confirmVariant?: "primary" | "danger";
   /** Performs the write. If it resolves to false, the sheet stays open and shows an error. */
-  onConfirm: () => Promise<boolean>;
+  onConfirm: () => Promise<void>;
   onSuccess?: () => void;
 }
 
@@ -20,7 +20,7 @@ export const ConfirmationSheet = ({
   children,
   ...sheetProps
 }: ConfirmationSheetProps) => {
-  const { runSave, hasFailed, getPendingSave } = useSaveAction();
+  const { runSave, failure, getPendingSave } = useSaveAction();
   // The buttons can still be tapped while the sheet slides away.
   const isClosedRef = useRef(false);
 
@@ -38,7 +38,7 @@ export const ConfirmationSheet = ({
 
   return (
     <MessageSheet {...sheetProps} onClose={closeSheet}>
-      {hasFailed && <SaveError />}
+      {failure && <SaveError error={failure.error} />}
       {children}
       <Button variant={confirmVariant} label={confirmLabel} onPress={confirmAction} />
       <Button label={translate("common.cancel")} onPress={closeSheet} />

@@ -6,11 +6,18 @@ interface CrashBoundaryState {
   error: Error | null;
 }
 
-export class CrashBoundary extends Component<{ children: ReactNode }, CrashBoundaryState> {
+export class CrashBoundary extends Component<
+  { onError: (error: Error) => void; children: ReactNode },
+  CrashBoundaryState
+> {
   override state: CrashBoundaryState = { error: null };
 
   static getDerivedStateFromError(error: Error): CrashBoundaryState {
     return { error };
+  }
+
+  override componentDidCatch(error: Error) {
+    this.props.onError(error);
   }
 
   override render() {

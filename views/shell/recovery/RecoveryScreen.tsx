@@ -3,14 +3,14 @@ import { ArchiveRestoreIcon, Button, SectionHeading, TrashIcon } from "../../../
 import { joinSentences, translate } from "../../../i18n";
 import { type Database, EMPTY_DATABASE } from "../../../models/database";
 import type { LoadFailure } from "../../../store/persistence/loadDatabase";
-import type { ProgressListener } from "../../../utils/progress";
+import { type ProgressListener, scaleProgress } from "../../../utils/progress";
 import { useProgressRunner } from "../../common/saving/ProgressHost";
 import { useServices } from "../../common/services";
 import { ConfirmationSheet } from "../../common/sheets/ConfirmationSheet";
 import { useBackupImport } from "../../transfer/useBackupImport";
 import { FailureLayout } from "./FailureLayout";
-import { SalvageExport } from "./SalvageExport";
-import { useSalvage } from "./useSalvage";
+import { RecoveryExport } from "./RecoveryExport";
+import { describeRecovery, useRecovery } from "./useRecovery";
 
 interface RecoveryScreenProps {
   failure: LoadFailure;
@@ -18,43 +18,48 @@ interface RecoveryScreenProps {
 }
 
 export const RecoveryScreen = ({ failure, onReload }: RecoveryScreenProps) => {
-  const { files } = useServices();
+  const { files, reportError } = useServices();
   const runWithProgress = useProgressRunner();
-  const { getSalvage, summary } = useSalvage();
+  const { readRecovery, recovery } = useRecovery();
   const [confirmation, setConfirmation] = useState<"keep" | "restart">();
   const closeConfirmation = () => setConfirmation(undefined);
 
   // After a failed read, nothing more is read unasked: iOS hides each key that fails to read.
   useEffect(() => {
-    if (failure === "damaged") runWithProgress(translate("recovery.checking"), getSalvage);
-  }, [failure, getSalvage, runWithProgress]);
+    if (failure.kind === "corrupt")
+      runWithProgress(translate("recovery.checking"), readRecovery).catch(reportError);
+  }, [failure, readRecovery, runWithProgress, reportError]);
 
-  const replaceDatabase = async (database: Database, onProgress?: ProgressListener) => {
-    const { engine } = await getSalvage(onProgress);
-    await engine.write(database, onProgress);
+  /** Without `replacement`, keeps what can be read. */
+  const replaceDatabase = async (
+    replacement: Database | undefined,
+    onProgress: ProgressListener,
+  ) => {
+    const { repository, database } = await readRecovery(scaleProgress(onProgress, 0, 0.5));
+    if (replacement === EMPTY_DATABASE) await repository.erase();
+    else await repository.write(replacement ?? database, scaleProgress(onProgress, 0.5, 1));
     onReload();
-    return true;
   };
   const { importBackup, importSheet } = useBackupImport(
-    translate("transfer.importReplacesDamaged"),
+    translate("transfer.importReplacesCorrupt"),
     replaceDatabase,
   );
 
   const requestKeep = async () => {
-    await runWithProgress(translate("recovery.checking"), getSalvage);
+    await runWithProgress(translate("recovery.checking"), readRecovery);
     setConfirmation("keep");
   };
-  const keepSalvage = () =>
-    runWithProgress(translate("transfer.saving"), async (onProgress) =>
-      replaceDatabase((await getSalvage()).database, onProgress),
+  const keepReadableData = () =>
+    runWithProgress(translate("transfer.saving"), (onProgress) =>
+      replaceDatabase(undefined, onProgress),
     );
 
-  if (failure === "newerVersion") return <FailureLayout failure={failure} onRetry={onReload} />;
+  if (failure.kind === "newerVersion") return <FailureLayout {...failure} onRetry={onReload} />;
   return (
-    <FailureLayout failure={failure} onRetry={onReload}>
-      <SalvageExport getSalvage={getSalvage} summary={summary} />
+    <FailureLayout {...failure} onRetry={onReload}>
+      <RecoveryExport readRecovery={readRecovery} recovery={recovery} />
       <SectionHeading title={translate("recovery.lastResorts")} />
-      <Button label={translate("recovery.keep")} onPress={() => requestKeep().catch(onReload)} />
+      <Button label={translate("recovery.keep")} onPress={() => requestKeep().catch(reportError)} />
       <Button label={translate("transfer.importBackup")} onPress={importBackup} />
       <Button
         variant="secondaryDanger"
@@ -66,9 +71,12 @@ export const RecoveryScreen = ({ failure, onReload }: RecoveryScreenProps) => {
         <ConfirmationSheet
           icon={ArchiveRestoreIcon}
           title={translate("recovery.keepTitle")}
-          message={joinSentences([summary, translate("recovery.keepMessage")])}
+          message={joinSentences([
+            recovery && describeRecovery(recovery),
+            translate("recovery.keepMessage"),
+          ])}
           confirmLabel={translate("recovery.keepConfirm")}
-          onConfirm={keepSalvage}
+          onConfirm={keepReadableData}
           onClose={closeConfirmation}
         />
       )}
