@@ -74,6 +74,7 @@ module.exports = {
       },
     ],
     ["./plugins/withDatabaseSizeLimit", { megabytes: 256 }],
+    ["./plugins/withBackupExclusion", { directory: "replica" }],
     [
       "./plugins/withHandledConfigChanges",
       { changes: ["fontScale", "fontWeightAdjustment", "density"] },

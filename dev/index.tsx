@@ -11,6 +11,7 @@ import { addBrowserAccessibility } from "./browserAccessibility";
 import { browserFiles } from "./browserFiles";
 import { addBrowserStyles } from "./browserStyles";
 import { emulateFontScale } from "./fontScale";
+import { indexedDbStorage } from "./indexedDbStorage";
 import { createMemoryStorage } from "./memoryStorage";
 import { createSampleStorage } from "./sampleStorage";
 import { guardAgainstOtherTabs } from "./tabGuard";
@@ -32,6 +33,10 @@ const services: Services = { ...deviceServices, readBackup };
 if (Platform.OS === "web") {
   const query = new URLSearchParams(window.location.search);
   services.storage = selectBrowserStorage(query);
+  services.replicaStorage =
+    query.has("sample") || query.get("storage") === "memory"
+      ? createMemoryStorage()
+      : indexedDbStorage;
   services.files = browserFiles;
   // As an uncaught error, a bug fails the browser test that meets it.
   services.reportError = (error) =>

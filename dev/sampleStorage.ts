@@ -1,7 +1,9 @@
 import type { Database } from "../models/database";
 import type { KeyValueStorage } from "../models/services/services";
-import { Repository } from "../store/persistence/Repository";
+import { StorageEngine } from "../store/persistence/StorageEngine";
 import type { TextHasher } from "../store/persistence/codecs/envelope";
+import { encodeSnapshot, getSnapshotIds } from "../store/persistence/codecs/snapshotCodec";
+import { listSnapshotValues } from "../store/persistence/manifest";
 import { createMemoryStorage } from "./memoryStorage";
 import { type SampleOptions, generateSampleDatabase } from "./sampleDatabase";
 
@@ -10,11 +12,18 @@ export const throwError = (error: unknown): never => {
 };
 
 /** Writes `database` to `storage`, which must be empty. */
-export const seedStorage = (
+export const seedStorage = async (
   storage: KeyValueStorage,
   database: Database,
   hashText: TextHasher,
-): Promise<void> => new Repository({ storage, hashText, reportError: throwError }).write(database);
+): Promise<void> => {
+  const encoded = await encodeSnapshot(database, hashText);
+  const state = { revision: 1, snapshot: getSnapshotIds(encoded), restorePoints: [] };
+  await new StorageEngine(storage, { hashText, reportError: throwError }).commit(
+    state,
+    listSnapshotValues(encoded),
+  );
+};
 
 export const createSampleStorage = (
   hashText: TextHasher,

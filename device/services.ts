@@ -4,9 +4,11 @@ import { ExpectedError } from "../models/errors";
 import type { Services } from "../models/services/services";
 import { deviceFiles } from "./files";
 import { playHapticTick } from "./haptics";
+import { replicaStorage } from "./replicaStorage";
 
 export const deviceServices: Omit<Services, "readBackup"> = {
   storage: AsyncStorage,
+  replicaStorage,
   files: deviceFiles,
   playHapticTick,
   hashText: (text) => digestStringAsync(CryptoDigestAlgorithm.SHA256, text),

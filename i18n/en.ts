@@ -26,6 +26,8 @@ export const en = {
     listSeparator: ", ",
     sentenceSeparator: " ",
     quoted: "“%{text}”",
+    todayInSentence: "today",
+    yesterdayInSentence: "yesterday",
   },
   count: {
     matches: { one: "1 match", other: "%{count} matches" },
@@ -114,7 +116,14 @@ export const en = {
     checkFields: "To save, correct: %{fields}",
     keepEditing: "Keep editing",
   },
-  toast: { saved: "Saved", undo: "Undo" },
+  toast: {
+    saved: "Saved",
+    undo: "Undo",
+    merge: "Merged “%{name}”",
+    playerRemoval: "Removed %{name}",
+    bulkChange: "Changed %{name}",
+    restore: "Earlier data restored",
+  },
   setup: {
     title: "Player setup",
     tagline: "Log a match in two taps, and see where you win.",
@@ -299,7 +308,7 @@ export const en = {
     merge: "Merge",
     mergeTitle: "Merge into “%{name}”?",
     mergeMessage:
-      "%{matches}, %{presets} and %{rotations} will move from “%{name}”, for every player, and it will be archived. This can't be undone.",
+      "%{matches}, %{presets} and %{rotations} will move from “%{name}”, for every player, and it will be archived. You can undo this afterwards.",
     restoreArchived: "Restore the archived names",
   },
   settings: {
@@ -309,9 +318,8 @@ export const en = {
     remove: "Remove",
     removeTitle: "Remove %{name}?",
     removeMessage:
-      "%{matches} will be deleted, with this player's presets and rotation. This can't be undone.",
+      "%{matches} will be deleted, with this player's presets and rotation. A restore point in Settings can bring them back.",
     backup: "Backup",
-    exportBackupHint: "Everything, as one JSON file",
     importBackupHint: "Replaces everything on this device",
     spreadsheets: "Spreadsheets",
     importCsvHint: "Adds to what you already have",
@@ -319,7 +327,7 @@ export const en = {
     deleteAll: "Delete all data",
     deleteAllTitle: "Delete all data?",
     deleteAllMessage:
-      "%{players}, %{matches}, %{presets} and the catalogue will be deleted from this device. This can't be undone.",
+      "%{players}, %{matches}, %{presets}, the catalogue and every restore point will be deleted from this device. This can't be undone.",
     exportFirst: "Export a backup first",
     about: "About",
     version: "Version %{version}",
@@ -327,6 +335,8 @@ export const en = {
     aboutOffline:
       "It works offline and sends nothing anywhere. If your phone's own backup is turned on, it includes your Blotbook data.",
     licences: "Licences",
+    neverExported: "Everything, as one file. Not exported yet",
+    lastExported: "Last exported %{day} · %{matches} logged since",
   },
   transfer: {
     importBackup: "Import backup",
@@ -453,12 +463,12 @@ export const en = {
     lastResorts: "If nothing else helps",
     keep: "Keep what can be read",
     keepTitle: "Keep what can be read?",
-    keepMessage: "Whatever can't be read will be gone for good.",
+    keepMessage: "Whatever can't be read will be deleted. To keep that text, export it first.",
     keepConfirm: "Keep",
     restart: "Start again",
     restartTitle: "Start again?",
     restartMessage:
-      "Everything in Blotbook will be deleted from this device. This can't be undone.",
+      "Blotbook will start empty. What can be read stays in Settings as a restore point for 30 days. The rest will be deleted.",
     details: "Details",
     unverified: "%{matches} came from damaged data, so a value may be wrong.",
     corruptDocuments: "Damaged, so that entries may be missing or changed: %{names}.",
@@ -467,6 +477,9 @@ export const en = {
       other: "%{count} lost names have placeholders.",
     },
     exportCorrupt: "Export the unreadable text",
+    restoredTitle: "Your data was restored",
+    restoredMessage:
+      "This phone lost Blotbook's database, so it was restored from the second copy: %{matches} for %{names}.",
   },
   placeholder: {
     players: "Recovered player %{number}",
@@ -485,5 +498,25 @@ export const en = {
     tooManyStageNotes: "That would pass the limit of %{max} stage notes.",
     listTooLarge: "That would pass the limit of %{max} MB for one list.",
     backupTooLarge: "That would pass the limit of %{max} MB for a backup of all your data.",
+  },
+  restore: {
+    title: "Restore points",
+    message:
+      "Everything goes back to how it was then. Today's data becomes a restore point itself.",
+    removedLoggedCount: "%{matches} logged since will be removed.",
+    removedImportedCount: "%{matches} imported since will be removed.",
+    changedCount: "Later edits to %{matches} will be lost.",
+    addedCount: "%{matches} will come back.",
+    unreadable: "That restore point can't be read.",
+  },
+  restoreCause: {
+    import: "Before importing %{name}",
+    merge: "Before merging “%{name}”",
+    playerRemoval: "Before removing %{name}",
+    bulkChange: "Before changing %{name}",
+    keep: "Before keeping what could be read",
+    restart: "Before starting again",
+    restore: "Before restoring earlier data",
+    newerReplica: "Before the phone went back to older data",
   },
 } as const;

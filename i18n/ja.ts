@@ -28,6 +28,8 @@ export const ja: Translations = {
     listSeparator: "、",
     sentenceSeparator: "",
     quoted: "「%{text}」",
+    todayInSentence: "今日",
+    yesterdayInSentence: "昨日",
   },
   count: {
     matches: "%{count}試合",
@@ -110,7 +112,14 @@ export const ja: Translations = {
     checkFields: "保存するには修正してください：%{fields}",
     keepEditing: "編集を続ける",
   },
-  toast: { saved: "保存しました", undo: "元に戻す" },
+  toast: {
+    saved: "保存しました",
+    undo: "元に戻す",
+    merge: "「%{name}」を統合しました",
+    playerRemoval: "%{name}を削除しました",
+    bulkChange: "%{name}を変更しました",
+    restore: "以前のデータに戻しました",
+  },
   setup: {
     title: "プレイヤー登録",
     tagline: "2タップで記録して、\n得意と苦手を見つけよう。",
@@ -294,7 +303,7 @@ export const ja: Translations = {
     merge: "統合",
     mergeTitle: "「%{name}」に統合しますか？",
     mergeMessage:
-      "全プレイヤーの%{matches}、%{presets}、%{rotations}を移し、「%{name}」をアーカイブします。この操作は取り消せません。",
+      "全プレイヤーの%{matches}、%{presets}、%{rotations}を移し、「%{name}」をアーカイブします。あとから元に戻せます。",
     restoreArchived: "アーカイブ済みの名前を復元する",
   },
   settings: {
@@ -304,9 +313,8 @@ export const ja: Translations = {
     remove: "削除",
     removeTitle: "%{name}を削除しますか？",
     removeMessage:
-      "%{matches}の記録と、このプレイヤーのプリセット、スケジュールが削除されます。この操作は取り消せません。",
+      "%{matches}の記録と、このプレイヤーのプリセット、スケジュールが削除されます。設定の復元ポイントから元に戻せます。",
     backup: "バックアップ",
-    exportBackupHint: "すべてを1つのJSONファイルに",
     importBackupHint: "この端末のデータをすべて置き換えます",
     spreadsheets: "表計算ファイル",
     importCsvHint: "今の記録に追加します",
@@ -314,7 +322,7 @@ export const ja: Translations = {
     deleteAll: "すべてのデータを削除",
     deleteAllTitle: "すべてのデータを削除しますか？",
     deleteAllMessage:
-      "%{players}、%{matches}、%{presets}とカタログをこの端末から削除します。この操作は取り消せません。",
+      "%{players}、%{matches}、%{presets}、カタログ、すべての復元ポイントをこの端末から削除します。この操作は取り消せません。",
     exportFirst: "先にバックアップを書き出す",
     about: "このアプリについて",
     version: "バージョン %{version}",
@@ -322,6 +330,8 @@ export const ja: Translations = {
     aboutOffline:
       "オフラインで動作し、どこにも何も送信しません。端末のバックアップが有効なら、Blotbookのデータもそこに含まれます。",
     licences: "ライセンス",
+    neverExported: "すべてを1つのファイルに。まだ書き出していません",
+    lastExported: "前回：%{day} · その後の記録：%{matches}",
   },
   transfer: {
     importBackup: "バックアップを読み込む",
@@ -443,17 +453,22 @@ export const ja: Translations = {
     lastResorts: "どうしても直らないとき",
     keep: "読み取れる分を残す",
     keepTitle: "読み取れる分だけ残しますか？",
-    keepMessage: "読み取れないデータは完全に失われます。",
+    keepMessage:
+      "読み取れないデータは削除されます。そのテキストを残すには、先に書き出してください。",
     keepConfirm: "残す",
     restart: "最初からやり直す",
     restartTitle: "最初からやり直しますか？",
-    restartMessage: "Blotbookのデータをこの端末からすべて削除します。この操作は取り消せません。",
+    restartMessage:
+      "Blotbookを空の状態から始めます。読み取れる分は復元ポイントとして設定に30日間残り、それ以外は削除されます。",
     details: "詳細",
     unverified: "%{matches}は壊れたデータから読み取ったため、値が違う可能性があります。",
     corruptDocuments:
       "次の項目は壊れていて、欠けたり変わったりしている可能性があります：%{names}。",
     placeholders: "失われた名前%{count}件には仮の名前を付けます。",
     exportCorrupt: "読み取れないテキストを書き出す",
+    restoredTitle: "データを復元しました",
+    restoredMessage:
+      "この端末でBlotbookのデータベースが失われたため、予備のコピーから%{names}の%{matches}を復元しました。",
   },
   placeholder: {
     players: "復元したプレイヤー%{number}",
@@ -472,5 +487,24 @@ export const ja: Translations = {
     tooManyStageNotes: "ステージメモが上限の%{max}件を超えてしまいます。",
     listTooLarge: "1つのリストが上限の%{max} MBを超えてしまいます。",
     backupTooLarge: "全データのバックアップが上限の%{max} MBを超えてしまいます。",
+  },
+  restore: {
+    title: "復元ポイント",
+    message: "すべてがその時点の状態に戻ります。今のデータも復元ポイントとして残ります。",
+    removedLoggedCount: "その後に記録した%{matches}が消えます。",
+    removedImportedCount: "その後に取り込んだ%{matches}が消えます。",
+    changedCount: "%{matches}へのその後の編集が失われます。",
+    addedCount: "%{matches}が戻ります。",
+    unreadable: "この復元ポイントは読み取れません。",
+  },
+  restoreCause: {
+    import: "%{name}を読み込む前",
+    merge: "「%{name}」を統合する前",
+    playerRemoval: "%{name}を削除する前",
+    bulkChange: "%{name}を変更する前",
+    keep: "読み取れる分を残す前",
+    restart: "最初からやり直す前",
+    restore: "以前のデータに戻す前",
+    newerReplica: "端末のデータが古い状態に戻る前",
   },
 };

@@ -9,8 +9,8 @@ import type { ItemKey } from "./changes/catalogue";
 import type { ChangeBuilder } from "./commitChange";
 
 export const mergeItem =
-  (key: ItemKey, targetId: string, onProgress?: ProgressListener): ChangeBuilder =>
-  async (database) => {
+  (key: ItemKey, targetId: string): ChangeBuilder =>
+  async (database, onProgress) => {
     const mergeInHistory = (history: MatchHistory, onHistoryProgress?: ProgressListener) =>
       rewritePages(
         history,

@@ -6,7 +6,7 @@ import { getCalendarRange } from "../utils/calendar";
 import { changes } from "./changes";
 import { commitChange, getPendingChanges } from "./commitChange";
 import type { AppThunk } from "./types";
-import { UNDO_TIMEOUT_MS, undoDismissed, undoOffered, undoStatusChanged } from "./undoSlice";
+import { undoOffered } from "./undoSlice";
 
 /**
  * Sets the times of `match` so that it sorts after the matches that were entered before it: all of
@@ -39,7 +39,7 @@ export const logMatch =
         changes.matchAdded({ match: placeInEntryOrder(database, match), preset }),
       ),
     );
-    dispatch(undoOffered({ match, savedAt: Date.now() }));
+    dispatch(undoOffered({ kind: "match", match }));
   };
 
 export const editMatch = (previous: Match, values: MatchValues): AppThunk<Promise<void>> =>
@@ -59,19 +59,3 @@ export const getDefaultDraft =
     const { database } = getState();
     return createDefaultDraft(database, getActivePlayer(database), outcome, stageId);
   };
-
-export const undoLoggedMatch = (): AppThunk<Promise<void>> => async (dispatch, getState) => {
-  const { undo } = getState();
-  if (!undo || undo.status === "pending") return;
-  const { match } = undo;
-  // Timers pause in the background, so the toast can outlast its timeout.
-  if (undo.status === "offered" && Date.now() - undo.savedAt > UNDO_TIMEOUT_MS) {
-    dispatch(undoDismissed());
-    return;
-  }
-  dispatch(undoStatusChanged({ match, status: "pending" }));
-  await dispatch(commitChange(changes.matchDeleted(match))).catch((error) => {
-    dispatch(undoStatusChanged({ match, status: "failed" }));
-    throw error;
-  });
-};

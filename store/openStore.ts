@@ -1,8 +1,6 @@
 import { type Store, configureStore } from "@reduxjs/toolkit";
-import { type Database, alignDatabase } from "../models/database";
-import type { KeyValueStorage } from "../models/services/services";
-import { TaskQueue } from "../utils/TaskQueue";
-import { memoizeByReference } from "../utils/memoize";
+import type { Database } from "../models/database";
+import type { TaskQueue } from "../utils/TaskQueue";
 import { type Result, createFailure, createSuccess } from "../utils/result";
 import { browsingSlice } from "./browsingSlice";
 import { stagedSlice } from "./changes";
@@ -10,13 +8,11 @@ import { committedSlice } from "./committedSlice";
 import { Repository, type RepositoryServices } from "./persistence/Repository";
 import { type LoadFailure, loadDatabase } from "./persistence/loadDatabase";
 import { createPersistAdapter } from "./persistence/persistAdapter";
+import { getTaskQueue } from "./persistence/storageQueues";
 import type { AppDispatch, Persistence, RootState } from "./types";
 import { undoSlice } from "./undoSlice";
 
 export type AppStore = Store<RootState> & { dispatch: AppDispatch };
-
-// Android can remount the app while a write is running, so every store on a storage shares a queue.
-export const getTaskQueue = memoizeByReference((_storage: KeyValueStorage) => new TaskQueue());
 
 const createStore = async (
   database: Database,
@@ -49,16 +45,17 @@ const createStore = async (
 };
 
 /** Reads everything before the store exists, so that a failed read can never lead to a write. */
-export const openStore = (services: RepositoryServices): Promise<Result<AppStore, LoadFailure>> => {
+export const openStore = (
+  services: RepositoryServices,
+): Promise<Result<{ store: AppStore; wasRestored: boolean }, LoadFailure>> => {
   const queue = getTaskQueue(services.storage);
   const loadStore = async () => {
     const repository = new Repository(services);
-    const loaded = await loadDatabase(repository.primary);
+    const loaded = await loadDatabase(repository, services.hashText);
     if (!loaded.ok) return loaded;
-    await repository.resumeWork(loaded.value).catch(services.reportError);
-    const database = await alignDatabase(loaded.value);
-    if (database !== loaded.value) await repository.write(database).catch(services.reportError);
-    return createSuccess(await createStore(database, repository, queue));
+    await repository.reconcile(loaded.value).catch(services.reportError);
+    const store = await createStore(loaded.value.database, repository, queue);
+    return createSuccess({ store, wasRestored: loaded.value.source === "replica" });
   };
   return queue.enqueue(loadStore).catch((cause) => {
     services.reportError(cause);

@@ -1,14 +1,18 @@
-import { type PayloadAction, createSlice } from "@reduxjs/toolkit";
+import { type PayloadAction, createSlice, original } from "@reduxjs/toolkit";
 import { shallowEqual } from "react-redux";
 import type { Match } from "../models/entities/entities";
 import { changeCommitted } from "./committedSlice";
+import type { RestorePoint } from "./persistence/manifest";
 
-export const UNDO_TIMEOUT_MS = 5000;
+const UNDO_TIMEOUTS_MS = { match: 5000, restorePoint: 10_000 };
 
-/** The match that the toast can undo. */
+/** What the toast can undo: a logged match, or the change that followed a restore point. */
+export type UndoTarget =
+  { kind: "match"; match: Match } | { kind: "restorePoint"; point: RestorePoint };
+
 export interface UndoOffer {
-  match: Match;
-  savedAt: number;
+  target: UndoTarget;
+  expiresAt: number;
   /** Only "offered" expires, so an Undo that started in time can be retried after it fails. */
   status: "offered" | "pending" | "failed";
 }
@@ -17,12 +21,18 @@ export const undoSlice = createSlice({
   name: "undo",
   initialState: null as UndoOffer | null,
   reducers: {
-    undoOffered: (_state, { payload }: PayloadAction<Omit<UndoOffer, "status">>) => ({
-      ...payload,
-      status: "offered" as const,
-    }),
-    undoStatusChanged(state, { payload }: PayloadAction<Pick<UndoOffer, "match" | "status">>) {
-      if (state?.match.id === payload.match.id) state.status = payload.status;
+    undoOffered: {
+      prepare: (target: UndoTarget) => ({
+        payload: {
+          target,
+          expiresAt: Date.now() + UNDO_TIMEOUTS_MS[target.kind],
+          status: "offered" as const,
+        },
+      }),
+      reducer: (_state, { payload }: PayloadAction<UndoOffer>) => payload,
+    },
+    undoStatusChanged(state, { payload }: PayloadAction<Omit<UndoOffer, "expiresAt">>) {
+      if (state && original(state).target === payload.target) state.status = payload.status;
     },
     undoDismissed: () => null,
   },

@@ -31,12 +31,14 @@ const checkBundles = () => {
 };
 
 const checkReleaseManifests = (libraryManifests: string[]) => {
-  const { androidManifest, gradleProperties, gradleBuild, infoPlist, xcodeProject } =
+  const { androidManifest, backupRules, gradleProperties, gradleBuild, infoPlist, xcodeProject } =
     generateManifests("release");
   assert.deepEqual(listPermissions([androidManifest, ...libraryManifests]), []);
   assert.match(gradleBuild, /applicationId 'app\.blotbook'/);
   assert.match(gradleProperties, /^AsyncStorage_db_size_in_MB=256$/m);
   assert.match(androidManifest, /android:allowBackup="true"/);
+  assert.match(androidManifest, /android:fullBackupContent=.*android:dataExtractionRules=/);
+  for (const rules of backupRules) assert.match(rules, /<exclude domain="file" path="replica"\/>/);
   assert.match(androidManifest, /android:configChanges="[^"]*uiMode[^"]*fontScale/);
   assert.match(infoPlist, /<key>RCTAsyncStorageExcludeFromBackup<\/key>\s*<false\/>/);
   assert.match(infoPlist, /<key>UIApplicationSceneManifest<\/key>/);

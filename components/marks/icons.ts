@@ -23,6 +23,7 @@ export { default as ListIcon } from "lucide-react-native/icons/list";
 export { default as MergeIcon } from "lucide-react-native/icons/merge";
 export { default as PencilIcon } from "lucide-react-native/icons/pencil";
 export { default as PlusIcon } from "lucide-react-native/icons/plus";
+export { default as RotateCcwIcon } from "lucide-react-native/icons/rotate-ccw";
 export { default as ScaleIcon } from "lucide-react-native/icons/scale";
 export { default as SearchIcon } from "lucide-react-native/icons/search";
 export { default as SettingsIcon } from "lucide-react-native/icons/settings";

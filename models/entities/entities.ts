@@ -94,4 +94,5 @@ export interface AppState {
 export interface Preferences {
   /** The players who left the match form's "More" section open. */
   expandedFormPlayerIds: string[];
+  lastBackupAt?: number;
 }

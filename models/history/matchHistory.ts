@@ -12,6 +12,8 @@ import { type MatchPage, createPage, findMatchRow, readMatch, readMatches } from
 export type MatchHistory = MatchPage[];
 
 export const MAX_PAGE_ROWS = 250;
+// A new page has room to spare, so that a backdated match seldom splits it.
+const NEW_PAGE_ROWS = 225;
 // Bounds a page's stored size even if every note is as long as possible.
 const MAX_PAGE_NOTE_CODE_UNITS = 60_000;
 
@@ -83,7 +85,7 @@ export const insertMatches = async (
     1,
   );
   await processInBatches(
-    splitIntoChunks(laterMatches.sort(compareMatches)),
+    splitIntoChunks(laterMatches.sort(compareMatches), NEW_PAGE_ROWS),
     (chunk) => pages.push(createPage(chunk)),
     scaleProgress(onProgress, 0.3, 1),
     1,
@@ -103,9 +105,9 @@ export const insertMatch = (history: MatchHistory, match: Match): MatchHistory =
   const row = findPartitionIndex(matches, isAfterMatch);
   const isAppended = pageIndex === history.length - 1 && row === matches.length;
   matches.splice(row, 0, match);
-  // An append leaves a full page behind. Other overflows split in half, to leave room nearby.
-  const splitsInHalf = matches.length > MAX_PAGE_ROWS && !isAppended;
-  const maxRows = splitsInHalf ? Math.ceil(matches.length / 2) : MAX_PAGE_ROWS;
+  // An overflow that is not an append splits the page in half, to leave room nearby.
+  const splitRow = isAppended ? NEW_PAGE_ROWS : Math.ceil(matches.length / 2);
+  const maxRows = matches.length > MAX_PAGE_ROWS ? splitRow : MAX_PAGE_ROWS;
   return replacePage(history, pageIndex, splitIntoChunks(matches, maxRows));
 };
 

@@ -46,6 +46,8 @@ export type BackupReader = (
 /** What an entry point hands to `Root`. */
 export interface Services {
   storage: KeyValueStorage;
+  /** For the second copy of the data. It must not fail together with `storage`. */
+  replicaStorage: KeyValueStorage;
   files: FileService;
   readBackup: BackupReader;
   playHapticTick(): void;

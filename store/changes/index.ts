@@ -1,5 +1,6 @@
 import { type PayloadAction, createSlice } from "@reduxjs/toolkit";
 import { type Database, EMPTY_DATABASE } from "../../models/database";
+import type { Preferences } from "../../models/entities/entities";
 import { catalogueReducers } from "./catalogue";
 import { matchReducers } from "./matches";
 import { playerReducers } from "./players";
@@ -14,6 +15,9 @@ export const stagedSlice = createSlice({
     ...catalogueReducers,
     ...presetReducers,
     ...matchReducers,
+    preferencesChanged(draft, { payload }: PayloadAction<Partial<Preferences>>) {
+      Object.assign(draft.preferences, payload);
+    },
     databaseReplaced: (_draft, { payload: database }: PayloadAction<Database>) => database,
   },
 });

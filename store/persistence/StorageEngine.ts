@@ -59,16 +59,28 @@ export class StorageEngine {
       : undefined;
   }
 
-  /** Keeps the next commit from reusing or overwriting the cell with `key`, and lets it free it. */
-  quarantineCell(key: string) {
+  /** Rewrites `value` in place if the manifest lists it and its text differs. */
+  async repairValue({ id, text }: StoredValue): Promise<void> {
+    const key = this.findKey(id);
+    if (key && (await this.storage.getItem(key).catch(() => null)) !== text)
+      await this.storage.setItem(key, text);
+  }
+
+  /**
+   * Records that `key` holds the value `id`, or a corrupt one, whatever the manifest says. The next
+   * commit then does not overwrite it, and frees it unless it is still needed.
+   */
+  adoptKey(key: string, id: ValueId = "corrupt") {
     const cell = getCellNumber(key);
+    if (getCellKey(cell) !== key) {
+      this.manifest = { ...this.manifest, legacyPageCount: this.manifest.legacyPageCount ?? 0 };
+      return;
+    }
     const { cells } = this.manifest;
     const length = Math.max(cells.length, cell + 1);
     this.manifest = {
       ...this.manifest,
-      cells: Array.from({ length }, (_, index) =>
-        index === cell ? "quarantined" : (cells[index] ?? ""),
-      ),
+      cells: Array.from({ length }, (_, index) => (index === cell ? id : (cells[index] ?? ""))),
     };
   }
 
@@ -81,8 +93,7 @@ export class StorageEngine {
     await this.restoreManifest();
     if (this.manifest.isErasing) await this.eraseValues();
     // Values without a manifest count as corruption, so an empty one precedes the first value.
-    if (this.manifestText === null && this.manifest === EMPTY_MANIFEST)
-      await this.writeManifest(EMPTY_MANIFEST);
+    if (this.manifest === EMPTY_MANIFEST) await this.writeManifest(EMPTY_MANIFEST);
 
     const { manifest, writes, freedCells, obsoleteLegacyKeys } = planCommit(
       this.manifest,

@@ -1,46 +1,89 @@
-import type { Database } from "../../models/database";
+import { type Database, alignDatabase } from "../../models/database";
 import { type Result, createFailure, createSuccess } from "../../utils/result";
-import type { StorageEngine } from "./StorageEngine";
-import type { StoredValue } from "./codecs/envelope";
-import { decodeSnapshot } from "./codecs/snapshotCodec";
-import { FREE_CELL_TEXT, type ValueId } from "./keys";
-import { type Snapshot, listSnapshotValues, mapSnapshot } from "./manifest";
-import { probeCellKeys, probeLegacyKeys } from "./probe";
+import type { Repository } from "./Repository";
+import type { StoredValue, TextHasher } from "./codecs/envelope";
+import { readSnapshot } from "./codecs/snapshotCodec";
+import type { ValueId } from "./keys";
+import { hasPlayers } from "./manifest";
+import { type ScannedText, scanStorage } from "./scanStorage";
 
 export interface LoadFailure {
   kind: "unreadable" | "corrupt" | "newerVersion";
   cause?: unknown;
 }
 
-/** Every key with a text, apart from the manifest. A text that fails to read is undefined. */
-export const scanStorage = async ({ storage }: StorageEngine) => {
-  const keys = [...(await probeCellKeys(storage, 0)), ...(await probeLegacyKeys(storage, 0))];
-  const texts = await Promise.all(keys.map((key) => storage.getItem(key).catch(() => undefined)));
-  return texts.flatMap((text, index) =>
-    text === null || text === FREE_CELL_TEXT ? [] : { key: keys[index], text },
+export interface LoadedDatabase {
+  database: Database;
+  source: "primary" | "replica";
+  /** Values that are corrupt in the primary storage, as the replica has them. */
+  repairedValues: StoredValue[];
+}
+
+type LoadResult = Result<LoadedDatabase, LoadFailure>;
+
+const CORRUPT = createFailure({ kind: "corrupt" });
+
+/** The replica supplies only values with the right checksum, so its age does not matter. */
+const loadFromPrimary = async ({ primary, replica }: Repository): Promise<LoadResult> => {
+  const replicaEngine = replica.createEngine();
+  let replicaOpening: Promise<unknown> | undefined;
+  const repairedValues: StoredValue[] = [];
+  const readFromReplica = async (id: ValueId) => {
+    await (replicaOpening ??= replicaEngine.readManifest());
+    const value = await replicaEngine.readValue(id);
+    if (value) repairedValues.push(value);
+    return value;
+  };
+  const database = await readSnapshot(primary.manifest.snapshot, (id) =>
+    primary.readValue(id).then((value) => value ?? readFromReplica(id)),
   );
+  return database ? createSuccess({ database, source: "primary", repairedValues }) : CORRUPT;
 };
 
-/** Resolves to undefined unless `readValue` finds every value of `snapshot`. */
-export const readSnapshot = async (
-  snapshot: Snapshot,
-  readValue: (id: ValueId) => Promise<StoredValue | undefined>,
-): Promise<Database | undefined> => {
-  const values = await Promise.all(listSnapshotValues(snapshot).map(readValue));
-  if (!values.every((value) => value !== undefined)) return undefined;
-  // `mapSnapshot` visits the values in the order in which they are listed.
-  let index = 0;
-  return decodeSnapshot(mapSnapshot(snapshot, () => values[index++]));
+/** `primaryTexts` is what the primary storage still holds without its manifest. */
+const loadFromReplica = async (
+  repository: Repository,
+  primaryTexts: ScannedText[],
+  hashText: TextHasher,
+): Promise<LoadResult> => {
+  const engine = repository.replica.createEngine();
+  const status = await engine.readManifest();
+  if (status === "newerVersion") return createFailure({ kind: status });
+  if (status !== "valid" && (await scanStorage(engine, hashText)).length > 0) return CORRUPT;
+  // A value that the replica does not know may be newer than the replica.
+  if (primaryTexts.some(({ id }) => id === undefined || !engine.findKey(id))) return CORRUPT;
+
+  repository.revision = engine.manifest.revision;
+  const database = await readSnapshot(engine.manifest.snapshot, (id) => engine.readValue(id));
+  const source = hasPlayers(engine.manifest) ? "replica" : "primary";
+  return database ? createSuccess({ database, source, repairedValues: [] }) : CORRUPT;
+};
+
+const loadStoredDatabase = async (
+  repository: Repository,
+  hashText: TextHasher,
+): Promise<LoadResult> => {
+  const { primary, replica } = repository;
+  const status = await primary.readManifest();
+  if (status === "newerVersion") return createFailure({ kind: status });
+  if (status !== "valid")
+    return loadFromReplica(repository, await scanStorage(primary, hashText), hashText);
+
+  const { revision, isErasing, isReplicaObsolete = false } = primary.manifest;
+  // The first commit was interrupted, and it may have been a restore from the replica.
+  if (revision === 0 && !isErasing) return loadFromReplica(repository, [], hashText);
+  repository.revision = revision;
+  replica.isObsolete = isErasing || isReplicaObsolete;
+  return loadFromPrimary(repository);
 };
 
 /** Reads and checks all stored data. Never writes, and rejects if a read fails. */
 export const loadDatabase = async (
-  engine: StorageEngine,
-): Promise<Result<Database, LoadFailure>> => {
-  const status = await engine.readManifest();
-  if (status === "corrupt" || status === "newerVersion") return createFailure({ kind: status });
-  if (status === "absent" && (await scanStorage(engine)).length > 0)
-    return createFailure({ kind: "corrupt" });
-  const database = await readSnapshot(engine.manifest.snapshot, (id) => engine.readValue(id));
-  return database ? createSuccess(database) : createFailure({ kind: "corrupt" });
+  repository: Repository,
+  hashText: TextHasher,
+): Promise<LoadResult> => {
+  const result = await loadStoredDatabase(repository, hashText);
+  return result.ok
+    ? createSuccess({ ...result.value, database: await alignDatabase(result.value.database) })
+    : result;
 };

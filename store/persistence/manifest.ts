@@ -12,11 +12,36 @@ export interface Snapshot<Value = ValueId> {
   matchCount: number;
 }
 
+export interface RestoreCause {
+  kind:
+    | "import"
+    | "merge"
+    | "playerRemoval"
+    | "bulkChange"
+    | "keep"
+    | "restart"
+    | "restore"
+    | "newerReplica";
+  /** The file, item or player that the change is about. */
+  name?: string;
+}
+
+export interface RestorePoint<Value = ValueId> {
+  /** Unique among the restore points. */
+  createdAt: number;
+  cause: RestoreCause;
+  snapshot: Snapshot<Value>;
+}
+
 /** What a storage is asked to hold. */
 export interface StoredState {
   /** Counts the commits. It is 0 before the first one. */
   revision: number;
   snapshot: Snapshot;
+  /** Oldest first. Only the replica has any. */
+  restorePoints: RestorePoint[];
+  /** True if the replica may still hold data that was deleted with "Delete all data". */
+  isReplicaObsolete?: boolean;
 }
 
 /** The index of a storage. Writing it is the commit point of every change. */
@@ -34,6 +59,7 @@ export const EMPTY_SNAPSHOT: Snapshot<never> = { documents: {}, pages: [], match
 export const EMPTY_MANIFEST: Manifest = {
   revision: 0,
   snapshot: EMPTY_SNAPSHOT,
+  restorePoints: [],
   cells: [],
   isErasing: false,
   legacyPageCount: null,
@@ -53,7 +79,13 @@ export const mapSnapshot = <Value, Mapped>(
   matchCount,
 });
 
-export const listStateIds = (state: StoredState): ValueId[] => listSnapshotValues(state.snapshot);
+export const listStateIds = (state: StoredState): ValueId[] =>
+  listSnapshotValues(state.snapshot).concat(
+    ...state.restorePoints.map((point) => listSnapshotValues(point.snapshot)),
+  );
+
+export const hasPlayers = ({ snapshot }: StoredState): boolean =>
+  snapshot.documents.players !== undefined;
 
 export const indexCells = memoizeByReference((cells: ValueId[]) => {
   const cellsById = new Map<ValueId, number>();

@@ -1,85 +1,101 @@
 import { DOCUMENT_NAMES, type DocumentName } from "../../models/database";
 import type { Repository } from "../persistence/Repository";
 import type { StorageEngine } from "../persistence/StorageEngine";
-import { BODY_START, type TextHasher, verifyChecksum } from "../persistence/codecs/envelope";
-import {
-  type ValueId,
-  getCellKey,
-  getCellNumber,
-  getOtherLegacyKey,
-  isLegacyId,
-  listLegacyKeys,
-} from "../persistence/keys";
-import { scanStorage } from "../persistence/loadDatabase";
+import { BODY_START, type TextHasher } from "../persistence/codecs/envelope";
+import { type ValueId, getOtherLegacyKey, isLegacyId, listLegacyKeys } from "../persistence/keys";
+import { type ScannedText, scanStorage } from "../persistence/scanStorage";
 
-export interface CollectedText {
-  key: string;
-  text: string;
-  /** True if it has passed its checksum. Format 1 has none. */
-  isVerified: boolean;
+export interface CollectedText extends ScannedText {
   /** Undefined for a page. */
   documentName: DocumentName | undefined;
 }
 
-const guessDocumentName = (key: string, text: string) =>
+const guessDocumentName = ({ key, text }: ScannedText) =>
   DOCUMENT_NAMES.find(
     (name) => listLegacyKeys(name).includes(key) || text.startsWith(`{"${name}":`, BODY_START),
   );
 
-const isCellKey = (key: string) => key === getCellKey(getCellNumber(key));
-
-/** Finds the values of a storage whose manifest is lost. Of two versions, the longer comes first. */
+/** Of two versions of a value, the longer comes first, and is the one that recovery keeps. */
 const collectUnlistedTexts = async (
   engine: StorageEngine,
   hashText: TextHasher,
-): Promise<CollectedText[]> => {
-  const texts: CollectedText[] = [];
-  // Keys of format 1 are then looked for again when the data is next opened.
-  engine.manifest = { ...engine.manifest, legacyPageCount: 0 };
-  for (const { key, text } of await scanStorage(engine)) {
-    if (isCellKey(key)) engine.quarantineCell(key);
-    if (text === undefined) continue;
-    const isVerified = (await verifyChecksum(text, hashText)) !== undefined;
-    texts.push({ key, text, isVerified, documentName: guessDocumentName(key, text) });
-  }
-  return texts.sort((left, right) => right.text.length - left.text.length);
-};
+): Promise<CollectedText[]> =>
+  (await scanStorage(engine, hashText))
+    .map((scanned) => ({ ...scanned, documentName: guessDocumentName(scanned) }))
+    .sort((left, right) => right.text.length - left.text.length);
 
-const collectListedText = async (
+const readListedText = async (
   engine: StorageEngine,
+  otherEngine: StorageEngine,
   id: ValueId,
-  documentName?: DocumentName,
-): Promise<CollectedText> => {
+): Promise<ScannedText> => {
   const key = engine.findKey(id) ?? id;
   const readText = (textKey: string) => engine.storage.getItem(textKey).catch(() => null);
+  const readValue = (source: StorageEngine) => source.readValue(id).catch(() => undefined);
   if (isLegacyId(id)) {
     // A format 1 manifest has no checksum, and may name the wrong slot.
-    const text = (await readText(key)) ?? (await readText(getOtherLegacyKey(key))) ?? "";
-    return { key, text, isVerified: false, documentName };
+    return {
+      key,
+      text: (await readText(key)) ?? (await readText(getOtherLegacyKey(key))) ?? "",
+      id: undefined,
+    };
   }
-  const value = await engine.readValue(id).catch(() => undefined);
-  if (!value) engine.quarantineCell(key);
+  const value = await readValue(engine);
+  if (!value) engine.adoptKey(key);
   return {
     key,
-    text: value?.text ?? (await readText(key)) ?? "",
-    isVerified: value !== undefined,
-    documentName,
+    ...(value ??
+      (await readValue(otherEngine)) ?? { text: (await readText(key)) ?? "", id: undefined }),
   };
 };
 
-/** Reads the text of every current value, valid or not. A missing one is empty. Never writes. */
-export const collectTexts = async ({ primary }: Repository, hashText: TextHasher) => {
-  const status = await primary.readManifest().catch(() => "unreadable");
-  if (status === "newerVersion")
-    throw new Error("Cannot recover data that is newer than STORAGE_VERSION");
-  if (status !== "valid")
-    return { texts: await collectUnlistedTexts(primary, hashText), expectedMatchCount: null };
-
-  const { documents, pages, matchCount } = primary.manifest.snapshot;
+const collectListedTexts = async (
+  engine: StorageEngine,
+  otherEngine: StorageEngine,
+): Promise<CollectedText[]> => {
+  const { documents, pages } = engine.manifest.snapshot;
   const texts: CollectedText[] = [];
-  for (const name of DOCUMENT_NAMES) {
-    if (documents[name]) texts.push(await collectListedText(primary, documents[name], name));
+  for (const documentName of DOCUMENT_NAMES) {
+    const id = documents[documentName];
+    if (id) texts.push({ ...(await readListedText(engine, otherEngine, id)), documentName });
   }
-  for (const id of pages) texts.push(await collectListedText(primary, id));
-  return { texts, expectedMatchCount: matchCount };
+  for (const id of pages)
+    texts.push({ ...(await readListedText(engine, otherEngine, id)), documentName: undefined });
+  return texts;
+};
+
+/**
+ * Reads the text of every current value, valid or not. A missing one is empty. `olderTexts` are
+ * the replica's other values, if some may be needed. Never writes.
+ */
+export const collectTexts = async (repository: Repository, hashText: TextHasher) => {
+  const { primary } = repository;
+  const replica = repository.replica.createEngine();
+  const statuses = await Promise.all(
+    [primary, replica].map((engine) => engine.readManifest().catch(() => "unreadable")),
+  );
+  if (statuses.includes("newerVersion"))
+    throw new Error("Cannot recover data that is newer than STORAGE_VERSION");
+  repository.revision = Math.max(primary.manifest.revision, replica.manifest.revision);
+  repository.replica.isObsolete =
+    primary.manifest.isErasing || primary.manifest.isReplicaObsolete === true;
+
+  const hasManifest = primary.manifest.revision > 0 || primary.manifest.isErasing;
+  const texts = await (hasManifest
+    ? collectListedTexts(primary, replica)
+    : collectUnlistedTexts(primary, hashText));
+  const needsReplica =
+    !repository.replica.isObsolete && (!hasManifest || texts.some(({ id }) => id === undefined));
+  let olderTexts: CollectedText[] = [];
+  if (needsReplica && statuses[1] === "valid")
+    olderTexts = await collectListedTexts(replica, primary);
+  else if (needsReplica && texts.length === 0)
+    olderTexts = await collectUnlistedTexts(replica, hashText);
+
+  const currentIds = new Set(texts.flatMap(({ id }) => id ?? []));
+  return {
+    texts,
+    olderTexts: olderTexts.filter(({ id }) => !id || !currentIds.has(id)),
+    expectedMatchCount: hasManifest ? primary.manifest.snapshot.matchCount : null,
+  };
 };

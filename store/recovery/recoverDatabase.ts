@@ -37,7 +37,7 @@ const isListName = (name: DocumentName): name is ListName =>
   LIST_NAMES.some((listName) => listName === name);
 
 /** Whether `text` has either passed its checksum, or is of format 1 and can be checked otherwise. */
-const isDecodable = ({ text, isVerified }: CollectedText) => isVerified || !hasEnvelope(text);
+const isDecodable = ({ text, id }: CollectedText) => id !== undefined || !hasEnvelope(text);
 
 const recoverDocuments = (texts: CollectedText[]) => {
   const documents = { ...EMPTY_DOCUMENTS };
@@ -90,7 +90,12 @@ export const recoverDatabase = async (
   onProgress?: ProgressListener,
 ): Promise<Recovery> => {
   const repository = new Repository(services);
-  const { texts, expectedMatchCount } = await collectTexts(repository, services.hashText);
+  const {
+    texts: currentTexts,
+    olderTexts,
+    expectedMatchCount,
+  } = await collectTexts(repository, services.hashText);
+  const texts = [...currentTexts, ...olderTexts];
   const stored = recoverDocuments(texts);
   const pages = await recoverMatches(texts, scaleProgress(onProgress, 0, 0.8));
 

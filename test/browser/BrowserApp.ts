@@ -18,7 +18,7 @@ export class BrowserApp {
   async launch(backup = undefined, path = "/") {
     if (backup) {
       const storage = await createSeededStorage(await parseBackup(backup));
-      await this.page.goto("/metadata.json");
+      await this.closeAndDeleteReplica();
       await this.page.evaluate((entries) => {
         localStorage.clear();
         for (const [key, value] of entries) localStorage.setItem(key, value);
@@ -29,6 +29,16 @@ export class BrowserApp {
       addEventListener("pointerdown", () => globalThis.tapCount++, true);
     });
     await this.page.goto(path);
+  }
+
+  async closeAndDeleteReplica() {
+    await this.page.goto("/metadata.json");
+    await this.page.evaluate(
+      () =>
+        new Promise(
+          (resolve) => (indexedDB.deleteDatabase("keyval-store").onsuccess = () => resolve()),
+        ),
+    );
   }
 
   async restart() {

@@ -111,3 +111,14 @@ test("History mounts no more rows while a form covers it", async ({ app, page })
     60,
   );
 });
+
+test("after localStorage is cleared, a reload restores every match", async ({ app, page }) => {
+  await app.launch(buildBackup({ rotation: ROTATION, matches: [{}] }));
+  await logMatch(app, "Lose");
+  await app.expectText("Saved");
+  await app.expectNoText("Saved");
+  await page.evaluate(() => localStorage.clear());
+  await app.restart();
+  await app.expectText("Your data was restored");
+  await app.expectStoredMatches([{}, { outcome: "lose" }]);
+});

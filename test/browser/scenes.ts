@@ -246,6 +246,7 @@ export const TOURS = {
     await app.launch(buildFullBackup(), `/nowhere${path}`);
     await app.locate("button", translate("common.goHome")).waitFor();
     await inspect("unknown route");
+    await app.closeAndDeleteReplica();
     await app.page.evaluate(() => localStorage.setItem("blotbook:value:3", "{"));
     await app.page.goto(path);
     await tapKey(app, "recovery.keep");

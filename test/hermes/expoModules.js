@@ -10,15 +10,38 @@ class EventEmitter {
 
 let idCount = 0;
 
-class FileSystemEntry extends EventEmitter {
-  exists = false;
+const fileTexts = new Map();
 
+class FileSystemEntry extends EventEmitter {
   constructor(uri) {
     super();
     this.uri = uri;
   }
 
+  get exists() {
+    return fileTexts.has(this.uri);
+  }
+
   validatePath() {}
+
+  create() {}
+
+  write(text) {
+    fileTexts.set(this.uri, text);
+  }
+
+  delete() {
+    fileTexts.delete(this.uri);
+  }
+
+  async text() {
+    return fileTexts.get(this.uri);
+  }
+
+  async move(destination) {
+    destination.write(fileTexts.get(this.uri));
+    this.delete();
+  }
 }
 
 const MODULES = {

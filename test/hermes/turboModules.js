@@ -4,7 +4,8 @@ import { queueJob } from "./timers";
 import { withIgnoredCalls } from "./withIgnoredCalls";
 
 const WINDOW = { width: 390, height: 844, scale: 1, fontScale: 1, densityDpi: 160 };
-const ERROR_LOG_LEVEL = 3;
+// The app logs a fault of the device as a warning.
+const WARNING_LOG_LEVEL = 2;
 
 const storedValues = new Map(Object.entries(globalThis.STORED_VALUES ?? {}));
 const withConstants = (constants = {}) => ({ getConstants: () => constants });
@@ -74,7 +75,7 @@ Object.assign(globalThis, {
     print(error?.stack ?? error);
     return true;
   },
-  nativeLoggingHook: (message, level) => level >= ERROR_LOG_LEVEL && print(message),
+  nativeLoggingHook: (message, level) => level >= WARNING_LOG_LEVEL && print(message),
   nativePerformanceNow: Date.now,
   __nativeComponentRegistry__hasComponent: () => true,
   __turboModuleProxy: (name) =>

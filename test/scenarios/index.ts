@@ -6,6 +6,7 @@ import { loggingScenarios } from "./logging";
 import { matchFormScenarios } from "./matchForm";
 import { pastMatchScenarios } from "./pastMatches";
 import { presetScenarios } from "./presets";
+import { restoreScenarios } from "./restoring";
 import { settingsScenarios } from "./settings";
 import { writeFailureScenarios } from "./writeFailures";
 
@@ -19,6 +20,7 @@ export const SCENARIO_GROUPS = {
   catalogue: catalogueScenarios,
   "history and stats": browsingScenarios,
   settings: settingsScenarios,
+  restoring: restoreScenarios,
   spreadsheets: csvScenarios,
   "failed writes": writeFailureScenarios,
 };

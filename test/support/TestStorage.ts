@@ -1,5 +1,16 @@
 const ANDROID_READ_LIMIT_BYTES = 2 * 1024 * 1024;
 
+const createProcess = () => {
+  const process = { hasCrashed: false };
+  process.crashed = new Promise((resolve) => {
+    process.crash = () => {
+      process.hasCrashed = true;
+      resolve("crashed");
+    };
+  });
+  return process;
+};
+
 /**
  * An in-memory store with the faults of real devices. `getFault` decides what happens to each call:
  * - "reject": the call fails and has no effect.
@@ -15,20 +26,30 @@ export class TestStorage {
   /** Like iOS, reports a key as absent after a read of it has failed. */
   hidesFailedReads = false;
   getFault = (_call) => undefined;
-  crashed;
-
   private hiddenKeys = new Set();
-  private hasCrashed = false;
-  private resolveCrashed;
+  private process;
+  private replicaStorage;
 
-  constructor(entries = []) {
+  constructor(entries = [], process = createProcess()) {
     this.values = new Map(entries);
-    this.crashed = new Promise((resolve) => (this.resolveCrashed = resolve));
+    this.process = process;
   }
 
-  /** The same values without faults, as the app finds them after a restart. */
+  /** Resolves to "crashed" once this storage or its replica has crashed. */
+  get crashed() {
+    return this.process.crashed;
+  }
+
+  /** The same device's second storage. */
+  get replica() {
+    return (this.replicaStorage ??= new TestStorage([], this.process));
+  }
+
+  /** The same values and replica without faults, as the app finds them after a restart. */
   clone() {
-    return new TestStorage(this.values);
+    const storage = new TestStorage(this.values);
+    storage.replica.values = new Map(this.replica.values);
+    return storage;
   }
 
   getUsedBytes() {
@@ -86,9 +107,8 @@ export class TestStorage {
     const call = { method, key, index: this.calls.length };
     this.calls.push(call);
     const fault = this.getFault(call);
-    if (fault === "crash" || this.hasCrashed) {
-      this.hasCrashed = true;
-      this.resolveCrashed("crashed");
+    if (fault === "crash" || this.process.hasCrashed) {
+      this.process.crash();
       return new Promise(() => undefined);
     }
     if (fault === "throw") throw new Error(`${method} of ${key} threw`);

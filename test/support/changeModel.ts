@@ -255,6 +255,7 @@ const GENERATORS = {
           activePlayerId: activePlayerId === id ? content.players[0].id : activePlayerId,
         },
         preferences: {
+          ...content.preferences,
           expandedFormPlayerIds: content.preferences.expandedFormPlayerIds.filter(
             (other) => other !== id,
           ),
@@ -286,7 +287,15 @@ const GENERATORS = {
       : ids.filter((id) => id !== playerId);
     return [
       changes.formExpansionChanged({ playerId, isExpanded }),
-      { preferences: { expandedFormPlayerIds } },
+      { preferences: { ...content.preferences, expandedFormPlayerIds } },
+    ];
+  },
+
+  preferencesChanged: (content, random) => {
+    const update = { lastBackupAt: random.nextInteger(1e9) };
+    return [
+      changes.preferencesChanged(update),
+      { preferences: { ...content.preferences, ...update } },
     ];
   },
 

@@ -26,7 +26,8 @@ export const createSeededStorage = async (database) => {
 };
 
 export const readStoredDatabase = async (storage) =>
-  unwrapResult(await loadDatabase(new Repository(createStorageServices(storage.clone())).primary));
+  unwrapResult(await loadDatabase(new Repository(createStorageServices(storage.clone())), hashText))
+    .database;
 
 /** Every match, by player and then oldest first. */
 export const listMatches = (database) =>

@@ -44,6 +44,10 @@ export class File extends Entry {
     fs.writeFileSync(this.uri, text);
   }
 
+  async text() {
+    return fs.readFileSync(this.uri, "utf8");
+  }
+
   async copy(destination) {
     fs.copyFileSync(this.uri, destination.uri);
   }

@@ -5,23 +5,32 @@ import { createStorageServices, reportError } from "./testServices";
 
 export const tryOpenStore = (storage) => openStore(createStorageServices(storage));
 
-const commitAndReport = (store, change) =>
-  store.dispatch(commitChange(change)).then(
-    () => true,
-    (error) => {
-      reportError(error);
-      return false;
-    },
-  );
-
-/** Opens the app's store on `storage`, as a start of the app does. */
+/** Opens the app's store on `storage`, as a start of the app does, and lets the replica catch up. */
 export const openTestStore = async (storage) => {
-  const store = unwrapResult(await tryOpenStore(storage));
+  const { store, wasRestored } = unwrapResult(await tryOpenStore(storage));
+  const { replica } = store.dispatch((_dispatch, _getState, { repository }) => repository);
+  const runThunk = async (thunk) => {
+    const isCommitted = await store.dispatch(thunk).then(
+      () => true,
+      (error) => {
+        reportError(error);
+        return false;
+      },
+    );
+    await replica.sync();
+    return isCommitted;
+  };
+  /** Resolves to true, false or "crashed". */
+  const run = (thunk) => Promise.race([runThunk(thunk), storage.crashed]);
+
+  await replica.sync();
   return {
     store,
+    wasRestored,
+    run,
+    commit: (change) => run(commitChange(change)),
     getDatabase: () => store.getState().database,
     getContent: () => flattenDatabase(store.getState().database),
-    /** Resolves to true, false or "crashed". */
-    commit: (change) => Promise.race([commitAndReport(store, change), storage.crashed]),
+    getRestorePoints: replica.restorePoints.getValue,
   };
 };

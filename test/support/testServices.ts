@@ -12,4 +12,9 @@ export const reportError = (error) => {
   if (!(error instanceof ExpectedError)) unexpectedErrors.push(error);
 };
 
-export const createStorageServices = (storage) => ({ storage, hashText, reportError });
+export const createStorageServices = (storage) => ({
+  storage,
+  replicaStorage: storage.replica,
+  hashText,
+  reportError,
+});

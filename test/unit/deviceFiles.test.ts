@@ -7,12 +7,14 @@ import {
   mkdtempSync,
   readFileSync,
   readdirSync,
+  renameSync,
   rmSync,
   writeFileSync,
 } from "node:fs";
 import { tmpdir } from "node:os";
 import path from "node:path";
 import { deviceFiles } from "../../device/files";
+import { replicaStorage } from "../../device/replicaStorage";
 import { readFileText } from "../../transfer/fileText";
 
 jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
@@ -104,4 +106,27 @@ test("deleteCachedFiles removes exports and picked copies", async () => {
   await shareText("first.csv");
   deviceFiles.deleteCachedFiles();
   expect(listCachedFiles()).toEqual([]);
+});
+
+describe("the replica's storage", () => {
+  beforeEach(() => {
+    Paths.document = rootDirectory;
+    return replicaStorage.setItem("blotbook:root", "勝ち");
+  });
+
+  test("reads back the last value", async () => {
+    await replicaStorage.setItem("blotbook:root", "負け");
+    expect(await replicaStorage.getItem("blotbook:root")).toBe("負け");
+  });
+
+  test("finds a value whose move was interrupted", async () => {
+    const filePath = path.join(rootDirectory, "replica", "blotbook-root");
+    renameSync(`${filePath}.json`, `${filePath}.tmp`);
+    expect(await replicaStorage.getItem("blotbook:root")).toBe("勝ち");
+  });
+
+  test("has no value after a removal", async () => {
+    await replicaStorage.removeItem("blotbook:root");
+    expect(await replicaStorage.getItem("blotbook:root")).toBeNull();
+  });
 });

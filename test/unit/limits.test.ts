@@ -15,22 +15,24 @@ const fillHistory = (database, pageCount) => {
 };
 
 const buildFullPage = (match = {}) =>
-  buildDatabase({ matches: describeMatches("W".repeat(250), match) });
+  buildDatabase({ matches: describeMatches("W".repeat(200), match) });
 
 test("a change that passes 200,000 matches is refused", async () => {
   const database = await buildFullPage();
   expect(
-    [800, 801].map((pageCount) => findExceededLimit(fillHistory(database, pageCount))),
+    [1000, 1001].map((pageCount) => findExceededLimit(fillHistory(database, pageCount))),
   ).toEqual([undefined, "tooManyMatches"]);
 });
 
 test("data that is already past a limit can shrink", async () => {
   const database = await buildFullPage();
-  expect(findExceededLimit(fillHistory(database, 801), fillHistory(database, 802))).toBeUndefined();
+  expect(
+    findExceededLimit(fillHistory(database, 1001), fillHistory(database, 1002)),
+  ).toBeUndefined();
 });
 
 test("no backup is written that the app would refuse", async () => {
-  const database = fillHistory(await buildFullPage({ note: "あ".repeat(200) }), 700);
+  const database = fillHistory(await buildFullPage({ note: "あ".repeat(200) }), 900);
   await expect(writeBackup(database, 0)).rejects.toMatchObject({ limit: "backupTooLarge" });
 });
 

@@ -46,7 +46,7 @@ beforeAll(async () => {
 
 const findKey = (name) => {
   if (name === "manifest") return MANIFEST_KEY;
-  const rowCount = { "full page": 250, "small page": 3 }[name];
+  const rowCount = { "full page": 225, "small page": 3 }[name];
   return rowCount ? findPageKey(baseStorage, rowCount) : findDocumentKey(baseStorage, name);
 };
 

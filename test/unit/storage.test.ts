@@ -2,8 +2,9 @@ import { generateSampleDatabase } from "../../dev/sampleDatabase";
 import { EMPTY_DATABASE, getAllPages } from "../../models/database";
 import { estimateBackupBytes } from "../../models/rules/capacity";
 import { changes } from "../../store/changes";
-import { logMatch, undoLoggedMatch } from "../../store/matchThunks";
+import { logMatch } from "../../store/matchThunks";
 import { FREE_CELL_TEXT, MANIFEST_KEY } from "../../store/persistence/keys";
+import { acceptUndoOffer } from "../../store/restoreThunks";
 import { writeBackup } from "../../transfer/backup/writeBackup";
 import { TestStorage } from "../support/TestStorage";
 import { createTestId, describeMatches } from "../support/backupBuilder";
@@ -135,8 +136,8 @@ describe("commits", () => {
   test("Undo does not start after 5 seconds, even if its timer has not fired", async () => {
     const { store, getContent, createMatch } = await openSample(1);
     await store.dispatch(logMatch(createMatch()));
-    jest.spyOn(Date, "now").mockReturnValue(store.getState().undo.savedAt + 5001);
-    await store.dispatch(undoLoggedMatch());
+    jest.spyOn(Date, "now").mockReturnValue(store.getState().undo.expiresAt + 1);
+    await store.dispatch(acceptUndoOffer());
     expect(getContent().matches).toHaveLength(2);
   });
 

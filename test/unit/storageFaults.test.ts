@@ -22,8 +22,10 @@ const createBaseStorage = async () =>
     }),
   );
 
-/** A change of `kind` that alters the data, and the number of storage calls that it makes. */
-const prepareChange = async (baseStorage, kind) => {
+const STORAGE_GETTERS = { primary: (storage) => storage, replica: (storage) => storage.replica };
+
+/** A change of `kind` that alters the data, and the number of calls that it makes to one storage. */
+const prepareChange = async (baseStorage, kind, getTarget) => {
   const storage = baseStorage.clone();
   const app = await openTestStore(storage);
   const before = app.getContent();
@@ -32,13 +34,16 @@ const prepareChange = async (baseStorage, kind) => {
   do generated = await generateChange(kind, before, random);
   while (!generated || isDeepStrictEqual(generated.expected, before));
 
-  const firstCallIndex = storage.calls.length;
+  const { calls } = getTarget(storage);
+  const firstCallIndex = calls.length;
   expect(await app.commit(generated.change)).toBe(true);
-  return { ...generated, before, callCount: storage.calls.length - firstCallIndex };
+  return { ...generated, before, callCount: calls.length - firstCallIndex };
 };
 
-const checkEveryCall = async (baseStorage, kind, fault) => {
-  const { change, before, expected, callCount } = await prepareChange(baseStorage, kind);
+const checkEveryCall = async (baseStorage, kind, fault, storageName) => {
+  await openTestStore(baseStorage);
+  const getTarget = STORAGE_GETTERS[storageName];
+  const { change, before, expected, callCount } = await prepareChange(baseStorage, kind, getTarget);
   const classify = (content) => {
     if (isDeepStrictEqual(content, expected)) return "new";
     return isDeepStrictEqual(content, before) ? "old" : "mixed";
@@ -48,21 +53,26 @@ const checkEveryCall = async (baseStorage, kind, fault) => {
   for (let callIndex = 0; callIndex < callCount; callIndex++) {
     const storage = baseStorage.clone();
     const app = await openTestStore(storage);
-    storage.scheduleFault(callIndex, fault);
+    getTarget(storage).scheduleFault(callIndex, fault);
     const result = await app.commit(change);
 
     const restartedStorage = storage.clone();
     const restarted = await openTestStore(restartedStorage);
     const states = `${result}: memory ${classify(app.getContent())}, storage ${classify(restarted.getContent())}`;
     expect(`call ${callIndex}, ${states}`).toMatch(
-      /(true: memory new, storage new|false: memory old, storage old|crashed: memory old, storage (old|new))$/,
+      storageName === "replica"
+        ? /(true: memory new|crashed: memory (old|new)), storage new$/
+        : /(true: memory new, storage new|false: memory old, storage old|crashed: memory old, storage (old|new))$/,
     );
 
     // Whatever the fault left behind, "Delete all data" must find it.
-    if (restarted.getContent().players.length > 0) {
+    if (restarted.getContent().players.length > 0)
       await restarted.commit(changes.databaseReplaced(EMPTY_DATABASE));
-      expect(Array.from(restartedStorage.values.keys())).toEqual([]);
-    }
+    if (before.players.length > 0)
+      expect([
+        ...restartedStorage.values.keys(),
+        ...restartedStorage.replica.values.keys(),
+      ]).toEqual([]);
   }
 };
 
@@ -70,14 +80,13 @@ test("the reference model covers every change", () => {
   expect(CHANGE_KINDS).toEqual(expect.arrayContaining(Object.keys(changes)));
 });
 
-describe.each(["crash", "reject", "rejectAfterEffect", "throw"])(
-  "fault %s at each storage call",
-  (fault) => {
+describe.each(Object.keys(STORAGE_GETTERS))("at each call of the %s storage", (storageName) => {
+  describe.each(["crash", "reject", "rejectAfterEffect", "throw"])("with fault %s", (fault) => {
     test.each(CHANGE_KINDS)("%s is atomic", async (kind) =>
-      checkEveryCall(await createBaseStorage(), kind, fault),
+      checkEveryCall(await createBaseStorage(), kind, fault, storageName),
     );
 
     test("the first commit is atomic", () =>
-      checkEveryCall(new TestStorage(), "playersAdded", fault));
-  },
-);
+      checkEveryCall(new TestStorage(), "playersAdded", fault, storageName));
+  });
+});

@@ -23,6 +23,8 @@ const stepArbitrary = fc.record({
     "outage",
   ),
   faultOffset: fc.nat(6),
+  hitsReplica: fc.boolean(),
+  wipedStorage: fc.constantFrom(...Array(8).fill(undefined), "primary", "replica"),
   restarts: fc.constantFrom(false, false, false, true),
 });
 
@@ -41,7 +43,7 @@ const runSteps = async (steps) => {
   for (const step of steps) {
     const generated = await generateChange(step.kind, reference, createRandom(step.seed));
     if (!generated) continue;
-    scheduleFault(storage, step);
+    scheduleFault(step.hitsReplica ? storage.replica : storage, step);
     const result = await app.commit(generated.change);
     if (result === "crashed" || step.restarts) {
       storage = storage.clone();
@@ -51,14 +53,21 @@ const runSteps = async (steps) => {
       result === "crashed" && isDeepStrictEqual(app.getContent(), generated.expected);
     if (result === true || survivedCrash) reference = generated.expected;
     deepStrictEqual(app.getContent(), reference);
-    deepStrictEqual((await openTestStore(storage.clone())).getContent(), reference);
+    const restartedStorage = storage.clone();
+    deepStrictEqual((await openTestStore(restartedStorage)).getContent(), reference);
+    if (step.wipedStorage) {
+      storage = restartedStorage.clone();
+      (step.wipedStorage === "primary" ? storage : storage.replica).values.clear();
+      app = await openTestStore(storage);
+      deepStrictEqual(app.getContent(), reference);
+    }
   }
   return app;
 };
 
 const stepsArbitrary = fc.array(stepArbitrary, { minLength: 20, maxLength: 80, size: "max" });
 
-test("random changes, faults and restarts agree with the reference", () =>
+test("random changes, faults, wipes and restarts agree with the reference", () =>
   fc.assert(
     fc.asyncProperty(stepsArbitrary, async (steps) => {
       await runSteps(steps);

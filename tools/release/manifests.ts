@@ -19,6 +19,9 @@ export const generateManifests = (variant: "release" | "development") => {
       readdirSync(path.join(directory, "ios")).find((name) => name.endsWith(".xcodeproj")) ?? "";
     return {
       androidManifest: readProjectFile("android/app/src/main/AndroidManifest.xml"),
+      backupRules: ["backup_rules", "data_extraction_rules"].map((name) =>
+        readProjectFile(`android/app/src/main/res/xml/${name}.xml`),
+      ),
       gradleProperties: readProjectFile("android/gradle.properties"),
       gradleBuild: readProjectFile("android/app/build.gradle"),
       infoPlist: readProjectFile(`ios/${path.parse(xcodeProject).name}/Info.plist`),

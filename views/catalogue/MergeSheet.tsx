@@ -5,10 +5,9 @@ import type { CatalogueItem } from "../../models/entities/entities";
 import { FIELD_SPECS, type ReferenceField } from "../../models/entities/matchFields";
 import { createUsageCounter, findItemDefaults } from "../../stats/itemUsage";
 import { mergeItem } from "../../store/changeBuilders";
-import { scaleProgress } from "../../utils/progress";
-import { useProgressRunner } from "../common/saving/ProgressHost";
+import { useMajorChange } from "../common/saving/useMajorChange";
 import { ConfirmationSheet } from "../common/sheets/ConfirmationSheet";
-import { useCommitChange, useInitialDatabase } from "../common/storeHooks";
+import { useInitialDatabase } from "../common/storeHooks";
 
 interface MergeSheetProps {
   field: ReferenceField;
@@ -20,8 +19,7 @@ interface MergeSheetProps {
 
 export const MergeSheet = ({ field, item, target, ...callbacks }: MergeSheetProps) => {
   const database = useInitialDatabase();
-  const commitChange = useCommitChange();
-  const runWithProgress = useProgressRunner();
+  const commitMajorChange = useMajorChange();
   const countUsage = useMemo(
     () => createUsageCounter(database, FIELD_SPECS[field].list),
     [database, field],
@@ -40,11 +38,9 @@ export const MergeSheet = ({ field, item, target, ...callbacks }: MergeSheetProp
       })}
       confirmLabel={translate("catalogue.merge")}
       onConfirm={() =>
-        runWithProgress(translate("transfer.saving"), (onProgress) =>
-          commitChange(
-            mergeItem({ field, id: item.id }, target.id, scaleProgress(onProgress, 0, 0.6)),
-            scaleProgress(onProgress, 0.6, 1),
-          ),
+        commitMajorChange(
+          { kind: "merge", name: item.name },
+          mergeItem({ field, id: item.id }, target.id),
         )
       }
       {...callbacks}

@@ -4,6 +4,7 @@ import { type Catalogue, findFieldItem } from "../../models/entities/catalogue";
 import type { CatalogueItem, Loadout, PlayedTime } from "../../models/entities/entities";
 import { LOADOUT_FIELDS } from "../../models/entities/matchFields";
 import type { InputError } from "../../models/rules/validation";
+import { getDayNumber } from "../../utils/calendar";
 import type { Result } from "../../utils/result";
 
 /** The name of `item`, marked if it is archived. */
@@ -39,3 +40,11 @@ export const describeInputError = (error: InputError): string =>
 /** The message to show beside a field. An empty required field has none: it only disables Save. */
 export const getFieldError = (result: Result<unknown, InputError>): string | undefined =>
   result.ok || result.error.code === "required" ? undefined : describeInputError(result.error);
+
+/** For the middle of a sentence. */
+export const formatRelativeDay = (time: number, today: number): string => {
+  const age = getDayNumber(today) - getDayNumber(time);
+  if (age === 0 || age === 1)
+    return translate(age === 0 ? "common.todayInSentence" : "common.yesterdayInSentence");
+  return formatDate(time, "date");
+};

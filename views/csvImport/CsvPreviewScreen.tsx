@@ -1,29 +1,21 @@
 import { useMemo, useState } from "react";
 import { View } from "react-native";
-import {
-  Button,
-  CircleCheckIcon,
-  ProgressBar,
-  RowGroup,
-  RowList,
-  SectionHeading,
-  layout,
-} from "../../components";
+import { Button, ProgressBar, RowGroup, RowList, SectionHeading, layout } from "../../components";
 import { formatMatchCount, translate } from "../../i18n";
 import { changes } from "../../store/changes";
+import type { ChangeBuilder } from "../../store/commitChange";
+import type { RestorePoint } from "../../store/persistence/manifest";
 import { CSV_FIELDS } from "../../transfer/csv/headings";
-import { type ImportPlan, applyImportPlan } from "../../transfer/csv/importPlan";
+import { applyImportPlan } from "../../transfer/csv/importPlan";
 import type { CsvSource } from "../../transfer/csv/openCsv";
-import { type ProgressListener, scaleProgress } from "../../utils/progress";
 import { createExcerpt } from "../../utils/text";
 import { Screen } from "../common/Screen";
 import { DiscardSheet } from "../common/forms/DiscardSheet";
 import { useFormRoute } from "../common/forms/useFormRoute";
-import { useProgressRunner } from "../common/saving/ProgressHost";
 import { SaveError } from "../common/saving/SaveError";
+import { useMajorChange } from "../common/saving/useMajorChange";
 import { useServices } from "../common/services";
-import { AlertSheet } from "../common/sheets/AlertSheet";
-import { useCommitChange } from "../common/storeHooks";
+import { ImportedSheet } from "../common/sheets/ImportedSheet";
 import { ColumnField } from "./ColumnField";
 import { ImportQuestions } from "./ImportQuestions";
 import { ImportSummary } from "./ImportSummary";
@@ -32,11 +24,11 @@ import { useCsvPreview } from "./useCsvPreview";
 
 export const CsvPreviewScreen = ({ fileName, source }: { fileName: string; source: CsvSource }) => {
   const { createId } = useServices();
-  const commitChange = useCommitChange();
-  const runWithProgress = useProgressRunner();
+  const commitMajorChange = useMajorChange();
   const preview = useCsvPreview(source);
   const { options, reading, plan } = preview;
-  const [isImported, setIsImported] = useState(false);
+  const [restorePoint, setRestorePoint] = useState<RestorePoint>();
+  const isImported = restorePoint !== undefined;
   const form = useFormRoute(options.columns !== source.detectedColumns && !isImported);
   const newMatchCount = plan?.newMatches.length ?? 0;
   const matches = formatMatchCount(newMatchCount);
@@ -49,26 +41,17 @@ export const CsvPreviewScreen = ({ fileName, source }: { fileName: string; sourc
     [plan, reading],
   );
 
-  const commitPlan = (finalPlan: ImportPlan, onProgress: ProgressListener) =>
-    commitChange(
-      async (database) =>
-        changes.databaseReplaced(
-          await applyImportPlan(
-            database,
-            finalPlan,
-            createId,
-            Date.now(),
-            scaleProgress(onProgress, 0, 0.6),
-          ),
-        ),
-      scaleProgress(onProgress, 0.6, 1),
-    );
-
-  const addMatches = async () => {
+  const addMatches = () => {
     if (!plan) return;
-    const writePlan = () =>
-      runWithProgress(translate("transfer.saving"), (onProgress) => commitPlan(plan, onProgress));
-    if (await form.saveForm(writePlan)) setIsImported(true);
+    const buildChange: ChangeBuilder = async (database, onProgress) =>
+      changes.databaseReplaced(
+        await applyImportPlan(database, plan, createId, Date.now(), onProgress),
+      );
+    form.saveForm(async () =>
+      setRestorePoint(
+        await commitMajorChange({ kind: "import", name: createExcerpt(fileName) }, buildChange),
+      ),
+    );
   };
 
   const header = (
@@ -131,8 +114,8 @@ export const CsvPreviewScreen = ({ fileName, source }: { fileName: string; sourc
       <RowList header={header} rows={rows} />
       <DiscardSheet form={form} />
       {isImported && (
-        <AlertSheet
-          icon={CircleCheckIcon}
+        <ImportedSheet
+          point={restorePoint}
           title={translate("csv.addedTitle", { matches })}
           message={translate("csv.addedMessage")}
           onClose={form.closeForm}

@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import { useState } from "react";
+import { useMemo, useState } from "react";
 import { View } from "react-native";
 import {
   ActionRow,
@@ -13,31 +13,61 @@ import {
   TrashIcon,
 } from "../../components";
 import { formatMatchCount, translate } from "../../i18n";
-import { EMPTY_DATABASE, countAllMatches, getAllPages } from "../../models/database";
+import { type Database, EMPTY_DATABASE, countAllMatches, getAllPages } from "../../models/database";
+import { countMatchesCreatedSince } from "../../stats/matchDifference";
 import { selectAllMatches } from "../../stats/selection";
 import { changes } from "../../store/changes";
+import { commitMajorChange } from "../../store/commitChange";
+import type { RestorePoint } from "../../store/persistence/manifest";
 import { writeBackup } from "../../transfer/backup/writeBackup";
 import { writeCsv } from "../../transfer/csv/writeCsv";
+import { useToday } from "../common/clock";
+import { formatRelativeDay } from "../common/labels";
 import { useServices } from "../common/services";
 import { ConfirmationSheet } from "../common/sheets/ConfirmationSheet";
-import { useCommitChange, useDatabase } from "../common/storeHooks";
+import { ImportedSheet } from "../common/sheets/ImportedSheet";
+import { useAppDispatch, useCommitChange, useDatabase } from "../common/storeHooks";
 import { describeContents, useBackupImport } from "../transfer/useBackupImport";
 import { useFileExport } from "../transfer/useFileExport";
+import { RestorePointsSection } from "./RestorePointsSection";
+
+const describeLastBackup = (database: Database, today: number) => {
+  const { lastBackupAt } = database.preferences;
+  if (lastBackupAt === undefined) return translate("settings.neverExported");
+  return translate("settings.lastExported", {
+    day: formatRelativeDay(lastBackupAt, today),
+    matches: formatMatchCount(countMatchesCreatedSince(database, lastBackupAt)),
+  });
+};
 
 export const DataSection = () => {
-  const { files } = useServices();
+  const dispatch = useAppDispatch();
+  const { files, reportError } = useServices();
   const database = useDatabase();
   const commitChange = useCommitChange();
   const [isDeleting, setIsDeleting] = useState(false);
+  const [importPoint, setImportPoint] = useState<RestorePoint>();
   const { exportFile, exportSheet } = useFileExport();
   const { importBackup, importSheet } = useBackupImport(
     translate("transfer.importReplaces", describeContents(database)),
-    (backup, onProgress) => commitChange(changes.databaseReplaced(backup), onProgress),
+    async (backup, onProgress, cause) =>
+      setImportPoint(
+        await dispatch(commitMajorChange(cause, changes.databaseReplaced(backup), onProgress)),
+      ),
   );
   const matchCount = countAllMatches(database);
 
-  const exportBackup = () =>
-    exportFile((onProgress) => writeBackup(database, Date.now(), onProgress));
+  const today = useToday();
+  const backupStatus = useMemo(() => describeLastBackup(database, today), [database, today]);
+
+  const exportBackup = async () => {
+    const lastBackupAt = Date.now();
+    const isShared = await exportFile((onProgress) =>
+      writeBackup(database, lastBackupAt, onProgress),
+    );
+    // The export has succeeded even if storage is too full to record it.
+    if (isShared) commitChange(changes.preferencesChanged({ lastBackupAt })).catch(reportError);
+  };
   const exportCsv = () =>
     exportFile((onProgress) =>
       writeCsv(database, selectAllMatches(getAllPages(database)), Date.now(), onProgress),
@@ -50,7 +80,7 @@ export const DataSection = () => {
         <ActionRow
           icon={ShareIcon}
           title={translate("transfer.exportBackup")}
-          subtitle={translate("settings.exportBackupHint")}
+          subtitle={backupStatus}
           onPress={exportBackup}
         />
         <ActionRow
@@ -76,6 +106,7 @@ export const DataSection = () => {
           onPress={() => router.navigate("/import-csv")}
         />
       </RowGroup>
+      <RestorePointsSection />
       <View style={{ paddingTop: SPACING.section }}>
         <RowGroup>
           <ActionRow
@@ -110,6 +141,14 @@ export const DataSection = () => {
       )}
       {exportSheet}
       {importSheet}
+      {importPoint && (
+        <ImportedSheet
+          title={translate("transfer.importedTitle")}
+          message={translate("transfer.importedMessage", describeContents(database))}
+          point={importPoint}
+          onClose={() => setImportPoint(undefined)}
+        />
+      )}
     </>
   );
 };

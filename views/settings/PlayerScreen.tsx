@@ -10,6 +10,7 @@ import { changes } from "../../store/changes";
 import { FormScreen } from "../common/forms/FormScreen";
 import { useFormRoute } from "../common/forms/useFormRoute";
 import { getFieldError } from "../common/labels";
+import { useMajorChange } from "../common/saving/useMajorChange";
 import { useServices } from "../common/services";
 import { ConfirmationSheet } from "../common/sheets/ConfirmationSheet";
 import { useCommitChange, useInitialDatabase } from "../common/storeHooks";
@@ -20,6 +21,7 @@ export const PlayerScreen = () => {
   const { createId } = useServices();
   const database = useInitialDatabase();
   const commitChange = useCommitChange();
+  const commitMajorChange = useMajorChange();
   const slot = PLAYER_SLOTS.find((candidate) => String(candidate) === params.slot) ?? 1;
   const player = database.players.find((candidate) => candidate.slot === slot);
   const [text, setText] = useState(player?.name ?? "");
@@ -65,7 +67,12 @@ export const PlayerScreen = () => {
             matches: formatMatchCount(countMatches(getHistory(database, player.id))),
           })}
           confirmLabel={translate("settings.remove")}
-          onConfirm={() => commitChange(changes.playerRemoved(player.id))}
+          onConfirm={() =>
+            commitMajorChange(
+              { kind: "playerRemoval", name: player.name },
+              changes.playerRemoved(player.id),
+            )
+          }
           onSuccess={form.closeForm}
           onClose={() => setIsRemoving(false)}
         />

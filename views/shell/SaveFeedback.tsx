@@ -1,29 +1,29 @@
 import { useEffect } from "react";
-import { useAnnouncement } from "../../components";
+import { AccessibilityInfo } from "react-native";
 import { translate } from "../../i18n";
-import { UNDO_TIMEOUT_MS, type UndoOffer, undoDismissed } from "../../store/undoSlice";
+import { type UndoOffer, undoDismissed } from "../../store/undoSlice";
 import { useServices } from "../common/services";
 import { useAppDispatch, useAppSelector } from "../common/storeHooks";
 
-const MatchFeedback = ({ status, savedAt }: UndoOffer) => {
+const OfferFeedback = ({ target, status, expiresAt }: UndoOffer) => {
   const dispatch = useAppDispatch();
-
   const { playHapticTick } = useServices();
-  useAnnouncement(translate("toast.saved"));
-  useEffect(() => playHapticTick(), [playHapticTick]);
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(translate("toast.saved"));
+    playHapticTick();
+  }, [target, playHapticTick]);
 
   useEffect(() => {
     if (status !== "offered") return undefined;
-    const remainingMs = savedAt + UNDO_TIMEOUT_MS - Date.now();
-    const timer = setTimeout(() => dispatch(undoDismissed()), remainingMs);
+    const timer = setTimeout(() => dispatch(undoDismissed()), expiresAt - Date.now());
     return () => clearTimeout(timer);
-  }, [dispatch, savedAt, status]);
+  }, [dispatch, expiresAt, status]);
 
   return null;
 };
 
-/** After each saved match: announces it, gives a haptic tick, and ends the toast on time. */
+/** For each change that the toast shows: announces it, gives a haptic tick, and ends the toast on time. */
 export const SaveFeedback = () => {
   const undo = useAppSelector((state) => state.undo);
-  return undo && <MatchFeedback key={undo.match.id} {...undo} />;
+  return undo && <OfferFeedback {...undo} />;
 };

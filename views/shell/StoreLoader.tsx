@@ -3,12 +3,16 @@ import { useFonts } from "expo-font";
 import { hide as hideSplashScreen, preventAutoHideAsync } from "expo-splash-screen";
 import { type ReactNode, useEffect, useState } from "react";
 import { Provider } from "react-redux";
-import { DISPLAY_FONT_FAMILY, useChangeEffect } from "../../components";
+import { DISPLAY_FONT_FAMILY, RotateCcwIcon, useChangeEffect } from "../../components";
+import { translate } from "../../i18n";
 import { alignToTimeZone } from "../../store/changeBuilders";
 import { commitChange } from "../../store/commitChange";
 import { openStore } from "../../store/openStore";
+import { createSuccess } from "../../utils/result";
 import { useClockSettings } from "../common/clock";
 import { useServices } from "../common/services";
+import { AlertSheet } from "../common/sheets/AlertSheet";
+import { describeContents } from "../transfer/useBackupImport";
 import { LoadingScreen } from "./LoadingScreen";
 import { RecoveryScreen } from "./recovery/RecoveryScreen";
 
@@ -33,11 +37,27 @@ export const StoreLoader = ({ children }: { children: ReactNode }) => {
   useEffect(() => services.files.deleteCachedFiles(), [services]);
   useChangeEffect(useClockSettings().timeZoneKey, () => {
     if (result?.ok)
-      result.value.dispatch(commitChange(alignToTimeZone)).catch(services.reportError);
+      result.value.store.dispatch(commitChange(alignToTimeZone)).catch(services.reportError);
   });
 
   if (!isReady) return <LoadingScreen />;
   if (!result.ok)
     return <RecoveryScreen failure={result.error} onReload={() => setResult(undefined)} />;
-  return <Provider store={result.value}>{children}</Provider>;
+  const { store, wasRestored } = result.value;
+  return (
+    <Provider store={store}>
+      {children}
+      {wasRestored && (
+        <AlertSheet
+          icon={RotateCcwIcon}
+          title={translate("recovery.restoredTitle")}
+          message={translate(
+            "recovery.restoredMessage",
+            describeContents(store.getState().database),
+          )}
+          onClose={() => setResult(createSuccess({ store, wasRestored: false }))}
+        />
+      )}
+    </Provider>
+  );
 };

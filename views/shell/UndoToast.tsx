@@ -17,10 +17,10 @@ import {
   usePalette,
 } from "../../components";
 import { joinDetails, translate } from "../../i18n";
-import { findPlayer } from "../../models/database";
-import { undoLoggedMatch } from "../../store/matchThunks";
+import { type Database, findPlayer } from "../../models/database";
+import { acceptUndoOffer } from "../../store/restoreThunks";
 import type { RootState } from "../../store/types";
-import { undoDismissed } from "../../store/undoSlice";
+import { type UndoTarget, undoDismissed } from "../../store/undoSlice";
 import { getReferenceName } from "../common/matchText";
 import { SaveError } from "../common/saving/SaveError";
 import { useServices } from "../common/services";
@@ -35,6 +35,20 @@ const SAVED_ANIMATION = {
   animationDuration: 380,
 };
 
+const describeTarget = (database: Database, target: UndoTarget): string => {
+  if (target.kind === "restorePoint") {
+    const { kind, name = "" } = target.point.cause;
+    const isNamed = kind === "merge" || kind === "playerRemoval" || kind === "bulkChange";
+    return isNamed ? translate(`toast.${kind}`, { name }) : translate("toast.restore");
+  }
+  const { match } = target;
+  return joinDetails([
+    translate(`outcome.${match.outcome}`),
+    getReferenceName(database, match, "stageId"),
+    database.players.length > 1 && findPlayer(database, match.playerId)?.name,
+  ]);
+};
+
 /** Takes up its own space at the bottom of the focused screen, so that it never covers a button. */
 export const UndoToast = () => {
   const { reportError } = useServices();
@@ -46,8 +60,8 @@ export const UndoToast = () => {
   const undo = useAppSelector((state) => (isFocused ? state.undo : null));
   if (!undo) return null;
 
-  const { match } = undo;
-  const { database } = store.getState();
+  const { target, expiresAt } = undo;
+  const isLoss = target.kind === "match" && target.match.outcome === "lose";
   const hasFailed = undo.status === "failed";
   const undoLabel = (
     <AppText
@@ -59,7 +73,7 @@ export const UndoToast = () => {
       {translate("toast.undo")}
     </AppText>
   );
-  const undoMatch = () => dispatch(undoLoggedMatch()).catch(reportError);
+  const undoMatch = () => dispatch(acceptUndoOffer()).catch(reportError);
 
   return (
     <View role="status" style={[layout.row, styles.toast, { backgroundColor: palette.accentTint }]}>
@@ -79,8 +93,8 @@ export const UndoToast = () => {
         </>
       ) : (
         <>
-          <Animated.View key={match.id} style={!isMotionReduced && SAVED_ANIMATION}>
-            <InkBlot size={34} color={match.outcome === "win" ? palette.accent : palette.lose}>
+          <Animated.View key={expiresAt} style={!isMotionReduced && SAVED_ANIMATION}>
+            <InkBlot size={34} color={isLoss ? palette.lose : palette.accent}>
               <CheckIcon size={14} strokeWidth={4} color={palette.onFill} />
             </InkBlot>
           </Animated.View>
@@ -98,11 +112,7 @@ export const UndoToast = () => {
             </View>
             <View style={styles.secondLine}>
               <AppText variant="caption" maxLines={1} maxFontSizeMultiplier={1.1}>
-                {joinDetails([
-                  translate(`outcome.${match.outcome}`),
-                  getReferenceName(database, match, "stageId"),
-                  database.players.length > 1 && findPlayer(database, match.playerId)?.name,
-                ])}
+                {describeTarget(store.getState().database, target)}
               </AppText>
             </View>
           </View>

@@ -1,11 +1,11 @@
-import { useState } from "react";
-import { CircleCheckIcon, DownloadIcon } from "../../components";
+import { DownloadIcon } from "../../components";
 import { formatMatchCount, joinList, joinSentences, translate } from "../../i18n";
 import { type Database, countAllMatches } from "../../models/database";
+import type { RestoreCause } from "../../store/persistence/manifest";
 import type { ProgressListener } from "../../utils/progress";
+import { createExcerpt } from "../../utils/text";
 import { useProgressRunner } from "../common/saving/ProgressHost";
 import { useServices } from "../common/services";
-import { AlertSheet } from "../common/sheets/AlertSheet";
 import { ConfirmationSheet } from "../common/sheets/ConfirmationSheet";
 import { useFileReader } from "./useFileReader";
 
@@ -17,21 +17,15 @@ export const describeContents = (database: Database) => ({
 /** `replacementWarning` says what the import will replace. It is null if there is nothing. */
 export const useBackupImport = (
   replacementWarning: string | null,
-  replaceDatabase: (database: Database, onProgress: ProgressListener) => Promise<void>,
+  replaceDatabase: (
+    database: Database,
+    onProgress: ProgressListener,
+    cause: RestoreCause,
+  ) => Promise<void>,
 ) => {
   const runWithProgress = useProgressRunner();
   const { file, chooseFile, clearFile, errorSheet } = useFileReader(useServices().readBackup);
 
-  const [importedContents, setImportedContents] = useState<ReturnType<typeof describeContents>>();
-
-  const successSheet = importedContents && (
-    <AlertSheet
-      icon={CircleCheckIcon}
-      title={translate("transfer.importedTitle")}
-      message={translate("transfer.importedMessage", importedContents)}
-      onClose={() => setImportedContents(undefined)}
-    />
-  );
   const confirmationSheet = file && (
     <ConfirmationSheet
       icon={DownloadIcon}
@@ -44,12 +38,15 @@ export const useBackupImport = (
       confirmVariant={replacementWarning === null ? "primary" : "danger"}
       onConfirm={() =>
         runWithProgress(translate("transfer.saving"), (onProgress) =>
-          replaceDatabase(file.content, onProgress),
+          replaceDatabase(file.content, onProgress, {
+            kind: "import",
+            name: createExcerpt(file.name),
+          }),
         )
       }
-      onSuccess={() => setImportedContents(describeContents(file.content))}
+
       onClose={clearFile}
     />
   );
-  return { importBackup: chooseFile, importSheet: confirmationSheet ?? successSheet ?? errorSheet };
+  return { importBackup: chooseFile, importSheet: confirmationSheet ?? errorSheet };
 };

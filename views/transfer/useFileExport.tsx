@@ -26,19 +26,20 @@ export const useFileExport = () => {
     return () => subscription.remove();
   }, []);
 
+  /** Resolves to whether the share sheet opened. */
   const exportFile = async (buildFile: (onProgress: ProgressListener) => Promise<ExportFile>) => {
-    if (isExportingRef.current) return;
+    if (isExportingRef.current) return false;
     isExportingRef.current = true;
     try {
       if (await files.isSharingAvailable()) {
         const file = await runWithProgress(translate("transfer.exporting"), buildFile);
         await callDevice(`Sharing ${file.name}`, () => files.shareFile(file));
-      } else {
-        setFailure({
-          title: translate("transfer.sharingUnavailableTitle"),
-          message: translate("transfer.sharingUnavailableMessage"),
-        });
+        return true;
       }
+      setFailure({
+        title: translate("transfer.sharingUnavailableTitle"),
+        message: translate("transfer.sharingUnavailableMessage"),
+      });
     } catch (error) {
       reportError(error);
       const message =
@@ -49,6 +50,7 @@ export const useFileExport = () => {
     } finally {
       isExportingRef.current = false;
     }
+    return false;
   };
 
   const exportSheet = failure && (

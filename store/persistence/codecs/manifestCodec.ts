@@ -7,6 +7,7 @@ import {
   EMPTY_MANIFEST,
   EMPTY_SNAPSHOT,
   type Manifest,
+  type RestorePoint,
   type Snapshot,
   indexCells,
   mapSnapshot,
@@ -37,22 +38,36 @@ const legacyManifestSchema = v.object({
 
 /** A snapshot names each value by its cell, which is shorter than its id, or by its format 1 key. */
 type StoredReference = number | string;
-type StoredManifest = Omit<Manifest, "snapshot"> & { snapshot: Snapshot<StoredReference> };
+type StoredManifest = Omit<Manifest, "snapshot" | "restorePoints"> & {
+  snapshot: Snapshot<StoredReference>;
+  restorePoints: RestorePoint<StoredReference>[];
+};
+
+const mapSnapshots = <Value, Mapped>(
+  { snapshot, restorePoints }: { snapshot: Snapshot<Value>; restorePoints: RestorePoint<Value>[] },
+  mapValue: (value: Value) => Mapped,
+) => ({
+  snapshot: mapSnapshot(snapshot, mapValue),
+  restorePoints: restorePoints.map((point) => ({
+    ...point,
+    snapshot: mapSnapshot(point.snapshot, mapValue),
+  })),
+});
 
 export const encodeManifest = async (manifest: Manifest, hashText: TextHasher): Promise<string> => {
   const cellsById = indexCells(manifest.cells);
-  const encodeIds = (snapshot: Snapshot) => mapSnapshot(snapshot, (id) => cellsById.get(id) ?? id);
-  const stored: StoredManifest = { ...manifest, snapshot: encodeIds(manifest.snapshot) };
+  const stored: StoredManifest = {
+    ...manifest,
+    ...mapSnapshots(manifest, (id) => cellsById.get(id) ?? id),
+  };
   return (await sealValue(JSON.stringify(stored).padEnd(MIN_MANIFEST_LENGTH), hashText)).text;
 };
 
 const decodeCurrentManifest = (text: string): Manifest => {
   const stored: StoredManifest = JSON.parse(getBody(text));
-  const decodeIds = (snapshot: Snapshot<StoredReference>) =>
-    mapSnapshot(snapshot, (reference) =>
-      typeof reference === "number" ? stored.cells[reference] : reference,
-    );
-  return { ...stored, snapshot: decodeIds(stored.snapshot) };
+  const getId = (reference: StoredReference) =>
+    typeof reference === "number" ? stored.cells[reference] : reference;
+  return { ...stored, ...mapSnapshots(stored, getId) };
 };
 
 const decodeLegacyManifest = (json: unknown): Manifest | "corrupt" => {

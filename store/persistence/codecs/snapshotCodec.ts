@@ -17,14 +17,20 @@ import { type MatchPage, readMatch } from "../../../models/history/matchPage";
 import { ID_LENGTH } from "../../../models/history/pageColumns";
 import { findIntegrityViolation } from "../../../models/rules/integrity";
 import { type ProgressListener, createCheckpoint } from "../../../utils/progress";
-import { isLegacyId } from "../keys";
-import { type Snapshot, listSnapshotValues } from "../manifest";
+import { type ValueId, isLegacyId } from "../keys";
+import { type Snapshot, listSnapshotValues, mapSnapshot } from "../manifest";
 import { decodeDocument, encodeDocument } from "./documentCodec";
 import { type StoredValue, type TextHasher, sealValue } from "./envelope";
 import { decodePage, encodePage } from "./pageCodec";
 
 /** A database with the stored form of each of its documents and pages. */
 export type EncodedSnapshot = Snapshot<StoredValue>;
+
+export const getSnapshotIds = (encoded: EncodedSnapshot): Snapshot =>
+  mapSnapshot(encoded, (value) => value.id);
+
+export const hasLegacyValues = (encoded: EncodedSnapshot): boolean =>
+  listSnapshotValues(encoded).some((value) => isLegacyId(value.id));
 
 // Documents and pages are immutable, so each is encoded at most once, and a loaded one never.
 const storedValues = new WeakMap<object, StoredValue>();
@@ -126,10 +132,21 @@ export const decodeSnapshot = (snapshot: EncodedSnapshot): Database | undefined 
     (database.histories[page.header.playerId] ??= []).push(page);
   }
 
-  if (!listSnapshotValues(snapshot).some((value) => isLegacyId(value.id))) return database;
+  if (!hasLegacyValues(snapshot)) return database;
   // Format 1 does not list the pages in order.
   for (const history of Object.values(database.histories)) {
     history.sort((left, right) => compareMatches(readMatch(left, 0), readMatch(right, 0)));
   }
   return isConsistent(database, snapshot.matchCount) ? database : undefined;
+};
+
+/** Resolves to undefined unless `readValue` finds every value of `snapshot`. */
+export const readSnapshot = async (
+  snapshot: Snapshot,
+  readValue: (id: ValueId) => Promise<StoredValue | undefined>,
+): Promise<Database | undefined> => {
+  const values = await Promise.all(listSnapshotValues(snapshot).map(readValue));
+  if (!values.every((value) => value !== undefined)) return undefined;
+  const valuesById = Object.fromEntries(values.map((value) => [value.id, value]));
+  return decodeSnapshot(mapSnapshot(snapshot, (id) => valuesById[id]));
 };

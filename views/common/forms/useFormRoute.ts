@@ -41,7 +41,7 @@ export const useFormRoute = (isDirty: boolean) => {
   );
 
   /** Runs `write` and stays on the form. */
-  const saveForm = async (write: () => Promise<void>) => {
+  const saveForm = async (write: () => Promise<unknown>) => {
     if (isClosingRef.current || getPendingSave()) return false;
     const timer = setTimeout(() => setIsWriteSlow(true), SLOW_WRITE_MS);
     const isSaved = await runSave(write);
@@ -51,7 +51,7 @@ export const useFormRoute = (isDirty: boolean) => {
   };
 
   /** Runs `write` and, if it succeeds, leaves. */
-  const submitForm = async (write: () => Promise<void>) => {
+  const submitForm = async (write: () => Promise<unknown>) => {
     if (await saveForm(write)) closeForm();
   };
 

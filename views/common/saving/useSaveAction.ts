@@ -22,7 +22,7 @@ export const useSaveAction = () => {
   );
 
   /** Runs `write` even if an earlier one is still running, and resolves to whether it succeeded. */
-  const trackSave = (write: () => Promise<void>): Promise<boolean> => {
+  const trackSave = (write: () => Promise<unknown>): Promise<boolean> => {
     lastFailure.setValue(undefined);
     return write().then(
       () => true,
@@ -35,7 +35,7 @@ export const useSaveAction = () => {
   };
 
   /** Resolves to false if `write` fails or an earlier write is still running. */
-  const runSave = async (write: () => Promise<void>): Promise<boolean> => {
+  const runSave = async (write: () => Promise<unknown>): Promise<boolean> => {
     if (pendingSaveRef.current) return false;
     pendingSaveRef.current = trackSave(write).finally(() => {
       pendingSaveRef.current = undefined;

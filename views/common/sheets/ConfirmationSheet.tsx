@@ -8,7 +8,7 @@ interface ConfirmationSheetProps extends MessageSheetProps {
   confirmLabel: string;
   confirmVariant?: "primary" | "danger";
   /** Performs the write. If it resolves to false, the sheet stays open and shows an error. */
-  onConfirm: () => Promise<void>;
+  onConfirm: () => Promise<unknown>;
   onSuccess?: () => void;
 }
 

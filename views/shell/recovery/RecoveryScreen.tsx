@@ -3,6 +3,7 @@ import { ArchiveRestoreIcon, Button, SectionHeading, TrashIcon } from "../../../
 import { joinSentences, translate } from "../../../i18n";
 import { type Database, EMPTY_DATABASE } from "../../../models/database";
 import type { LoadFailure } from "../../../store/persistence/loadDatabase";
+import type { RestoreCause } from "../../../store/persistence/manifest";
 import { type ProgressListener, scaleProgress } from "../../../utils/progress";
 import { useProgressRunner } from "../../common/saving/ProgressHost";
 import { useServices } from "../../common/services";
@@ -18,7 +19,7 @@ interface RecoveryScreenProps {
 }
 
 export const RecoveryScreen = ({ failure, onReload }: RecoveryScreenProps) => {
-  const { files, reportError } = useServices();
+  const { reportError } = useServices();
   const runWithProgress = useProgressRunner();
   const { readRecovery, recovery } = useRecovery();
   const [confirmation, setConfirmation] = useState<"keep" | "restart">();
@@ -34,10 +35,13 @@ export const RecoveryScreen = ({ failure, onReload }: RecoveryScreenProps) => {
   const replaceDatabase = async (
     replacement: Database | undefined,
     onProgress: ProgressListener,
+    cause: RestoreCause,
   ) => {
     const { repository, database } = await readRecovery(scaleProgress(onProgress, 0, 0.5));
-    if (replacement === EMPTY_DATABASE) await repository.erase();
-    else await repository.write(replacement ?? database, scaleProgress(onProgress, 0.5, 1));
+    await repository.withRestorePoint(cause, database, () =>
+      repository.write(replacement ?? database, scaleProgress(onProgress, 0.5, 1)),
+    );
+    await repository.replica.sync();
     onReload();
   };
   const { importBackup, importSheet } = useBackupImport(
@@ -51,7 +55,7 @@ export const RecoveryScreen = ({ failure, onReload }: RecoveryScreenProps) => {
   };
   const keepReadableData = () =>
     runWithProgress(translate("transfer.saving"), (onProgress) =>
-      replaceDatabase(undefined, onProgress),
+      replaceDatabase(undefined, onProgress, { kind: "keep" }),
     );
 
   if (failure.kind === "newerVersion") return <FailureLayout {...failure} onRetry={onReload} />;
@@ -85,13 +89,13 @@ export const RecoveryScreen = ({ failure, onReload }: RecoveryScreenProps) => {
           icon={TrashIcon}
           title={translate("recovery.restartTitle")}
           message={translate("recovery.restartMessage")}
-          confirmLabel={translate("settings.deleteAll")}
+          confirmLabel={translate("recovery.restart")}
           onConfirm={() =>
             runWithProgress(translate("transfer.saving"), (onProgress) =>
-              replaceDatabase(EMPTY_DATABASE, onProgress),
+              replaceDatabase(EMPTY_DATABASE, onProgress, { kind: "restart" }),
             )
           }
-          onSuccess={() => files.deleteCachedFiles()}
+
           onClose={closeConfirmation}
         />
       )}

@@ -1,7 +1,7 @@
 import { useCallback, useState } from "react";
 import { formatMatchCount, joinList, joinSentences, translate } from "../../../i18n";
 import { countAllMatches } from "../../../models/database";
-import { getTaskQueue } from "../../../store/openStore";
+import { getTaskQueue } from "../../../store/persistence/storageQueues";
 import { type Recovery, recoverDatabase } from "../../../store/recovery/recoverDatabase";
 import type { PlaceholderSource } from "../../../store/recovery/repair";
 import type { ProgressListener } from "../../../utils/progress";
