@@ -29,8 +29,8 @@ export const generateSampleCatalogue = (random: Random): Catalogue => {
     rules: createItems("ruleId", RULE_NAMES),
     stages: createItems("stageId", combineWords(STAGE_PREFIXES, STAGE_NOUNS)),
     weapons: createItems("weaponId", combineWords(BRANDS, WEAPON_NOUNS)),
-    lobbies: [],
-    tags: [],
+    lobbies: createItems("lobbyId", ["Ranked", "Open", "Scrim"]),
+    tags: createItems("tagIds", ["knockout", "lag", "overextended", "comeback", "with friends"]),
     gear: [
       ...createItems("headId", combineWords(BRANDS, HEAD_NOUNS)),
       ...createItems("clothingId", combineWords(BRANDS, CLOTHING_NOUNS)),

@@ -8,7 +8,13 @@ import {
   createMatch,
 } from "../models/entities/entities";
 import { getLoadout } from "../models/entities/loadout";
-import { BLANK_FIELD_VALUES, LOADOUT_FIELDS } from "../models/entities/matchFields";
+import {
+  BLANK_FIELD_VALUES,
+  type FieldValues,
+  LOADOUT_FIELDS,
+  OPT_IN_FIELDS,
+  type OptInField,
+} from "../models/entities/matchFields";
 import { METRICS } from "../stats/metrics";
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "../utils/calendar";
 import { createRecord } from "../utils/collections";
@@ -26,6 +32,26 @@ const PLAYER_NAMES = ["Aoi", "Ren", "ひなた"];
 const PRESET_NAMES = ["Main", "Backline", "Just for fun"];
 const METRIC_RANGES = { splats: 16, assists: 6, deaths: 12, specials: 7, points: 1900 };
 
+// The opt-in fields start this many matches back, which keeps the largest sample within the limits.
+const TRACKED_MATCH_COUNT = 100_000;
+
+/** Returns a function that gives the opt-in fields of each match of one play session. */
+const createOptInGenerator = (random: Random, catalogue: Catalogue) => {
+  const lobbyId = random.pickItem(catalogue.lobbies).id;
+  const opponentCount = random.nextFraction() < 0.5 ? 4 : 0;
+  let powerTenths = 19_000 + random.nextInteger(2500);
+  return (): Pick<FieldValues, OptInField> => ({
+    lobbyId,
+    power:
+      random.nextFraction() < 0.25 ? (powerTenths += random.nextInteger(500) - 250) / 10 : null,
+    tagIds: catalogue.tags.filter(() => random.nextFraction() < 0.04).map((tag) => tag.id),
+    opponentWeaponIds: Array.from(
+      { length: opponentCount },
+      () => random.pickItem(catalogue.weapons).id,
+    ),
+  });
+};
+
 const generateLoadout = (random: Random, catalogue: Catalogue): Loadout =>
   createRecord(LOADOUT_FIELDS, (field) => random.pickItem(getFieldItems(catalogue, field)).id);
 
@@ -36,7 +62,9 @@ const generateSession = (
   preset: Preset,
   endTime: number,
   now: number,
+  hasOptInFields: boolean,
 ): Match[] => {
+  const generateOptInFields = createOptInGenerator(random, catalogue);
   const ruleId = random.pickItem(catalogue.rules).id;
   const stageIndexes = [0, 1].map(() => random.nextInteger(catalogue.stages.length));
   const loadout =
@@ -60,6 +88,7 @@ const generateSession = (
         stageId: catalogue.stages[stageIndex].id,
         ruleId,
         ...loadout,
+        ...(hasOptInFields && generateOptInFields()),
         ...createRecord(METRICS, (metric) =>
           hasMetrics ? random.nextInteger(METRIC_RANGES[metric]) : null,
         ),
@@ -97,6 +126,7 @@ export const generateSampleDatabase = async ({
       random.pickItem(presetLists[playerIndex]),
       endTime,
       now,
+      playerIndex === 0 && matches.length < TRACKED_MATCH_COUNT,
     );
     matches.push(...session.slice(0, matchCount - matches.length));
     endTime = session[session.length - 1].playedAt - 2 * HOUR_MS - random.nextInteger(20 * HOUR_MS);
@@ -111,7 +141,7 @@ export const generateSampleDatabase = async ({
       slot,
       name: PLAYER_NAMES[index],
       activePresetId: presetLists[index][0].id,
-      trackedFields: [],
+      trackedFields: index === 0 ? OPT_IN_FIELDS : [],
       createdAt: now,
     })),
     currentSetups: playerIds.map((playerId, index) => ({

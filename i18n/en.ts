@@ -147,6 +147,7 @@ export const en = {
     winStreak: "%{count} wins in a row",
     lossStreak: "%{count} losses in a row",
     recentMatches: "Last 5 matches",
+    addTag: "Add a tag",
   },
   rotation: {
     title: "Rotation",
@@ -161,6 +162,7 @@ export const en = {
     emptyHint: "Nothing here yet. Type a name above, then add it.",
     restore: "Restore",
     archivedHint: "“%{name}” is archived. Restore it to use it.",
+    remove: "Remove %{name}",
   },
   match: {
     quickEntry: "Quick Entry",
@@ -221,6 +223,9 @@ export const en = {
     noResults: "No matches fit these filters.",
     noOptions: "None of this player's matches records one yet.",
     againstWeapon: "vs %{name}",
+    thisSeason: "This season",
+    lastSeason: "Last season",
+    searchNotes: "Search notes",
   },
   stats: {
     rules: "By Rule",
@@ -262,6 +267,7 @@ export const en = {
     lobbies: "By Lobby",
     tags: "By Tag",
     opponents: "By Opponent",
+    season: "Season",
   },
   insights: {
     title: "Your patterns",
@@ -518,5 +524,19 @@ export const en = {
     restart: "Before starting again",
     restore: "Before restoring earlier data",
     newerReplica: "Before the phone went back to older data",
+  },
+  tracking: {
+    title: "What I track",
+    hint: "A match still takes two taps. Turning one off hides it, and deletes nothing.",
+    lobbyId: "Such as X Battle, Open or Scrim. Each remembers its rule and stages",
+    power: "The rating or rank points that the game shows",
+    tagIds: "Your own words, such as “knockout” or “lag”",
+    opponentWeaponIds: "Up to four weapons on the other team",
+  },
+  power: {
+    enter: "New power",
+    forMatch: "For your latest match",
+    peak: "Peak %{power} on %{date}",
+    series: "Series",
   },
 } as const;

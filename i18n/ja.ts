@@ -143,6 +143,7 @@ export const ja: Translations = {
     winStreak: "%{count}連勝中",
     lossStreak: "%{count}連敗中",
     recentMatches: "最近の5試合",
+    addTag: "タグを追加",
   },
   rotation: {
     title: "スケジュール",
@@ -157,6 +158,7 @@ export const ja: Translations = {
     emptyHint: "まだ登録がありません。上に名前を入力して追加しましょう。",
     restore: "復元",
     archivedHint: "「%{name}」はアーカイブ済みです。復元すると使えます。",
+    remove: "%{name}を外す",
   },
   match: {
     quickEntry: "クイック入力",
@@ -217,6 +219,9 @@ export const ja: Translations = {
     noResults: "条件に合う試合はありません。",
     noOptions: "このプレイヤーの試合には、まだ記録がありません。",
     againstWeapon: "対 %{name}",
+    thisSeason: "今シーズン",
+    lastSeason: "前シーズン",
+    searchNotes: "メモを検索",
   },
   stats: {
     rules: "ルール別",
@@ -257,6 +262,7 @@ export const ja: Translations = {
     lobbies: "ロビー別",
     tags: "タグ別",
     opponents: "相手別",
+    season: "シーズン",
   },
   insights: {
     title: "プレイの傾向",
@@ -506,5 +512,19 @@ export const ja: Translations = {
     restart: "最初からやり直す前",
     restore: "以前のデータに戻す前",
     newerReplica: "端末のデータが古い状態に戻る前",
+  },
+  tracking: {
+    title: "記録する項目",
+    hint: "オンにしても試合は2タップで記録できます。オフにすると非表示になるだけで、記録は消えません。",
+    lobbyId: "Xマッチ、オープン、対抗戦など。ロビーごとにルールとステージを覚えます",
+    power: "ゲームに表示されるパワーやウデマエポイント",
+    tagIds: "「ノックアウト」「ラグ」など、自由な言葉",
+    opponentWeaponIds: "相手チームのブキを4つまで",
+  },
+  power: {
+    enter: "パワーを入力",
+    forMatch: "最新の試合に記録します",
+    peak: "最高 %{power}（%{date}）",
+    series: "対象",
   },
 };

@@ -97,6 +97,13 @@ export const getActivePlayer = (documents: Documents): Player => {
 export const getRotation = (documents: Documents, playerId: string): Rotation =>
   documents.currentSetups.find((setup) => setup.playerId === playerId) ?? EMPTY_ROTATION;
 
+export const findLobbySetup = (
+  documents: Documents,
+  playerId: string,
+  lobbyId: string | null,
+): CurrentSetup | undefined =>
+  documents.lobbySetups.find((setup) => setup.playerId === playerId && setup.lobbyId === lobbyId);
+
 export const getPlayerPresets = (documents: Documents, playerId: string): Preset[] =>
   documents.presets.filter((preset) => preset.playerId === playerId);
 

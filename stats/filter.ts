@@ -1,3 +1,4 @@
+import type { Outcome } from "../models/entities/entities";
 import {
   DIMENSIONS,
   type Dimension,
@@ -8,6 +9,8 @@ import {
 import type { MatchHistory } from "../models/history/matchHistory";
 import { isItemsColumn } from "../models/history/pageColumns";
 import { createRecord, dropDuplicates } from "../utils/collections";
+import { memoizeByReference } from "../utils/memoize";
+import { normalizeSearchText } from "../utils/text";
 import { type Period, getPeriodRange } from "./period";
 import { type MatchSelection, type PageSlice, narrowSelection, selectTimeRange } from "./selection";
 
@@ -23,17 +26,24 @@ export interface DimensionItem {
 export interface MatchFilter extends Record<Dimension, ItemIds> {
   /** Items that a match must have besides one of their dimension's ids. */
   requiredItems: DimensionItem[];
+  outcome: Outcome | null;
+  /** Text that the note must contain. */
+  noteQuery: string;
   period: Period;
 }
 
 export const EMPTY_FILTER: MatchFilter = {
   ...createRecord(DIMENSIONS, () => []),
   requiredItems: [],
+  outcome: null,
+  noteQuery: "",
   period: "all",
 };
 
 export const isFilterActive = (filter: MatchFilter): boolean =>
   filter.period !== "all" ||
+  filter.outcome !== null ||
+  filter.noteQuery !== "" ||
   filter.requiredItems.length > 0 ||
   DIMENSIONS.some((dimension) => filter[dimension].length > 0);
 
@@ -106,6 +116,28 @@ export const filterByItems = (
   );
 };
 
+const filterByOutcome = (selection: MatchSelection, outcome: Outcome | null) => {
+  if (outcome === null) return selection;
+  const expectedFlag = outcome === "win" ? 1 : 0;
+  return narrowSelection(selection, ({ page, rows }) => {
+    const wins = page.getColumn("wins");
+    return rows.filter((row) => wins[row] === expectedFlag);
+  });
+};
+
+const getNoteSearchKeys = memoizeByReference((notes: (string | null)[]) =>
+  notes.map((note) => note && normalizeSearchText(note)),
+);
+
+const filterByNote = (selection: MatchSelection, query: string) => {
+  const queryKey = normalizeSearchText(query);
+  if (queryKey === "") return selection;
+  return narrowSelection(selection, ({ page, rows }) => {
+    const searchKeys = getNoteSearchKeys(page.getColumn("note"));
+    return rows.filter((row) => searchKeys[row]?.includes(queryKey));
+  });
+};
+
 export const applyFilter = (
   history: MatchHistory,
   filter: MatchFilter,
@@ -116,5 +148,5 @@ export const applyFilter = (
     selection = filterByItems(selection, dimension, filter[dimension]);
   for (const { dimension, id } of filter.requiredItems)
     selection = filterByItems(selection, dimension, [id]);
-  return selection;
+  return filterByNote(filterByOutcome(selection, filter.outcome), filter.noteQuery);
 };

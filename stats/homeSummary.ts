@@ -7,7 +7,7 @@ import { findPartitionIndex } from "../utils/collections";
 import { memoizeByReference } from "../utils/memoize";
 import { filterByItems } from "./filter";
 import { listNewestMatches, selectAllMatches, selectTimeRange } from "./selection";
-import { getCurrentSession } from "./sequence";
+import { MAX_SESSION_GAP_MS, getCurrentSession } from "./sequence";
 import { addWinRecord, createWinRecord, getWinRecord } from "./winRecord";
 
 const RECENT_MATCH_COUNT = 5;
@@ -61,3 +61,10 @@ export const getHomeSummary = (
   session: getCurrentSession(history, now),
   stageRecords: getRotationRecords(history, rotation),
 });
+
+/** The one of `matches` that was saved last, unless that was longer ago than a play session's gap. */
+export const findJustLoggedMatch = (matches: Match[], now: number): Match | undefined =>
+  matches
+    .filter((match) => Math.abs(now - match.createdAt) <= MAX_SESSION_GAP_MS)
+    .sort((left, right) => right.createdAt - left.createdAt)
+    .at(0);

@@ -2,6 +2,7 @@ import {
   type DayNumber,
   type TimeRange,
   addDays,
+  getCalendarRange,
   getDayNumber,
   getDayNumberStart,
 } from "../utils/calendar";
@@ -38,5 +39,16 @@ export const intersectPeriod = (period: Period, range: TimeRange, now: number): 
   return {
     firstDay: getDayNumber(Math.max(start, range.start)),
     lastDay: getDayNumber(Math.min(end, range.end) - 1),
+  };
+};
+
+/** The season that contains `now`, and the one before it. */
+export const getRecentSeasons = (
+  now: number,
+): Record<"thisSeason" | "lastSeason", CustomPeriod> => {
+  const getSeason = (time: number) => intersectPeriod("all", getCalendarRange(time, "season"), now);
+  return {
+    thisSeason: getSeason(now),
+    lastSeason: getSeason(getCalendarRange(now, "season").start - 1),
   };
 };

@@ -5,7 +5,7 @@ import type { MatchSelection } from "./selection";
 import { type WinRecord, createWinRecord } from "./winRecord";
 
 /** A longer gap between two matches ends a play session. */
-const MAX_SESSION_GAP_MS = 60 * MINUTE_MS;
+export const MAX_SESSION_GAP_MS = 60 * MINUTE_MS;
 
 export interface SequenceStats {
   /** The number of play sessions that contain a selected match. */

@@ -13,7 +13,7 @@ export const COMPARISON_WINDOW_SIZE = 100;
 export interface Trend {
   /** The start times of the first and last day, week or month on the axis. */
   domain: [number, number];
-  points: { time: number; value: number; totals: Totals }[];
+  points: { position: number; value: number; totals: Totals }[];
   /** True if the axis was cut to the last `MAX_CHART_DAYS` days. */
   isTruncated: boolean;
 }
@@ -36,7 +36,7 @@ export const getTrend = (
     const { totals } = period;
     const value =
       measure === "winRate" ? getWinRate(totals) : getTableAverage(totals, measure).value;
-    if (value !== null) points.push({ time: period.range.start, value, totals });
+    if (value !== null) points.push({ position: period.range.start, value, totals });
   }
   return {
     domain: [domainStart, getCalendarRange(end - 1, unit).start],

@@ -1,13 +1,14 @@
 import { type PayloadAction, createSlice, original } from "@reduxjs/toolkit";
-import type { Database } from "../models/database";
+import { type Database, getActivePlayer } from "../models/database";
 import { findDimensionItem } from "../models/entities/catalogue";
+import type { Player } from "../models/entities/entities";
 import { DIMENSIONS, type Dimension } from "../models/entities/matchFields";
+import { listTrackedDimensions } from "../models/entities/tracking";
 import { type DimensionItem, EMPTY_FILTER, type MatchFilter } from "../stats/filter";
 import { createRecord } from "../utils/collections";
 import { type Change, changes } from "./changes";
 import { changeCommitted } from "./committedSlice";
 
-export const STATS_TABS = ["rules", "stages", "weapons", "gear", "periods"] as const;
 export type StatsTab = Dimension | "periods";
 
 interface BrowsingState {
@@ -22,18 +23,25 @@ const initialState: BrowsingState = {
   statsTab: "rules",
 };
 
-/** `filter` with a merged item replaced by its target, and without items that no longer exist. */
+/** The specification's five tabs come first. */
+export const listStatsTabs = (player: Player): StatsTab[] => {
+  const tabs: StatsTab[] = listTrackedDimensions(player);
+  tabs.splice(tabs.indexOf("gear") + 1, 0, "periods");
+  return tabs;
+};
+
+/** `filter` with a merged item replaced by its target, and without items that are gone or hidden. */
 const updateFilterItems = (
   filter: MatchFilter,
   database: Database,
   change: Change,
 ): MatchFilter => {
   const merge = changes.itemMerged.match(change) ? change.payload : undefined;
+  const trackedDimensions = listTrackedDimensions(getActivePlayer(database));
   const updateItem = ({ dimension, id }: DimensionItem): DimensionItem[] => {
     const currentId = id === merge?.id ? merge.targetId : id;
-    return currentId === null || findDimensionItem(database, dimension, currentId)
-      ? [{ dimension, id: currentId }]
-      : [];
+    const exists = currentId === null || findDimensionItem(database, dimension, currentId);
+    return exists && trackedDimensions.includes(dimension) ? [{ dimension, id: currentId }] : [];
   };
   const updateIds = (dimension: Dimension) =>
     Array.from(
@@ -59,12 +67,20 @@ export const browsingSlice = createSlice({
   },
   extraReducers: (builder) =>
     builder.addCase(changeCommitted, (draft, { payload: { previous, database, change } }) => {
-      const hasSamePlayer = previous.appState.activePlayerId === database.appState.activePlayerId;
-      for (const name of ["historyFilter", "statsFilter"] as const) {
-        draft[name] = hasSamePlayer
-          ? updateFilterItems(original(draft)[name], database, change)
+      const { activePlayerId } = database.appState;
+      if (activePlayerId === null) return initialState;
+      const { historyFilter, statsFilter, statsTab } = original(draft);
+      const updateFilter = (filter: MatchFilter) =>
+        filter !== EMPTY_FILTER && activePlayerId === previous.appState.activePlayerId
+          ? updateFilterItems(filter, database, change)
           : EMPTY_FILTER;
-      }
+      return {
+        historyFilter: updateFilter(historyFilter),
+        statsFilter: updateFilter(statsFilter),
+        statsTab:
+          listStatsTabs(getActivePlayer(database)).find((tab) => tab === statsTab) ??
+          initialState.statsTab,
+      };
     }),
 });
 

@@ -1,12 +1,35 @@
-// Changes that may touch every page, and so must let the screen update while they are worked out.
-import { alignDatabase, mapHistories } from "../models/database";
-import { FIELD_SPECS } from "../models/entities/matchFields";
+import { alignDatabase, getHistory, mapHistories } from "../models/database";
+import type { Match } from "../models/entities/entities";
+import { FIELD_SPECS, type FieldValues } from "../models/entities/matchFields";
 import { replaceReference } from "../models/entities/references";
-import { type MatchHistory, isItemInPage, rewritePages } from "../models/history/matchHistory";
+import { ExpectedError } from "../models/errors";
+import {
+  type MatchHistory,
+  findMatch,
+  isItemInPage,
+  rewritePages,
+} from "../models/history/matchHistory";
 import type { ProgressListener } from "../utils/progress";
 import { changes } from "./changes";
 import type { ItemKey } from "./changes/catalogue";
+import type { MatchKey } from "./changes/matches";
 import type { ChangeBuilder } from "./commitChange";
+
+// Changes that are worked out from the database as it is when their turn comes.
+
+export const updateMatchFields =
+  (
+    { id, playerId }: MatchKey,
+    getUpdate: (match: Match) => Partial<Omit<FieldValues, "stageId">>,
+  ): ChangeBuilder =>
+  async (database) => {
+    const match = findMatch(getHistory(database, playerId), id);
+    if (!match) throw new ExpectedError(`Match ${id} was deleted before its update`);
+    return changes.matchEdited({
+      match: { ...match, ...getUpdate(match), updatedAt: Date.now() },
+      previousPlayerId: playerId,
+    });
+  };
 
 export const mergeItem =
   (key: ItemKey, targetId: string): ChangeBuilder =>

@@ -10,20 +10,28 @@ export interface TimeRange {
   end: number;
 }
 
-export const CALENDAR_UNITS = ["day", "week", "month"] as const;
+export const CALENDAR_UNITS = ["day", "week", "month", "season"] as const;
 export type CalendarUnit = (typeof CALENDAR_UNITS)[number];
 
 /** The local weekday of `time`, from 0 for Monday to 6 for Sunday. */
 export const getWeekdayIndex = (time: number): number => (new Date(time).getDay() + 6) % 7;
 
 /**
- * The local day, week (from Monday) or month that contains `time`. This runs for every day of a
- * history, so it uses `Date`, which is ten times faster than dayjs on Hermes.
+ * The local day, week (from Monday), month or season that contains `time`. This runs for every
+ * day of a history, so it uses `Date`, which is ten times faster than dayjs on Hermes.
  */
 export const getCalendarRange = (time: number, unit: CalendarUnit): TimeRange => {
   const date = new Date(time);
   const year = date.getFullYear();
   const month = date.getMonth();
+  if (unit === "season") {
+    // Seasons start in March, June, September and December.
+    const firstMonth = month - ((month + 1) % 3);
+    return {
+      start: new Date(year, firstMonth).getTime(),
+      end: new Date(year, firstMonth + 3).getTime(),
+    };
+  }
   if (unit === "month") {
     return { start: new Date(year, month).getTime(), end: new Date(year, month + 1).getTime() };
   }

@@ -7,10 +7,11 @@ import { PendingChangesGate } from "./shell/PendingChangesGate";
 import { SaveFeedback } from "./shell/SaveFeedback";
 import { UndoToast } from "./shell/UndoToast";
 
-const PUSHED_ROUTES = ["presets/index", "breakdown", "licences"];
+const PUSHED_ROUTES = ["presets/index", "breakdown", "licences", "tracking"];
 const MODAL_ROUTES = [
   "match/new",
   "match/[id]",
+  "match/power",
   "rotation",
   "presets/edit",
   "items/new",

@@ -1,10 +1,13 @@
+import { useLocalSearchParams } from "expo-router";
 import { useState } from "react";
 import { shallowEqual } from "react-redux";
 import { AppText, ErrorMessage, RowGroup } from "../components";
 import { translate } from "../i18n";
-import { getRotation } from "../models/database";
+import { findLobbySetup, getRotation } from "../models/database";
+import { findItem } from "../models/entities/catalogue";
 import type { Rotation } from "../models/entities/entities";
 import { normalizeRotation } from "../models/entities/rotation";
+import { isFieldTracked } from "../models/entities/tracking";
 import { changes } from "../store/changes";
 import { FormScreen } from "./common/forms/FormScreen";
 import { ItemField } from "./common/forms/ItemField";
@@ -17,10 +20,25 @@ export const RotationScreen = () => {
   const { database, player } = useActivePlayer();
   const commitChange = useCommitChange();
   const savedRotation = normalizeRotation(getRotation(database, player.id));
-  const [rotation, setRotation] = useState(savedRotation);
+  const params = useLocalSearchParams<{ lobbyId?: string }>();
+  const [rotation, setRotation] = useState({
+    ...savedRotation,
+    lobbyId: findItem(database.lobbies, params.lobbyId ?? null)?.id ?? savedRotation.lobbyId,
+  });
+  const [hasOwnChoices, setHasOwnChoices] = useState(false);
   const form = useFormRoute(!shallowEqual(rotation, savedRotation));
   const hasSameStageTwice =
     rotation.stageId !== null && rotation.stageId === rotation.secondStageId;
+
+  const updateRotation = (update: Partial<Rotation>) => {
+    setRotation({ ...rotation, ...update });
+    setHasOwnChoices(true);
+  };
+  // A lobby brings back its last rule and stages, but never replaces what was chosen in this form.
+  const selectLobby = (lobbyId: string | null) => {
+    const remembered = hasOwnChoices ? undefined : findLobbySetup(database, player.id, lobbyId);
+    setRotation(remembered ? normalizeRotation(remembered) : { ...rotation, lobbyId });
+  };
 
   const saveRotation = () =>
     form.submitForm(() =>
@@ -41,13 +59,16 @@ export const RotationScreen = () => {
       onSave={hasSameStageTwice ? undefined : saveRotation}
     >
       <RowGroup>
+        {isFieldTracked(player, "lobbyId") && (
+          <ItemField field="lobbyId" value={rotation.lobbyId} onChange={selectLobby} />
+        )}
         {ROTATION_FIELDS.map((field) => (
           <ItemField
             key={field}
             field={field === "ruleId" ? field : "stageId"}
             label={translate(`field.${field}`)}
             value={rotation[field]}
-            onChange={(id) => setRotation((current) => ({ ...current, [field]: id }))}
+            onChange={(id) => updateRotation({ [field]: id })}
           />
         ))}
       </RowGroup>

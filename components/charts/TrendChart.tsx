@@ -1,79 +1,116 @@
 import { area, curveMonotoneX, line } from "d3-shape";
-import { useMemo, useState } from "react";
+import { useId, useMemo, useState } from "react";
 import { type GestureResponderEvent, StyleSheet, View } from "react-native";
-import { Circle, Defs, Line, LinearGradient, Path, Stop, Svg } from "react-native-svg";
+import { Circle, Defs, LinearGradient, Path, Stop, Svg } from "react-native-svg";
 import { AppText } from "../text/AppText";
-import { SPACING, layout, usePalette } from "../theme/theme";
+import { estimateTextWidth } from "../theme/estimateTextWidth";
+import { SPACING, typography, usePalette } from "../theme/theme";
 
-interface TrendPoint {
-  time: number;
+export interface ChartPoint {
+  /** A time or a match number. */
+  position: number;
   value: number;
 }
 
-interface TrendChartProps {
-  /** Oldest first. */
-  points: TrendPoint[];
-  domain: [number, number];
-  maxValue: number;
+export interface TrendChartProps {
+  /** In ascending order of position, and never empty. */
+  points: ChartPoint[];
+  /** The positions at the ends of the axis. Defaults to those of the first and last point. */
+  domain?: [number, number];
+  valueRange: [number, number];
   selectedIndex: number;
   spokenSummary: string;
   formatValue: (value: number) => string;
-  formatTime: (time: number) => string;
+  getAxisLabel: (index: number) => string;
   onSelect: (index: number) => void;
 }
 
-const HEIGHT = 168;
+const HEIGHT = 148;
 const INSET = 8;
-const AXIS_WIDTH = 36;
+const AXIS_WIDTH = 38;
+const AXIS_FONT_SCALE = 1.1;
 const GRID_FRACTIONS = [1, 0.5, 0];
 // Markers that are closer than this on average would cover the line.
 const MIN_MARKER_SPACING = 7;
 
+const findNearestIndex = (offsets: number[], x: number) => {
+  const distances = offsets.map((offset) => Math.abs(offset - x));
+  return distances.indexOf(Math.min(...distances));
+};
+
+/** Labels for the last, first and most central point, each under its point and without overlap. */
+const placeAxisLabels = (offsets: number[], width: number, getText: (index: number) => string) => {
+  const labels: { text: string; x: number; left: number; width: number }[] = [];
+  for (const index of [offsets.length - 1, 0, findNearestIndex(offsets, width / 2)]) {
+    const text = getText(index);
+    const textWidth =
+      estimateTextWidth(text, typography.caption.fontSize * AXIS_FONT_SCALE) + SPACING.small;
+    const left = Math.max(
+      Math.min(offsets[index] - textWidth / 2, width + INSET - textWidth),
+      -AXIS_WIDTH,
+    );
+    const hasRoom = labels.every(
+      (other) =>
+        other.text !== text && (left >= other.left + other.width || left + textWidth <= other.left),
+    );
+    if (hasRoom) labels.push({ text, x: offsets[index], left, width: textWidth });
+  }
+  return labels;
+};
+
 export const TrendChart = ({
   points,
   domain,
-  maxValue,
+  valueRange: [minValue, maxValue],
   selectedIndex,
   spokenSummary,
   formatValue,
-  formatTime,
+  getAxisLabel,
   onSelect,
 }: TrendChartProps) => {
   const palette = usePalette();
+  const gradientId = useId().replace(/\W/g, "");
   const [width, setWidth] = useState(0);
-  const [start, end] = domain;
+  const [start, end] = domain ?? [points[0].position, points[points.length - 1].position];
 
-  const { positions, linePath, areaPath } = useMemo(() => {
-    const coordinates = points.map(({ time, value }): [number, number] => [
-      INSET + (end === start ? 0.5 : (time - start) / (end - start)) * (width - 2 * INSET),
-      INSET + (1 - value / maxValue) * (HEIGHT - 2 * INSET),
+  const { coordinates, linePath, areaPath } = useMemo(() => {
+    const pairs = points.map(({ position, value }): [number, number] => [
+      INSET + (end === start ? 0.5 : (position - start) / (end - start)) * (width - 2 * INSET),
+      INSET + ((maxValue - value) / (maxValue - minValue)) * (HEIGHT - 2 * INSET),
     ]);
     return {
-      positions: coordinates,
-      linePath: line().curve(curveMonotoneX)(coordinates) ?? "",
+      coordinates: pairs,
+      linePath: line().curve(curveMonotoneX)(pairs) ?? "",
       areaPath:
         area()
           .curve(curveMonotoneX)
-          .y0(HEIGHT - INSET)(coordinates) ?? "",
+          .y0(HEIGHT - INSET)(pairs) ?? "",
     };
-  }, [points, start, end, maxValue, width]);
+  }, [points, start, end, minValue, maxValue, width]);
 
-  const selectNearestPoint = ({ nativeEvent }: GestureResponderEvent) => {
-    const distances = positions.map(([x]) => Math.abs(x - nativeEvent.locationX));
-    onSelect(distances.indexOf(Math.min(...distances)));
-  };
-
+  const offsets = coordinates.map(([x]) => x);
+  const selectNearestPoint = ({ nativeEvent }: GestureResponderEvent) =>
+    onSelect(findNearestIndex(offsets, nativeEvent.locationX));
   const isDense = points.length * MIN_MARKER_SPACING > width;
-  const [selectedX, selectedY] = positions[selectedIndex];
-  const timeLabels = Array.from(new Set([start, (start + end) / 2, end].map(formatTime)));
+  const [selectedX, selectedY] = coordinates[selectedIndex];
+  const axisLabels = placeAxisLabels(offsets, width, getAxisLabel);
+  const guidePath = GRID_FRACTIONS.map(
+    (fraction) => `M0 ${INSET + fraction * (HEIGHT - 2 * INSET)}H${width}`,
+  ).join("");
+  const tickPath = axisLabels.map(({ x }) => `M${x} ${HEIGHT - INSET}V${HEIGHT}`).join("");
+  const textProps = {
+    variant: "caption",
+    tone: "secondary",
+    maxFontSizeMultiplier: AXIS_FONT_SCALE,
+  } as const;
 
   return (
     <View accessible role="img" aria-label={spokenSummary}>
       <View style={styles.plotRow}>
         <View style={styles.valueAxis}>
           {GRID_FRACTIONS.map((fraction) => (
-            <AppText key={fraction} variant="caption" tone="secondary" maxFontSizeMultiplier={1.1}>
-              {formatValue(fraction * maxValue)}
+            <AppText key={fraction} {...textProps}>
+              {formatValue(minValue + fraction * (maxValue - minValue))}
             </AppText>
           ))}
         </View>
@@ -86,36 +123,23 @@ export const TrendChart = ({
         >
           <Svg width={width} height={HEIGHT}>
             <Defs>
-              <LinearGradient id="trendFill" x1="0" y1="0" x2="0" y2="1">
+              <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
                 <Stop offset="0" stopColor={palette.accent} stopOpacity={0.35} />
                 <Stop offset="1" stopColor={palette.accent} stopOpacity={0} />
               </LinearGradient>
             </Defs>
-            {GRID_FRACTIONS.map((fraction) => {
-              const y = INSET + fraction * (HEIGHT - 2 * INSET);
-              return (
-                <Line
-                  key={fraction}
-                  x1={0}
-                  x2={width}
-                  y1={y}
-                  y2={y}
-                  stroke={palette.muted}
-                  strokeOpacity={0.6}
-                  strokeDasharray="4 4"
-                />
-              );
-            })}
-            <Path d={areaPath} fill="url(#trendFill)" />
+            <Path d={guidePath} stroke={palette.muted} strokeOpacity={0.6} strokeDasharray="4 4" />
+            <Path d={tickPath} stroke={palette.muted} />
+            <Path d={areaPath} fill={`url(#${gradientId})`} />
             <Path
               d={linePath}
               fill="none"
               stroke={palette.accent}
-              strokeWidth={isDense ? 1.25 : 3}
+              strokeWidth={isDense ? 1.5 : 3}
               strokeLinejoin="round"
             />
             {!isDense &&
-              positions.map(([x, y], index) => (
+              coordinates.map(([x, y], index) => (
                 <Circle
                   key={index}
                   cx={x}
@@ -137,10 +161,14 @@ export const TrendChart = ({
           </Svg>
         </View>
       </View>
-      <View style={[styles.timeAxis, timeLabels.length > 1 && layout.spaceBetween]}>
-        {timeLabels.map((label) => (
-          <AppText key={label} variant="caption" tone="secondary" maxFontSizeMultiplier={1.1}>
-            {label}
+      <View style={styles.positionAxis}>
+        {axisLabels.map(({ text, left, width: labelWidth }) => (
+          <AppText
+            key={text}
+            {...textProps}
+            style={[styles.axisLabel, { left, width: labelWidth }]}
+          >
+            {text}
           </AppText>
         ))}
       </View>
@@ -152,10 +180,6 @@ const styles = StyleSheet.create({
   plotRow: { flexDirection: "row", height: HEIGHT },
   valueAxis: { width: AXIS_WIDTH, justifyContent: "space-between" },
   plot: { flex: 1, pointerEvents: "box-only" },
-  timeAxis: {
-    flexDirection: "row",
-    justifyContent: "center",
-    marginLeft: AXIS_WIDTH,
-    marginTop: SPACING.tight,
-  },
+  positionAxis: { height: 18, marginLeft: AXIS_WIDTH },
+  axisLabel: { position: "absolute", textAlign: "center" },
 });

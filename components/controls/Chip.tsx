@@ -1,3 +1,4 @@
+import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { Dot } from "../marks/Dot";
 import { Touchable, type TouchableProps } from "../taps/Touchable";
@@ -8,23 +9,37 @@ interface ChipProps extends TouchableProps {
   label: string;
   isOn: boolean;
   wrapsLabel?: boolean;
+  /** For a chip that lies on a card. */
+  isRaised?: boolean;
+  /** Replaces the dot. */
+  mark?: ReactNode;
 }
 
-export const Chip = ({ label, isOn, wrapsLabel, role, style, ...props }: ChipProps) => {
+export const Chip = ({
+  label,
+  isOn,
+  wrapsLabel,
+  isRaised,
+  mark,
+  role,
+  style,
+  ...props
+}: ChipProps) => {
   const palette = usePalette();
   const maxWidth = useIsLargeText() ? "100%" : 240;
+  const offColor = isRaised ? palette.raised : palette.card;
   return (
     <Touchable
       role={role}
-      aria-checked={role === "radio" ? isOn : undefined}
+      aria-checked={role === "radio" || role === "checkbox" ? isOn : undefined}
       style={[
         styles.chip,
-        { maxWidth, backgroundColor: isOn ? palette.accentTint : palette.card },
+        { maxWidth, backgroundColor: isOn ? palette.accentTint : offColor },
         style,
       ]}
       {...props}
     >
-      <Dot color={isOn ? palette.accent : palette.muted} />
+      {mark ?? <Dot color={isOn ? palette.accent : palette.muted} />}
       <AppText
         variant={isOn ? "label" : "detail"}
         tone={isOn ? "accent" : "text"}

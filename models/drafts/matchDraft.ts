@@ -1,6 +1,6 @@
 import { createRecord } from "../../utils/collections";
 import type { Result } from "../../utils/result";
-import { type Documents, findActivePreset, getRotation } from "../database";
+import { type Documents, findActivePreset } from "../database";
 import type { Match, MatchValues, Outcome, Player } from "../entities/entities";
 import { getLoadout } from "../entities/loadout";
 import {
@@ -14,6 +14,7 @@ import {
   createFieldRecord,
 } from "../entities/matchFields";
 import { getRotationStageIds } from "../entities/rotation";
+import { getTrackedRotation } from "../entities/tracking";
 import { type InputError, parseOptionalNumber, parseOptionalText } from "../rules/validation";
 import {
   type PlayedDraft,
@@ -50,7 +51,7 @@ export const createDefaultDraft = (
   stageId: string | undefined,
   played: PlayedDraft = createBlankPlayedDraft(null, true),
 ): MatchDraft => {
-  const rotation = getRotation(documents, player.id);
+  const rotation = getTrackedRotation(documents, player);
   const stageIds = getRotationStageIds(rotation);
   // With two stages, of which `stageId` is neither, a prefill would be a guess.
   const onlyStageId = stageIds.length === 1 ? stageIds[0] : null;
@@ -59,6 +60,7 @@ export const createDefaultDraft = (
     outcome,
     played,
     ...createDraftFields(BLANK_FIELD_VALUES),
+    lobbyId: rotation.lobbyId,
     ruleId: rotation.ruleId,
     stageId: stageIds.find((id) => id === stageId) ?? onlyStageId,
     ...getLoadout(findActivePreset(documents, player)),

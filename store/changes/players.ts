@@ -1,6 +1,9 @@
 import { type PayloadAction, original } from "@reduxjs/toolkit";
 import { type Database, findPlayer, mapOwnedLists, sortPlayers } from "../../models/database";
 import type { CurrentSetup, Player } from "../../models/entities/entities";
+import type { OptInField } from "../../models/entities/matchFields";
+import { dropDuplicateEntries } from "../../models/rules/integrity";
+import { toggleItem } from "../../utils/collections";
 
 export const requirePlayer = (draft: Database, playerId: string): Player => {
   const player = findPlayer(draft, playerId);
@@ -46,8 +49,22 @@ export const playerReducers = {
   },
 
   setupSaved(draft: Database, { payload: setup }: PayloadAction<CurrentSetup>) {
-    const otherSetups = draft.currentSetups.filter((other) => other.playerId !== setup.playerId);
-    draft.currentSetups = [...otherSetups, setup];
+    const { currentSetups, lobbySetups } = original(draft);
+    const isOwn = (other: CurrentSetup) => other.playerId === setup.playerId;
+    draft.currentSetups = [...currentSetups.filter((other) => !isOwn(other)), setup];
+    // The setup that is left is remembered too, because a backup need not list it under its lobby.
+    const newestSetups = [setup, ...currentSetups.filter(isOwn)].filter(
+      ({ lobbyId }) => lobbyId !== null,
+    );
+    draft.lobbySetups = dropDuplicateEntries("lobbySetups", [...newestSetups, ...lobbySetups]);
+  },
+
+  trackingToggled(
+    draft: Database,
+    { payload }: PayloadAction<{ playerId: string; field: OptInField }>,
+  ) {
+    const player = requirePlayer(draft, payload.playerId);
+    player.trackedFields = toggleItem(player.trackedFields, payload.field);
   },
 
   formExpansionChanged(

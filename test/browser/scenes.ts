@@ -1,56 +1,6 @@
-import { createRandom } from "../../dev/random";
 import { joinList, translate } from "../../i18n";
-import { DAY_MS, MINUTE_MS } from "../../utils/calendar";
 import { buildBackup } from "../support/backupBuilder";
-
-const LONG_STAGE = "Saltmarsh Observatory and Ferry Terminal";
-const JAPANESE_STAGE = "うみねこ展望台と連絡船ターミナルの北側にある倉庫街";
-const LONG_WEAPON = "Anniversary Custom Longshot Sprayer Deco";
-const STAGES = [
-  LONG_STAGE,
-  JAPANESE_STAGE,
-  "Harbor Deck",
-  "Kelp Market",
-  "Dry Dock",
-  "Pier 9",
-  "Tide Mill",
-];
-const RULES = ["Zone Control (Weekend Series)", "ガチエリア", "Paint Rush", "Relic Run", undefined];
-const WEAPONS = [LONG_WEAPON, "Roller X", "わかばローラー"];
-const GEAR = {
-  head: "Limited Edition Reflective Night Goggles",
-  clothing: "Reef Parka",
-  shoes: "しおかぜサンダル",
-};
-
-const buildFullBackup = () => {
-  const random = createRandom(7);
-  return buildBackup({
-    players: ["Aoi", "Maximiliana-Josefine", "ひなた（おとうと）"],
-    rotation: { rule: RULES[0], stage: LONG_STAGE, secondStage: JAPANESE_STAGE },
-    presets: [
-      { name: "Weekend ranked build", weapon: LONG_WEAPON, ...GEAR },
-      { name: "ローラー", weapon: "わかばローラー" },
-    ],
-    items: [{ rule: "Shell Toss" }],
-    archived: ["Relic Run"],
-    matches: Array.from({ length: 240 }, (_, index) => ({
-      playedAt: Date.now() - Math.floor(index / 12) * 1.3 * DAY_MS - (index % 12) * 6 * MINUTE_MS,
-      outcome: random.pickItem(["win", "lose"]),
-      stage: random.pickItem(STAGES),
-      rule: random.pickItem(RULES),
-      weapon: random.pickItem(WEAPONS),
-      ...GEAR,
-      ...(index % 5 > 0 && {
-        splats: random.nextInteger(20),
-        assists: 3,
-        deaths: random.nextInteger(12),
-        specials: 2,
-        points: 1234,
-      }),
-    })),
-  });
-};
+import { GEAR, LONG_STAGE, LONG_WEAPON, buildFullBackup } from "./fullBackup";
 
 const CSV_TEXT = `result,map,mode,kills,date
 win,${LONG_STAGE},Paint Rush,5,2026-03-14 20:00
@@ -181,6 +131,40 @@ export const TOURS = {
     await inspect("by gear");
     await tapFirst(app, GEAR.head);
     await inspect("breakdown");
+  },
+
+  "tracking screens": async (app, inspect, path) => {
+    await app.launch(buildFullBackup({ tracksEverything: true }), path);
+    await app.tap(joinList([translate("outcome.win"), LONG_STAGE]));
+    await tapKey(app, "match.more");
+    await app.scrollDown(2000);
+    await inspect("more");
+    await tapKey(app, "field.opponentWeaponIds", "combobox");
+    await app.tap(LONG_WEAPON, "checkbox");
+    await inspect("opponents picker");
+    await tapKey(app, "common.done");
+    await tapKey(app, "tracking.title");
+    await inspect("what I track");
+    await tapKey(app, "common.back");
+    await tapKey(app, "common.save");
+    await inspect("home");
+    await app.scrollDown(420);
+    await inspect("quick tags");
+    await tapFirst(app, translate("field.power"));
+    await inspect("power form");
+    await tapKey(app, "common.close");
+    await tapFirst(app, translate("field.lobbyId"));
+    await inspect("lobby picker");
+    await pressEscape(app);
+    await tapKey(app, "tabs.history", "tab");
+    await tapKey(app, "common.search");
+    await inspect("note search");
+    await tapKey(app, "tabs.stats", "tab");
+    await tapKey(app, "stats.opponents");
+    await inspect("by opponent");
+    await tapKey(app, "stats.periods");
+    await app.scrollDown(600);
+    await inspect("power chart");
   },
 
   "catalogue screens": async (app, inspect, path) => {

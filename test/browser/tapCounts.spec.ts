@@ -59,3 +59,41 @@ for (const [rotationName, rotation, selectStage] of [
     expect(await app.countTaps()).toBeLessThanOrEqual(22);
   });
 }
+
+test.describe("with everything tracked", () => {
+  const RANKED = { ...ROTATION, lobby: "Ranked" };
+  const TRACKED_MATCH = { ...RANKED, power: 2118.5, tags: ["lag"], opponents: ["Brush"] };
+
+  test.beforeEach(({ app }) =>
+    app.launch(
+      buildBackup({
+        rotation: RANKED,
+        lobbyRotations: [{ lobby: "Scrim", rule: "Shell Toss", stage: "Pier 9" }],
+        matches: [TRACKED_MATCH],
+      }),
+    ),
+  );
+
+  test("a match with a tag takes 3 taps", async ({ app }) => {
+    await logMatch(app, "Win");
+    await app.tap("lag", "checkbox");
+    await app.expectStoredMatches([{}, { lobby: "Ranked", tags: ["lag"] }]);
+    expect(await app.countTaps()).toBe(3);
+  });
+
+  test("a new power takes 2 taps and its digits", async ({ app }) => {
+    await app.tap("Power: 2118.5");
+    await expect(app.locate("textbox", "Power")).toBeFocused();
+    await app.page.keyboard.type("2143.5");
+    await app.tap("Save");
+    await app.expectStoredMatches([{ power: 2143.5 }]);
+    expect(await app.countTaps()).toBe(2);
+  });
+
+  test("going back to a lobby takes 2 taps", async ({ app }) => {
+    await app.tap("Lobby: Ranked");
+    await app.tap("Scrim", "radio");
+    await app.expectText("Pier 9");
+    expect(await app.countTaps()).toBe(2);
+  });
+});

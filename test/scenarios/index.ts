@@ -8,6 +8,7 @@ import { pastMatchScenarios } from "./pastMatches";
 import { presetScenarios } from "./presets";
 import { restoreScenarios } from "./restoring";
 import { settingsScenarios } from "./settings";
+import { trackingScenarios } from "./tracking";
 import { writeFailureScenarios } from "./writeFailures";
 
 /** Each scenario runs through the screens on the iOS preset, the Android preset and in Chromium. */
@@ -16,6 +17,7 @@ export const SCENARIO_GROUPS = {
   logging: loggingScenarios,
   "match form": matchFormScenarios,
   "past matches": pastMatchScenarios,
+  tracking: trackingScenarios,
   presets: presetScenarios,
   catalogue: catalogueScenarios,
   "history and stats": browsingScenarios,

@@ -17,6 +17,7 @@ export const buildBackup = ({
   matches = [],
   presets = [],
   rotation = undefined,
+  lobbyRotations = [],
   items = [],
   archived = [],
 } = {}) => {
@@ -75,6 +76,7 @@ export const buildBackup = ({
     players: playerEntities,
     ...catalogue,
     currentSetups: [rotation ?? []].flat().map(resolveEntity),
+    lobbySetups: lobbyRotations.map(resolveEntity),
     presets: presetEntities,
     matches: matches.map((match, index) => {
       const playedAt = formatTime(match.playedAt ?? now - matches.length + index);

@@ -6,13 +6,15 @@ import {
   CATALOGUE_LISTS,
   FIELD_SPECS,
   LOADOUT_FIELDS,
+  OPT_IN_FIELDS,
   REFERENCE_FIELDS,
   createFieldRecord,
 } from "../../models/entities/matchFields";
+import { trackUsedFields } from "../../models/entities/tracking";
 import { mergeItem } from "../../store/changeBuilders";
 import { changes } from "../../store/changes";
 import { applyImportPlan } from "../../transfer/csv/importPlan";
-import { createRecord } from "../../utils/collections";
+import { createRecord, toggleItem } from "../../utils/collections";
 import { describeMatches } from "./backupBuilder";
 import { buildDatabase, flattenDatabase } from "./databases";
 import { getDayNumber } from "./statsCases";
@@ -56,6 +58,16 @@ const generateMatch = (content, random) => {
   return match.stageId && match;
 };
 
+const keepFirstPerLobby = (setups) =>
+  setups.filter(
+    (setup) =>
+      setup.lobbyId &&
+      setup ===
+        setups.find(
+          (other) => other.playerId === setup.playerId && other.lobbyId === setup.lobbyId,
+        ),
+  );
+
 const redirectReferences = (content, sourceId, targetId) => {
   const redirectValue = (key, value) => {
     if (!Array.isArray(value)) return value === sourceId ? targetId : value;
@@ -76,6 +88,7 @@ const redirectReferences = (content, sourceId, targetId) => {
     matches: content.matches.map(redirect),
     presets: content.presets.map(redirect),
     currentSetups: content.currentSetups.map(redirect).map(normalizeStages),
+    lobbySetups: keepFirstPerLobby(content.lobbySetups.map(redirect).map(normalizeStages)),
   };
 };
 
@@ -247,8 +260,9 @@ const GENERATORS = {
     return [
       changes.playerRemoved(id),
       {
-        ...createRecord(["matches", "presets", "currentSetups"], (list) =>
-          removeEntity(content[list], id, "playerId"),
+        ...createRecord(
+          ["matches", "presets", "currentSetups", "lobbySetups", "stageNotes"],
+          (list) => removeEntity(content[list], id, "playerId"),
         ),
         players: removeEntity(content.players, id),
         appState: {
@@ -270,12 +284,21 @@ const GENERATORS = {
       ruleId: pickId(content, random, "ruleId"),
       stageId: pickId(content, random, "stageId"),
       secondStageId: null,
-      lobbyId: null,
+      lobbyId: pickId(content, random, "lobbyId"),
       updatedAt: 4,
     };
     return [
       changes.setupSaved(setup),
-      { currentSetups: [...removeEntity(content.currentSetups, playerId, "playerId"), setup] },
+      {
+        currentSetups: [...removeEntity(content.currentSetups, playerId, "playerId"), setup],
+        lobbySetups: keepFirstPerLobby(
+          [
+            setup,
+            ...content.currentSetups.filter((other) => other.playerId === playerId),
+            ...content.lobbySetups,
+          ].map((other) => ({ ...other })),
+        ),
+      },
     ];
   },
   formExpansionChanged: (content, random) => {
@@ -291,6 +314,18 @@ const GENERATORS = {
     ];
   },
 
+  trackingToggled: (content, random) => {
+    const { id, trackedFields } = random.pickItem(content.players);
+    const field = random.pickItem(OPT_IN_FIELDS);
+    return [
+      changes.trackingToggled({ playerId: id, field }),
+      {
+        players: replaceEntity(content.players, id, {
+          trackedFields: toggleItem(trackedFields, field),
+        }),
+      },
+    ];
+  },
   preferencesChanged: (content, random) => {
     const update = { lastBackupAt: random.nextInteger(1e9) };
     return [
@@ -312,7 +347,11 @@ const GENERATORS = {
     return [
       async (database) =>
         changes.databaseReplaced(await applyImportPlan(database, plan, () => match.id, 5)),
-      { matches: [...content.matches, imported], stages: [...content.stages, stage] },
+      {
+        matches: [...content.matches, imported],
+        stages: [...content.stages, stage],
+        players: content.players.map((player) => trackUsedFields(player, [imported])),
+      },
     ];
   },
   databaseReplaced: async (_content, random) => {

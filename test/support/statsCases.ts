@@ -54,6 +54,7 @@ const generateCase = async (seed, matchCount) => {
       ...createRecord(["rule", "weapon", "head", "clothing", "shoes", "lobby"], pickName),
       tags: ["A", "B", "C"].filter(() => random.nextFraction() < 0.3),
       opponents: Array.from({ length: 4 }, pickName).filter(Boolean),
+      note: random.pickItem([null, "Lag spike", "ラグ"]),
       power: random.pickItem([null, null, random.nextInteger(30_000) / 10]),
       ...createRecord(METRICS, () => random.pickItem([null, 0, random.nextInteger(100)])),
     })),
@@ -72,6 +73,8 @@ const generateCase = async (seed, matchCount) => {
         .slice(0, 1)
         .map((id) => ({ dimension, id })),
     ),
+    outcome: random.pickItem([null, null, null, "lose"]),
+    noteQuery: random.pickItem(["", "", "", "SPIKE"]),
     period: random.pickItem([
       "all",
       "all",
@@ -89,6 +92,8 @@ const generateCase = async (seed, matchCount) => {
   const matches = allMatches.filter(
     (match) =>
       isInPeriod(match.playedAt, filter.period, now) &&
+      [null, match.outcome].includes(filter.outcome) &&
+      (filter.noteQuery === "" || match.note === "Lag spike") &&
       filter.requiredItems.every(({ dimension, id }) => hasAnyId(match, dimension, [id])) &&
       DIMENSIONS.every((dimension) => hasAnyId(match, dimension, filter[dimension])),
   );

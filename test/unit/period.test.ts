@@ -1,5 +1,5 @@
-import { getPeriodRange } from "../../stats/period";
-import { HOUR_MS, getCalendarRange } from "../../utils/calendar";
+import { getPeriodRange, getRecentSeasons } from "../../stats/period";
+import { HOUR_MS, formatDayNumber, getCalendarRange } from "../../utils/calendar";
 import { getDayNumber } from "../support/statsCases";
 
 test.each([
@@ -95,4 +95,12 @@ test("a week runs from Monday to Sunday", () => {
     start: new Date(2026, 11, 28).getTime(),
     end: new Date(2027, 0, 4).getTime(),
   });
+});
+
+test("in January, this season began in December and the last one in September", () => {
+  const seasons = Object.values(getRecentSeasons(new Date(2027, 0, 9).getTime()));
+  expect(seasons.map((season) => Object.values(season).map(formatDayNumber))).toEqual([
+    ["2026-12-01", "2027-02-28"],
+    ["2026-09-01", "2026-11-30"],
+  ]);
 });

@@ -2,8 +2,10 @@ import { DIMENSIONS } from "../../models/entities/matchFields";
 import { EMPTY_FILTER, applyFilter, narrowFilter } from "../../stats/filter";
 import { getHomeSummary } from "../../stats/homeSummary";
 import { getInsights } from "../../stats/insights";
+import { createUsageCounter } from "../../stats/itemUsage";
 import { listMatchDays } from "../../stats/matchDays";
 import { METRICS, getMetricAverage, getSplatsPerDeath } from "../../stats/metrics";
+import { getCurrentPower, listPowerSeries } from "../../stats/power";
 import { listNewestMatches } from "../../stats/selection";
 import { getStageRuleGrid } from "../../stats/stageRuleGrid";
 import { getTotals, getTotalsByItem, getTotalsByPeriod } from "../../stats/totals";
@@ -214,4 +216,47 @@ test("Home's play session is the last one, if it ended within 60 minutes", () =>
       getHomeSummary(history, { ruleId: null, stageId: null, secondStageId: null }, now).session
         ?.record,
     ).toEqual(expected);
+  }));
+
+test("each lobby and rule has its own power series", () =>
+  checkStatsProperty(({ selection, matches }) => {
+    const getKey = ({ lobbyId, ruleId }) => `${lobbyId}:${ruleId}`;
+    const groups = groupItems(
+      matches.filter((match) => match.power !== null),
+      getKey,
+    );
+    expect(
+      new Map(
+        listPowerSeries(selection).map((series) => [
+          getKey(series),
+          listValues(series.readings, "power"),
+        ]),
+      ),
+    ).toEqual(new Map(Array.from(groups, ([key, group]) => [key, listValues(group, "power")])));
+  }));
+
+test("the current power is the last of its series, with the change since the one before", () =>
+  checkStatsProperty(({ history, allMatches }) => {
+    const { lobbyId = null, ruleId = null } = allMatches[0] ?? {};
+    const series = allMatches.filter(
+      (match) => match.lobbyId === lobbyId && match.ruleId === ruleId,
+    );
+    const [power, previous] = listValues(series, "power").reverse();
+    const expected = {
+      matchId: series.at(-1)?.id,
+      power,
+      change: previous === undefined ? undefined : expect.closeTo(power - previous),
+    };
+    expect(getCurrentPower(history, { lobbyId, ruleId }) ?? {}).toEqual(expected);
+  }));
+
+test("a weapon's usage counts each match once, as the player's or an opponent's", () =>
+  checkStatsProperty(({ database, allMatches }) => {
+    const countUsage = createUsageCounter(database, "weapons");
+    for (const { id } of database.weapons) {
+      expect(countUsage(id)).toBe(
+        allMatches.filter((match) => [match.weaponId, ...match.opponentWeaponIds].includes(id))
+          .length,
+      );
+    }
   }));

@@ -56,9 +56,10 @@ describe("start-up", () => {
 });
 
 describe("size", () => {
-  test("a typical match takes at most 130 bytes", async () => {
-    const { storage } = await openSample(10_000);
-    expect(storage.getUsedBytes() / 10_000).toBeLessThanOrEqual(130);
+  test("a typical match adds at most 130 bytes, with every field tracked", async () => {
+    const [empty, full] = [await openSample(0), await openSample(10_000)];
+    const addedBytes = full.storage.getUsedBytes() - empty.storage.getUsedBytes();
+    expect(addedBytes / 10_000).toBeLessThanOrEqual(130);
   });
 
   test("the size of a backup is estimated to within 2% from above", async () => {

@@ -12,7 +12,7 @@ import { openTestStore } from "../support/storeHarness";
 
 const stepArbitrary = fc.record({
   kind: fc.constantFrom(...CHANGE_KINDS, "matchAdded", "matchAdded", "itemsAdded", "itemsAdded"),
-  seed: fc.nat(),
+  seed: fc.noBias(fc.nat()),
   fault: fc.constantFrom(
     undefined,
     undefined,

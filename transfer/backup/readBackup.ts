@@ -1,6 +1,7 @@
 import * as v from "@badrap/valita";
 import { type Documents, EMPTY_DATABASE, addMatches, sortPlayers } from "../../models/database";
 import type { Match } from "../../models/entities/entities";
+import { trackUsedFields } from "../../models/entities/tracking";
 import { createDayClamp, inferPlayedOn } from "../../models/history/playedTime";
 import { findExceededLimit } from "../../models/rules/capacity";
 import { findBrokenReference, findIntegrityViolation } from "../../models/rules/integrity";
@@ -143,7 +144,11 @@ export const readBackup: BackupReader = async (text, onProgress) => {
   const matches = await readBackupMatches(entries, documents, scaleProgress(onProgress, 0, 0.8));
   if (!matches.ok) return matches;
   const histories = await addMatches({}, matches.value, scaleProgress(onProgress, 0.8, 1));
-  const database = { ...documents, players: sortPlayers(documents.players), histories };
+  const players = documents.players.map((player, index) => {
+    const hasOwnChoice = ["players", index, "trackedFields"].reduce(getMember, json.value);
+    return hasOwnChoice ? player : trackUsedFields(player, matches.value);
+  });
+  const database = { ...documents, players: sortPlayers(players), histories };
   const exceededLimit = findExceededLimit(database);
   return exceededLimit ? createFailure({ code: exceededLimit }) : createSuccess(database);
 };

@@ -18,6 +18,7 @@ import {
   type ReferenceField,
 } from "../../models/entities/matchFields";
 import { listReferences, mapReferences } from "../../models/entities/references";
+import { trackUsedFields } from "../../models/entities/tracking";
 import { MAX_ITEMS_PER_LIST, MAX_MATCHES } from "../../models/rules/limits";
 import type { FileError } from "../../models/services/fileErrors";
 import { createRecord } from "../../utils/collections";
@@ -143,5 +144,10 @@ export const applyImportPlan = async (
     matches,
     scaleProgress(onProgress, 0.3, 1),
   );
-  return { ...database, ...addPlannedItems(database, plan), histories };
+  return {
+    ...database,
+    ...addPlannedItems(database, plan),
+    players: database.players.map((player) => trackUsedFields(player, matches)),
+    histories,
+  };
 };

@@ -41,3 +41,9 @@ export const formatWilsonRange = (record: WinRecord): string => {
   const formatBound = (bound: number) => (bound * 100).toFixed(1).replace(/^(0|100)\.0$/, "$1");
   return `${formatBound(lower)}–${formatBound(upper)}%`;
 };
+
+/** "2143.5 ▲25.0" */
+export const formatPower = (power: number, change?: number): string =>
+  [power.toFixed(1), change && (change > 0 ? "▲" : "▼") + Math.abs(change).toFixed(1)]
+    .filter(Boolean)
+    .join(" ");

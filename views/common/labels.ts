@@ -2,7 +2,7 @@ import { assignRuleColors } from "../../components";
 import { formatDate, translate } from "../../i18n";
 import { type Catalogue, findFieldItem } from "../../models/entities/catalogue";
 import type { CatalogueItem, Loadout, PlayedTime } from "../../models/entities/entities";
-import { LOADOUT_FIELDS } from "../../models/entities/matchFields";
+import { LOADOUT_FIELDS, type ReferenceField } from "../../models/entities/matchFields";
 import type { InputError } from "../../models/rules/validation";
 import { getDayNumber } from "../../utils/calendar";
 import type { Result } from "../../utils/result";
@@ -18,6 +18,12 @@ export const formatItemName = (item: CatalogueItem): string =>
 
 export const formatGearSlot = (item: CatalogueItem): string | undefined =>
   item.slot && translate(`field.${item.slot}Id`);
+
+export const listReferenceNames = (
+  catalogue: Catalogue,
+  field: ReferenceField,
+  ids: readonly string[],
+): string[] => ids.flatMap((id) => findFieldItem(catalogue, field, id) ?? []).map(formatItemName);
 
 /** The names of the weapon and gear that `loadout` has, weapon first. */
 export const listLoadoutNames = (catalogue: Catalogue, loadout: Loadout): string[] =>

@@ -1,9 +1,9 @@
 import type { MatchSummaryProps } from "../../components";
 import { formatLabelled, joinDetails, joinList, translate } from "../../i18n";
-import { type Catalogue, findFieldItem } from "../../models/entities/catalogue";
+import { type Catalogue, findFieldItem, findItem } from "../../models/entities/catalogue";
 import type { MatchValues } from "../../models/entities/entities";
-import type { SingleItemField } from "../../models/entities/matchFields";
-import { METRICS } from "../../stats/metrics";
+import { NUMBER_FIELDS, type SingleItemField } from "../../models/entities/matchFields";
+import type { PowerSeriesKey } from "../../stats/power";
 import { NO_VALUE } from "./figures";
 import { formatPlayedTime, getRuleColor } from "./labels";
 
@@ -46,8 +46,17 @@ export const describeMatch = (catalogue: Catalogue, match: MatchValues): string 
       getReferenceName(catalogue, match, "ruleId"),
       getReferenceName(catalogue, match, "weaponId"),
       formatPlayedTime(match),
-      ...METRICS.map(
-        (metric) => match[metric] !== null && `${translate(`field.${metric}`)} ${match[metric]}`,
+      ...NUMBER_FIELDS.map(
+        (field) => match[field] !== null && `${translate(`field.${field}`)} ${match[field]}`,
       ),
     ]),
   );
+
+export const formatPowerSeries = (
+  catalogue: Catalogue,
+  { lobbyId, ruleId }: PowerSeriesKey,
+): string =>
+  joinDetails([
+    findItem(catalogue.lobbies, lobbyId)?.name,
+    findItem(catalogue.rules, ruleId)?.name ?? translate("home.noRule"),
+  ]);

@@ -1,7 +1,9 @@
 import { useState } from "react";
+import { View } from "react-native";
 import { AppText, Button, layout, useAnnouncement } from "../../components";
 import { translate } from "../../i18n";
-import type { CustomPeriod, Period } from "../../stats/period";
+import { type CustomPeriod, type Period, getRecentSeasons } from "../../stats/period";
+import { useToday } from "../common/clock";
 import { CalendarSheet } from "../common/sheets/CalendarSheet";
 import { formatPeriod } from "./filterLabels";
 
@@ -24,8 +26,9 @@ export const CustomRangeSheet = ({ period, onChange, onClose }: CustomRangeSheet
   const rangeText = range ? formatPeriod(range) : translate("calendar.chooseFirstDay");
   useAnnouncement(rangeText);
 
-  const applyRange = () => {
-    if (range) onChange(range);
+  const seasons = getRecentSeasons(useToday());
+  const applyPeriod = (chosenPeriod: CustomPeriod | undefined) => {
+    if (chosenPeriod) onChange(chosenPeriod);
     onClose();
   };
 
@@ -36,6 +39,16 @@ export const CustomRangeSheet = ({ period, onChange, onClose }: CustomRangeSheet
       onSelect={(day) => setTappedDays((days) => (days.length === 1 ? [...days, day] : [day]))}
       onClose={onClose}
     >
+      <View style={layout.row}>
+        {(["lastSeason", "thisSeason"] as const).map((name) => (
+          <Button
+            key={name}
+            label={translate(`filter.${name}`)}
+            onPress={() => applyPeriod(seasons[name])}
+            style={layout.fill}
+          />
+        ))}
+      </View>
       <AppText variant="detail" tone="secondary" style={layout.centredText}>
         {rangeText}
       </AppText>
@@ -43,7 +56,7 @@ export const CustomRangeSheet = ({ period, onChange, onClose }: CustomRangeSheet
         variant="primary"
         label={translate("calendar.apply")}
         disabled={!range}
-        onPress={applyRange}
+        onPress={() => applyPeriod(range)}
       />
     </CalendarSheet>
   );

@@ -2,9 +2,11 @@ import { useRef, useState } from "react";
 import { type LayoutChangeEvent, ScrollView, StyleSheet } from "react-native";
 import { Chip, SPACING } from "../../components";
 import { formatLabelled, joinList, translate } from "../../i18n";
-import type { Dimension } from "../../models/entities/matchFields";
+import { OUTCOMES } from "../../models/entities/entities";
+import { DIMENSIONS, type Dimension } from "../../models/entities/matchFields";
 import { listTrackedDimensions } from "../../models/entities/tracking";
 import type { MatchFilter } from "../../stats/filter";
+import { ChoiceSheet } from "../common/sheets/ChoiceSheet";
 import { useActivePlayer } from "../common/storeHooks";
 import { ItemFilterSheet } from "./ItemFilterSheet";
 import { PeriodSheet } from "./PeriodSheet";
@@ -12,14 +14,17 @@ import { formatDimensionItem, formatPeriod, listItemNames } from "./filterLabels
 
 interface FilterStripProps {
   filter: MatchFilter;
-  /** Stats has a period selector of its own. */
-  hasPeriodChip: boolean;
+  /** Adds the period and the outcome. Stats has its own period selector, and needs both outcomes. */
+  hasAllChips: boolean;
   onChange: (filter: MatchFilter) => void;
 }
 
-export const FilterStrip = ({ filter, hasPeriodChip, onChange }: FilterStripProps) => {
+type SheetName = Dimension | "period" | "outcome";
+
+export const FilterStrip = ({ filter, hasAllChips, onChange }: FilterStripProps) => {
   const { database, player } = useActivePlayer();
-  const [openSheet, setOpenSheet] = useState<Dimension | "period">();
+  const [openSheet, setOpenSheet] = useState<SheetName>();
+  const openDimension = DIMENSIONS.find((dimension) => dimension === openSheet);
   const closeSheet = () => setOpenSheet(undefined);
 
   const scrollRef = useRef<ScrollView>(null);
@@ -27,17 +32,17 @@ export const FilterStrip = ({ filter, hasPeriodChip, onChange }: FilterStripProp
   const scrollToChip = ({ nativeEvent }: LayoutChangeEvent) =>
     scrollRef.current?.scrollTo({ x: nativeEvent.layout.x - SPACING.section, animated: false });
 
-  const renderChip = (sheet: Dimension | "period", title: string, values: string[]) => {
+  const renderChip = (sheet: SheetName, title: string, values: string[]) => {
     const isOn = values.length > 0;
     const summary = values.length > 1 ? `${title} (${values.length})` : values[0];
     return (
       <Chip
-        key={sheet}
+        key={`${sheet}:${isOn}`}
         label={isOn ? summary : title}
         aria-label={isOn ? formatLabelled(title, joinList(values)) : title}
         aria-expanded={openSheet === sheet}
         isOn={isOn}
-        onLayout={(event) => isOn && scrollToChip(event)}
+        onLayout={isOn ? scrollToChip : undefined}
         onPress={() => setOpenSheet(sheet)}
       />
     );
@@ -49,6 +54,7 @@ export const FilterStrip = ({ filter, hasPeriodChip, onChange }: FilterStripProp
         ref={scrollRef}
         horizontal
         showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
         style={styles.strip}
         contentContainerStyle={styles.chips}
       >
@@ -62,7 +68,6 @@ export const FilterStrip = ({ filter, hasPeriodChip, onChange }: FilterStripProp
         {filter.requiredItems.length > 0 && (
           <Chip
             role="checkbox"
-            aria-checked
             isOn
             label={translate("filter.requiredItems", {
               name: joinList(
@@ -72,11 +77,17 @@ export const FilterStrip = ({ filter, hasPeriodChip, onChange }: FilterStripProp
             onPress={() => onChange({ ...filter, requiredItems: [] })}
           />
         )}
-        {hasPeriodChip &&
+        {hasAllChips &&
           renderChip(
             "period",
             translate("filter.period"),
             filter.period === "all" ? [] : [formatPeriod(filter.period)],
+          )}
+        {hasAllChips &&
+          renderChip(
+            "outcome",
+            translate("field.outcome"),
+            filter.outcome ? [translate(`outcome.${filter.outcome}`)] : [],
           )}
       </ScrollView>
       {openSheet === "period" && (
@@ -86,11 +97,26 @@ export const FilterStrip = ({ filter, hasPeriodChip, onChange }: FilterStripProp
           onClose={closeSheet}
         />
       )}
-      {openSheet !== undefined && openSheet !== "period" && (
+      {openSheet === "outcome" && (
+        <ChoiceSheet
+          title={translate("field.outcome")}
+          options={[null, ...OUTCOMES].map((value) => ({
+            value,
+            title: translate(value ? `outcome.${value}` : "filter.all"),
+          }))}
+          selectedValue={filter.outcome}
+          onSelect={(outcome) => {
+            onChange({ ...filter, outcome });
+            closeSheet();
+          }}
+          onClose={closeSheet}
+        />
+      )}
+      {openDimension && (
         <ItemFilterSheet
-          dimension={openSheet}
-          selectedIds={filter[openSheet]}
-          onChange={(ids) => onChange({ ...filter, [openSheet]: ids })}
+          dimension={openDimension}
+          selectedIds={filter[openDimension]}
+          onChange={(ids) => onChange({ ...filter, [openDimension]: ids })}
           onClose={closeSheet}
         />
       )}

@@ -1,8 +1,7 @@
 import { useState } from "react";
-import { ChoiceRow, RowGroup, Sheet } from "../../components";
 import { translate } from "../../i18n";
-import { type Period, RELATIVE_PERIODS } from "../../stats/period";
-import { PanelTitle } from "../common/sheets/PanelTitle";
+import { type Period, RELATIVE_PERIODS, type RelativePeriod } from "../../stats/period";
+import { ChoiceSheet } from "../common/sheets/ChoiceSheet";
 import { CustomRangeSheet } from "./CustomRangeSheet";
 import { formatPeriod } from "./filterLabels";
 
@@ -18,30 +17,26 @@ export const PeriodSheet = ({ period, onChange, onClose }: PeriodSheetProps) => 
     return <CustomRangeSheet period={period} onChange={onChange} onClose={onClose} />;
 
   const isCustom = typeof period === "object";
+  const selectOption = (option: RelativePeriod | "custom") => {
+    if (option === "custom") return setIsCalendarOpen(true);
+    onChange(option);
+    onClose();
+  };
+
   return (
-    <Sheet label={translate("filter.period")} onClose={onClose}>
-      <PanelTitle title={translate("filter.period")} onClose={onClose} />
-      <RowGroup>
-        {RELATIVE_PERIODS.map((option) => (
-          <ChoiceRow
-            key={option}
-            role="radio"
-            title={formatPeriod(option)}
-            isChecked={option === period}
-            onPress={() => {
-              onChange(option);
-              onClose();
-            }}
-          />
-        ))}
-        <ChoiceRow
-          role="radio"
-          title={translate("filter.custom")}
-          subtitle={isCustom ? formatPeriod(period) : undefined}
-          isChecked={isCustom}
-          onPress={() => setIsCalendarOpen(true)}
-        />
-      </RowGroup>
-    </Sheet>
+    <ChoiceSheet
+      title={translate("filter.period")}
+      options={[
+        ...RELATIVE_PERIODS.map((value) => ({ value, title: formatPeriod(value) })),
+        {
+          value: "custom",
+          title: translate("filter.custom"),
+          subtitle: isCustom ? formatPeriod(period) : undefined,
+        },
+      ]}
+      selectedValue={isCustom ? "custom" : period}
+      onSelect={selectOption}
+      onClose={onClose}
+    />
   );
 };

@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import { useMemo } from "react";
+import { useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import {
   AppText,
@@ -10,7 +10,9 @@ import {
   PlusIcon,
   SPACING,
   ScrollBody,
+  SearchIcon,
   ShareIcon,
+  TextField,
   layout,
   useGutter,
 } from "../../components";
@@ -39,6 +41,12 @@ export const HistoryScreen = () => {
   const setFilter = (historyFilter: MatchFilter) => dispatch(browsingChanged({ historyFilter }));
   const clearFilter = () => setFilter(EMPTY_FILTER);
 
+  const [isSearching, setIsSearching] = useState(false);
+  const toggleSearch = () => {
+    setIsSearching(!isSearching);
+    setFilter({ ...filter, noteQuery: "" });
+  };
+
   const exportShownMatches = () =>
     exportFile(async (onProgress) => {
       const file = await writeCsv(database, selection, Date.now(), onProgress);
@@ -48,6 +56,13 @@ export const HistoryScreen = () => {
 
   const actions = (
     <>
+      <IconAction
+        icon={SearchIcon}
+        label={translate("common.search")}
+        tone={isSearching ? "accent" : "text"}
+        aria-expanded={isSearching}
+        onPress={toggleSearch}
+      />
       <IconAction
         icon={ShareIcon}
         label={translate("transfer.exportCsv")}
@@ -70,7 +85,18 @@ export const HistoryScreen = () => {
       actions={actions}
     >
       <View style={{ paddingHorizontal: gutter }}>
-        <FilterStrip filter={filter} hasPeriodChip onChange={setFilter} />
+        {isSearching && (
+          <TextField
+            icon={SearchIcon}
+            label={translate("filter.searchNotes")}
+            autoFocus
+            returnKeyType="search"
+            value={filter.noteQuery}
+            onChangeText={(noteQuery) => setFilter({ ...filter, noteQuery })}
+            style={styles.search}
+          />
+        )}
+        <FilterStrip filter={filter} hasAllChips onChange={setFilter} />
         {hasMatches && (
           <View style={styles.summary}>
             <AppText
@@ -121,5 +147,6 @@ const styles = StyleSheet.create({
     minHeight: 44,
     paddingLeft: SPACING.tight,
   },
+  search: { paddingBottom: SPACING.small },
   clear: { marginRight: -SPACING.small },
 });

@@ -1,12 +1,14 @@
 import { router } from "expo-router";
 import { useMemo } from "react";
+import { View } from "react-native";
 import { AppText, ScrollBody, layout, useIsLargeText } from "../../components";
 import { translate } from "../../i18n";
-import { findActivePreset, getRotation } from "../../models/database";
+import { findActivePreset } from "../../models/database";
 import { parseMatchDraft } from "../../models/drafts/matchDraft";
 import { type CatalogueItem, type Outcome, createMatch } from "../../models/entities/entities";
 import { getRotationStages } from "../../models/entities/rotation";
-import { getHomeSummary } from "../../stats/homeSummary";
+import { getTrackedRotation, isFieldTracked } from "../../models/entities/tracking";
+import { findJustLoggedMatch, getHomeSummary } from "../../stats/homeSummary";
 import { changes } from "../../store/changes";
 import { getDefaultDraft, logMatch } from "../../store/matchThunks";
 import { Screen } from "../common/Screen";
@@ -16,9 +18,11 @@ import { useSaveAction } from "../common/saving/useSaveAction";
 import { useServices } from "../common/services";
 import { useActivePlayer, useAppDispatch, useCommitChange } from "../common/storeHooks";
 import { LoadoutCard } from "./LoadoutCard";
+import { LobbyChip } from "./LobbyChip";
 import { NowPlayingCard } from "./NowPlayingCard";
 import { OutcomePair } from "./OutcomePair";
 import { PlayerSwitcher } from "./PlayerSwitcher";
+import { PowerChip } from "./PowerChip";
 import { RecentActivity } from "./RecentActivity";
 
 export const HomeScreen = () => {
@@ -30,7 +34,7 @@ export const HomeScreen = () => {
   const isLargeText = useIsLargeText();
   const now = useCurrentMinute();
   const today = useToday();
-  const rotation = useMemo(() => getRotation(database, player.id), [database, player]);
+  const rotation = getTrackedRotation(database, player);
   const stages = getRotationStages(database, rotation);
   const summary = useMemo(
     () => getHomeSummary(history, rotation, now, today),
@@ -77,13 +81,26 @@ export const HomeScreen = () => {
           ruleId={rotation.ruleId}
           stages={stages}
           records={summary.stageRecords}
-        />
+        >
+          <View style={layout.row}>
+            {isFieldTracked(player, "lobbyId") && <LobbyChip lobbyId={rotation.lobbyId} />}
+            {isFieldTracked(player, "power") && <PowerChip history={history} rotation={rotation} />}
+          </View>
+        </NowPlayingCard>
         <LoadoutCard catalogue={database} preset={findActivePreset(database, player)} />
         {!isLargeText && pairs}
         <AppText variant="caption" tone="secondary" style={layout.centredText}>
           {translate("home.holdHint")}
         </AppText>
-        <RecentActivity catalogue={database} summary={summary} />
+        <RecentActivity
+          catalogue={database}
+          summary={summary}
+          taggableMatch={
+            isFieldTracked(player, "tagIds")
+              ? findJustLoggedMatch(summary.recentMatches, now)
+              : undefined
+          }
+        />
       </ScrollBody>
     </Screen>
   );

@@ -1,4 +1,5 @@
 import { router } from "expo-router";
+import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import {
   AppText,
@@ -25,9 +26,16 @@ interface NowPlayingCardProps {
   stages: CatalogueItem[];
   /** One per stage. */
   records: WinRecord[];
+  children?: ReactNode;
 }
 
-export const NowPlayingCard = ({ catalogue, ruleId, stages, records }: NowPlayingCardProps) => {
+export const NowPlayingCard = ({
+  catalogue,
+  ruleId,
+  stages,
+  records,
+  children,
+}: NowPlayingCardProps) => {
   const palette = usePalette();
   const isLargeText = useIsLargeText();
   const dispatch = useAppDispatch();
@@ -85,6 +93,7 @@ export const NowPlayingCard = ({ catalogue, ruleId, stages, records }: NowPlayin
           </View>
         </Touchable>
       )}
+      {children}
     </SetupCard>
   );
 };

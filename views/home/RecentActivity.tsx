@@ -1,3 +1,4 @@
+import { Fragment } from "react";
 import { StyleSheet, View } from "react-native";
 import { EmptyState, ListIcon, RowGroup, SPACING, SectionHeading } from "../../components";
 import { formatDate, translate } from "../../i18n";
@@ -7,10 +8,13 @@ import type { getHomeSummary } from "../../stats/homeSummary";
 import type { CurrentSession } from "../../stats/sequence";
 import { getDayStart } from "../../utils/calendar";
 import { MatchRow } from "../common/MatchRow";
+import { QuickTags } from "./QuickTags";
 import { RecordCard } from "./RecordCard";
 
 interface RecentActivityProps {
   catalogue: Catalogue;
+  /** The match that offers one-tap tags, if any does. */
+  taggableMatch: Match | undefined;
   summary: ReturnType<typeof getHomeSummary>;
 }
 
@@ -28,6 +32,7 @@ const formatRecentTime = ({ playedAt, playedOn }: Match, now: number) => {
 
 export const RecentActivity = ({
   catalogue,
+  taggableMatch,
   summary: { today, session, recentMatches },
 }: RecentActivityProps) => (
   <View>
@@ -48,12 +53,10 @@ export const RecentActivity = ({
     )}
     <RowGroup>
       {recentMatches.map((match) => (
-        <MatchRow
-          key={match.id}
-          catalogue={catalogue}
-          match={match}
-          formatTime={formatRecentTime}
-        />
+        <Fragment key={match.id}>
+          <MatchRow catalogue={catalogue} match={match} formatTime={formatRecentTime} />
+          {match === taggableMatch && <QuickTags match={match} />}
+        </Fragment>
       ))}
     </RowGroup>
   </View>

@@ -1,5 +1,10 @@
-import { FIELD_SPECS, type SingleItemField } from "../../models/entities/matchFields";
+import {
+  FIELD_SPECS,
+  type MultiItemField,
+  type SingleItemField,
+} from "../../models/entities/matchFields";
 import { ItemField } from "../common/forms/ItemField";
+import { MultiItemRow } from "../common/forms/MultiItemRow";
 import { type DraftStore, useDraftField } from "./draftStore";
 
 export const DraftItemField = ({ draft, field }: { draft: DraftStore; field: SingleItemField }) => {
@@ -12,4 +17,9 @@ export const DraftItemField = ({ draft, field }: { draft: DraftStore; field: Sin
       onChange={setId}
     />
   );
+};
+
+export const DraftItemsField = ({ draft, field }: { draft: DraftStore; field: MultiItemField }) => {
+  const [ids, setIds] = useDraftField(draft, field);
+  return <MultiItemRow field={field} ids={ids} onChange={setIds} />;
 };

@@ -6,8 +6,8 @@ import { createEditDraft } from "../../models/drafts/matchDraft";
 import type { Match } from "../../models/entities/entities";
 import { editMatch } from "../../store/matchThunks";
 import { Observable } from "../../utils/Observable";
-import { ChipGroup } from "../common/forms/ChipGroup";
 import { FormScreen } from "../common/forms/FormScreen";
+import { PlayerChips } from "../common/forms/PlayerChips";
 import { useFormRoute } from "../common/forms/useFormRoute";
 import { useAppDispatch, useDatabase } from "../common/storeHooks";
 import { DeleteMatchSheet } from "./DeleteMatchSheet";
@@ -45,14 +45,7 @@ export const MatchEditForm = ({ match }: { match: Match }) => {
       onSave={canSave ? () => form.submitForm(writeMatch) : undefined}
     >
       <MatchFields draft={draft}>
-        {database.players.length > 1 && (
-          <ChipGroup
-            label={translate("field.player")}
-            options={database.players.map((player) => ({ value: player.id, label: player.name }))}
-            selectedValue={playerId}
-            onSelect={setPlayerId}
-          />
-        )}
+        <PlayerChips players={database.players} playerId={playerId} onSelect={setPlayerId} />
       </MatchFields>
       {isDeleting && (
         <DeleteMatchSheet

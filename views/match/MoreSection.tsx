@@ -1,21 +1,29 @@
+import { router } from "expo-router";
 import { Fragment, useRef, useState } from "react";
 import { StyleSheet, type TextInput, View, type ViewStyle } from "react-native";
 import {
   Button,
   ChevronDownIcon,
   ChevronUpIcon,
+  RowGroup,
   SPACING,
+  SlidersHorizontalIcon,
   layout,
   useIsLargeText,
 } from "../../components";
 import { translate } from "../../i18n";
 import type { TypedField } from "../../models/drafts/matchDraft";
-import { FREE_TEXT_FIELDS, listFieldsWith } from "../../models/entities/matchFields";
+import {
+  FREE_TEXT_FIELDS,
+  MULTI_ITEM_FIELDS,
+  listFieldsWith,
+} from "../../models/entities/matchFields";
 import { isFieldTracked } from "../../models/entities/tracking";
 import { changes } from "../../store/changes";
 import { SaveError } from "../common/saving/SaveError";
 import { useSaveAction } from "../common/saving/useSaveAction";
 import { useActivePlayer, useCommitChange } from "../common/storeHooks";
+import { DraftItemsField } from "./DraftItemField";
 import { DraftFieldError, DraftTextField } from "./DraftTextField";
 import type { DraftStore } from "./draftStore";
 
@@ -32,11 +40,12 @@ export const MoreSection = ({ draft }: { draft: DraftStore }) => {
   const { trackSave, failure } = useSaveAction();
   const inputsRef = useRef<Partial<Record<TypedField, TextInput | null>>>({});
   const detailFields = DETAIL_FIELDS.filter((field) => isFieldTracked(player, field));
+  const itemsFields = MULTI_ITEM_FIELDS.filter((field) => isFieldTracked(player, field));
   const typedFields = [...COUNT_FIELDS, ...detailFields];
   const [isExpanded, setIsExpanded] = useState(
     () =>
       database.preferences.expandedFormPlayerIds.includes(player.id) ||
-      typedFields.some((field) => draft.getValue()[field].length > 0),
+      [...typedFields, ...itemsFields].some((field) => draft.getValue()[field].length > 0),
   );
   const [wasToggled, setWasToggled] = useState(false);
 
@@ -91,6 +100,21 @@ export const MoreSection = ({ draft }: { draft: DraftStore }) => {
           <DraftFieldError draft={draft} field={field} />
         </Fragment>
       ))}
+      {isExpanded && itemsFields.length > 0 && (
+        <RowGroup>
+          {itemsFields.map((field) => (
+            <DraftItemsField key={field} draft={draft} field={field} />
+          ))}
+        </RowGroup>
+      )}
+      {isExpanded && (
+        <Button
+          variant="plain"
+          icon={SlidersHorizontalIcon}
+          label={translate("tracking.title")}
+          onPress={() => router.navigate("/tracking")}
+        />
+      )}
     </View>
   );
 };

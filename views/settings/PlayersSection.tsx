@@ -4,13 +4,15 @@ import {
   ChevronRightIcon,
   RowGroup,
   SectionHeading,
+  SlidersHorizontalIcon,
   UserIcon,
   UserPlusIcon,
   usePalette,
 } from "../../components";
-import { formatMatchCount, joinDetails, translate } from "../../i18n";
+import { formatMatchCount, joinDetails, joinList, translate } from "../../i18n";
 import { getHistory } from "../../models/database";
 import { PLAYER_SLOTS, type PlayerSlot } from "../../models/entities/entities";
+import { OPT_IN_FIELDS } from "../../models/entities/matchFields";
 import { countMatches } from "../../models/history/matchHistory";
 import { useDatabase } from "../common/storeHooks";
 
@@ -48,7 +50,16 @@ export const PlayersSection = () => {
   return (
     <>
       <SectionHeading title={translate("settings.players")} style={{ paddingTop: 0 }} />
-      <RowGroup>{PLAYER_SLOTS.map(renderSlot)}</RowGroup>
+      <RowGroup>
+        {PLAYER_SLOTS.map(renderSlot)}
+        <ActionRow
+          icon={SlidersHorizontalIcon}
+          title={translate("tracking.title")}
+          subtitle={joinList(OPT_IN_FIELDS.map((field) => translate(`field.${field}`)))}
+          trailing={<ChevronRightIcon size={18} color={palette.muted} />}
+          onPress={() => router.navigate("/tracking")}
+        />
+      </RowGroup>
     </>
   );
 };

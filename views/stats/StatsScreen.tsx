@@ -4,7 +4,7 @@ import { Button, ChartColumnIcon, RowList, SPACING, Segments } from "../../compo
 import { translate } from "../../i18n";
 import { EMPTY_FILTER, type MatchFilter, isFilterActive } from "../../stats/filter";
 import { TABLE_METRICS, getTableAverage, getTotals } from "../../stats/totals";
-import { STATS_TABS, type StatsTab, browsingChanged } from "../../store/browsingSlice";
+import { type StatsTab, browsingChanged, listStatsTabs } from "../../store/browsingSlice";
 import { NoMatches } from "../common/NoMatches";
 import { Screen } from "../common/Screen";
 import { formatAverage } from "../common/figures";
@@ -49,8 +49,8 @@ export const StatsScreen = () => {
 
   const header = (
     <View style={styles.header}>
-      <Segments<StatsTab>
-        values={STATS_TABS}
+      <Segments
+        values={listStatsTabs(matches.player)}
         selectedValue={tab}
         getLabel={(option) => translate(`stats.${option}`)}
         onSelect={selectTab}
@@ -59,7 +59,7 @@ export const StatsScreen = () => {
         period={filter.period}
         onChange={(period) => setFilter({ ...filter, period })}
       />
-      <FilterStrip filter={filter} hasPeriodChip={false} onChange={setFilter} />
+      <FilterStrip filter={filter} hasAllChips={false} onChange={setFilter} />
       {totals.matchCount > 0 && hasItemFilter && (
         <Button
           variant="plain"

@@ -8,14 +8,16 @@ import {
   createSingleRow,
 } from "../../components";
 import { translate } from "../../i18n";
+import { isFieldTracked } from "../../models/entities/tracking";
 import { listNewestMatches } from "../../stats/selection";
 import { getTotalsByPeriod } from "../../stats/totals";
 import { MIN_SAMPLE_SIZE } from "../../stats/winRecord";
 import { CALENDAR_UNITS } from "../../utils/calendar";
 import type { FilteredMatches } from "../filters/useFilteredMatches";
 import { InsightCards } from "./InsightCards";
-import { TrendCard } from "./TrendCard";
 import { createBarChartRows } from "./barChartRows";
+import { PowerCard } from "./charts/PowerCard";
+import { TrendCard } from "./charts/TrendCard";
 import type { TabOptions, TabOptionsUpdater } from "./tabOptions";
 import { createEntryRows, createTableHeaderRow } from "./tableRows";
 
@@ -48,6 +50,8 @@ export const createPeriodTabRows = (
       />
     )),
     createSingleRow("trend", () => <TrendCard matches={matches} periods={periods} unit={unit} />),
+    isFieldTracked(matches.player, "power") &&
+      createSingleRow("power", () => <PowerCard matches={matches} />),
     ...createBarChartRows(matches.database, entries, showsAllBars, () =>
       updateOptions({ showsAllBars: !showsAllBars }),
     ),

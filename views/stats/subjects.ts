@@ -2,6 +2,7 @@ import * as v from "@badrap/valita";
 import { router } from "expo-router";
 import { formatDate, translate } from "../../i18n";
 import { type Catalogue, findDimensionItem } from "../../models/entities/catalogue";
+import { OUTCOMES } from "../../models/entities/entities";
 import { DIMENSIONS } from "../../models/entities/matchFields";
 import { createEnumSchema } from "../../models/rules/schemas";
 import { isValidTimestamp } from "../../models/rules/validation";
@@ -37,6 +38,8 @@ const breakdownSchema: v.Type<Breakdown> = v.object({
   parentFilter: v.object({
     ...createRecord(DIMENSIONS, () => v.array(itemIdSchema)),
     requiredItems: v.array(itemSchema),
+    outcome: createEnumSchema([...OUTCOMES, null]),
+    noteQuery: v.string(),
     period: v.union(
       createEnumSchema(RELATIVE_PERIODS),
       v.object({ firstDay: daySchema, lastDay: daySchema }),
@@ -54,6 +57,10 @@ export const getSubjectKey = (subject: Subject) =>
 
 const formatPeriodStart = ({ unit, start }: Extract<Subject, { unit: string }>) => {
   if (unit === "week") return translate("stats.weekOf", { date: formatDate(start, "date") });
+  if (unit === "season")
+    return [start, getCalendarRange(start, unit).end - 1]
+      .map((time) => formatDate(time, "yearAndMonth"))
+      .join(" – ");
   return formatDate(start, unit === "month" ? "yearAndMonth" : "date");
 };
 

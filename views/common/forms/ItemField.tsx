@@ -1,8 +1,8 @@
 import { useState } from "react";
-import { SelectRow } from "../../../components";
+import { Button, SelectRow } from "../../../components";
 import { translate } from "../../../i18n";
 import { findFieldItem, hasSelectableItems } from "../../../models/entities/catalogue";
-import type { ReferenceField } from "../../../models/entities/matchFields";
+import { type ReferenceField, listValueIds } from "../../../models/entities/matchFields";
 import { formatItemName } from "../labels";
 import { useDatabase } from "../storeHooks";
 import { ItemPicker } from "./ItemPicker";
@@ -50,8 +50,17 @@ export const ItemField = ({
         <ItemPicker
           field={field}
           label={label}
-          selectedId={value}
-          canClear={!isRequired && value !== null}
+          selectedIds={listValueIds(value)}
+          actions={
+            !isRequired &&
+            value !== null && (
+              <Button
+                variant="plain"
+                label={translate("common.clear")}
+                onPress={() => selectItem(null)}
+              />
+            )
+          }
           onSelect={selectItem}
           onClose={() => setIsOpen(false)}
         />

@@ -1,4 +1,4 @@
-import { useMemo, useRef, useState } from "react";
+import { type ReactNode, useMemo, useRef, useState } from "react";
 import type { TextInput } from "react-native";
 import {
   AppText,
@@ -30,17 +30,24 @@ import { useActivePlayer, useCommitChange } from "../storeHooks";
 interface ItemPickerProps {
   field: ReferenceField;
   label: string;
-  selectedId: string | null;
-  canClear: boolean;
-  onSelect: (id: string | null) => void;
+  selectedIds: readonly string[];
+  /** Keeps the picker open for further items. */
+  isMultiple?: boolean;
+  /** Shown beside the title. */
+  actions?: ReactNode;
+  /** Shown below the title. */
+  children?: ReactNode;
+  onSelect: (id: string) => void;
   onClose: () => void;
 }
 
 export const ItemPicker = ({
   field,
   label,
-  selectedId,
-  canClear,
+  selectedIds,
+  isMultiple,
+  actions,
+  children,
   onSelect,
   onClose,
 }: ItemPickerProps) => {
@@ -68,15 +75,21 @@ export const ItemPicker = ({
     inputRef.current?.focus();
   };
 
+  const selectItem = (id: string) => {
+    setQuery("");
+    setWasNameRequested(false);
+    onSelect(id);
+  };
+
   const commitAndSelect = async (change: Change, id: string) => {
-    if (await runSave(() => commitChange(change))) onSelect(id);
+    if (await runSave(() => commitChange(change))) selectItem(id);
   };
 
   const addOrSelectName = () => {
     if (namedItem?.archived) {
       commitAndSelect(changes.itemRestored({ field, id: namedItem.id }), namedItem.id);
     } else if (namedItem) {
-      onSelect(namedItem.id);
+      selectItem(namedItem.id);
     } else if (newName.ok) {
       const item = createItem(field, createId(), newName.value);
       commitAndSelect(changes.itemsAdded({ field, items: [item] }), item.id);
@@ -93,15 +106,10 @@ export const ItemPicker = ({
 
   const header = (
     <>
-      <PanelTitle title={label} onClose={onClose}>
-        {canClear && (
-          <Button
-            variant="plain"
-            label={translate("common.clear")}
-            onPress={() => onSelect(null)}
-          />
-        )}
+      <PanelTitle title={label} onClose={isMultiple ? undefined : onClose}>
+        {actions}
       </PanelTitle>
+      {children}
       <TextField
         ref={inputRef}
         icon={SearchIcon}
@@ -137,11 +145,12 @@ export const ItemPicker = ({
       options={options}
       renderOption={(item) => (
         <ChoiceRow
-          role="radio"
+          key={item.id}
+          role={isMultiple ? "checkbox" : "radio"}
           title={item.name}
           dotColor={getRuleColor(database, item.id)}
-          isChecked={item.id === selectedId}
-          onPress={() => onSelect(item.id)}
+          isChecked={selectedIds.includes(item.id)}
+          onPress={() => selectItem(item.id)}
         />
       )}
       onClose={onClose}

@@ -1,0 +1,1 @@
+export { PowerScreen as default } from "../../views/match/PowerScreen";

@@ -1,0 +1,35 @@
+import { ChoiceRow, RowGroup, Sheet } from "../../../components";
+import type { PickerOption } from "../forms/SearchPicker";
+import { PanelTitle } from "./PanelTitle";
+
+interface ChoiceSheetProps<Value> {
+  title: string;
+  options: PickerOption<Value>[];
+  selectedValue: Value;
+  onSelect: (value: Value) => void;
+  onClose: () => void;
+}
+
+/** A choice of one among a few options. */
+export const ChoiceSheet = <Value,>({
+  title,
+  options,
+  selectedValue,
+  onSelect,
+  onClose,
+}: ChoiceSheetProps<Value>) => (
+  <Sheet label={title} onClose={onClose}>
+    <PanelTitle title={title} onClose={onClose} />
+    <RowGroup>
+      {options.map(({ value, ...texts }) => (
+        <ChoiceRow
+          key={texts.title}
+          role="radio"
+          {...texts}
+          isChecked={value === selectedValue}
+          onPress={() => onSelect(value)}
+        />
+      ))}
+    </RowGroup>
+  </Sheet>
+);
