@@ -3,14 +3,14 @@ const { defineConfig } = require("eslint/config");
 
 // Each layer, with the layers that it may import.
 const ALLOWED_IMPORTS = {
-  "index.tsx": ["Root.tsx", "device", "transfer"],
+  "index.tsx": ["Root.tsx", "device"],
   "Root.tsx": ["app", "views", "store", "components", "i18n", "models"],
   app: ["views", "components", "i18n"],
   views: ["components", "store", "stats", "transfer", "i18n", "models", "utils", "assets"],
   components: ["assets", "utils"],
   store: ["stats", "models", "utils"],
   stats: ["models", "utils"],
-  transfer: ["models", "utils"],
+  transfer: ["i18n", "models", "utils"],
   device: ["models"],
   i18n: [],
   models: ["utils"],

@@ -29,6 +29,8 @@ export * from "./overlays/SheetHost";
 export * from "./rows/ActionRow";
 export * from "./rows/CardSegment";
 export * from "./rows/ChoiceRow";
+export * from "./rows/DisclosureRow";
+export * from "./rows/LinkRow";
 export * from "./rows/MatchSummary";
 export * from "./rows/RowGroup";
 export * from "./rows/RowList";

@@ -10,11 +10,10 @@ const revokeDownloadUrl = () => {
 
 /** A download stands in for the share sheet, and the picker's own `File` for the file system. */
 export const browserFiles: FileService = {
-  pickFile: async () => {
-    const { assets } = await getDocumentAsync({ type: "*/*", base64: false });
-    const file = assets?.[0]?.file;
+  pickFiles: async ({ multiple }) => {
+    const { assets } = await getDocumentAsync({ type: "*/*", base64: false, multiple });
     assets?.forEach((asset) => URL.revokeObjectURL(asset.uri));
-    return file ? createBlobFile(file.name, file) : null;
+    return assets?.flatMap(({ file }) => (file ? [createBlobFile(file.name, file)] : [])) ?? [];
   },
 
   isSharingAvailable: async () => true,

@@ -5,7 +5,6 @@ import { Root } from "../Root";
 import { deviceServices } from "../device/services";
 import { ExpectedError } from "../models/errors";
 import type { Services } from "../models/services/services";
-import { readBackup } from "../transfer/backup/readBackup";
 import { emulateBackButton } from "./backButton";
 import { addBrowserAccessibility } from "./browserAccessibility";
 import { browserFiles } from "./browserFiles";
@@ -28,7 +27,7 @@ const selectBrowserStorage = (query: URLSearchParams) => {
     : guardAgainstOtherTabs(deviceServices.storage);
 };
 
-const services: Services = { ...deviceServices, readBackup };
+const services: Services = { ...deviceServices };
 
 if (Platform.OS === "web") {
   const query = new URLSearchParams(window.location.search);

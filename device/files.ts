@@ -50,14 +50,15 @@ const createPickedFile = ({ name, size, uri }: DocumentPickerAsset): PickedFile 
 };
 
 export const deviceFiles: FileService = {
-  pickFile: async () => {
+  pickFiles: async ({ multiple }) => {
     const { assets } = await getDocumentAsync({
+      multiple,
       // Android reports JSON and CSV under several MIME types, so a narrower type would hide files.
       type: "*/*",
       // The picker's own copy blocks Android's UI thread, before the size can be checked.
       copyToCacheDirectory: false,
     });
-    return assets && createPickedFile(assets[0]);
+    return assets?.map(createPickedFile) ?? [];
   },
 
   isSharingAvailable: () => isAvailableAsync(),

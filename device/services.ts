@@ -6,7 +6,7 @@ import { deviceFiles } from "./files";
 import { playHapticTick } from "./haptics";
 import { replicaStorage } from "./replicaStorage";
 
-export const deviceServices: Omit<Services, "readBackup"> = {
+export const deviceServices: Services = {
   storage: AsyncStorage,
   replicaStorage,
   files: deviceFiles,

@@ -1,2 +1,3 @@
 export * from "./dates";
 export * from "./translate";
+export type * from "./types";

@@ -3,7 +3,8 @@ import { en } from "./en";
 import { ja } from "./ja";
 import type { TranslationArguments, TranslationKey, Translations } from "./types";
 
-const TRANSLATIONS: Record<string, Translations> = { en, ja };
+const TRANSLATIONS = { en, ja } satisfies Record<string, Translations>;
+export type Language = keyof typeof TRANSLATIONS;
 
 const i18n = new I18n(TRANSLATIONS);
 // The default replaces placeholders one by one, and so also those inside a name it has inserted.
@@ -19,6 +20,8 @@ export const selectLocale = (locales: { languageCode: string | null; languageTag
   languageTag = locale?.languageTag ?? "en";
   return languageTag;
 };
+
+export const getLanguage = () => i18n.locale as Language;
 
 export const getLanguageTag = (): string => languageTag;
 

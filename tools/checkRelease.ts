@@ -5,6 +5,7 @@ import { exportBundles } from "./release/bundles";
 import { LICENCES_PATH, findBundledPackages } from "./release/licences";
 import { generateManifests, listPermissions, readLibraryManifests } from "./release/manifests";
 import { runProductionBundle } from "./release/productionRun";
+import { checkReadersOnHermes } from "./release/readersRun";
 
 const formatMegabytes = (byteCount: number) => `${(byteCount / 1e6).toFixed(2)} MB`;
 
@@ -65,3 +66,5 @@ checkReleaseManifests(libraryManifests);
 checkDevelopmentManifests(libraryManifests);
 checkBundles();
 console.log(`Hermes: ${runProductionBundle()}`);
+
+checkReadersOnHermes();

@@ -8,6 +8,8 @@ const HERMES_BINARIES: Partial<Record<NodeJS.Platform, string>> = {
   win32: "win64-bin/hermes.exe",
 };
 
+const TIMEOUT_MS = 600_000;
+
 export const bundleScript = (entryPath: string): string =>
   buildSync({
     entryPoints: [entryPath],
@@ -30,5 +32,10 @@ export const runOnHermes = (code: string): string =>
     ),
     ["-O", "-w", "-"],
     // A fixed zone with daylight saving keeps the cost of local dates the same on every machine.
-    { input: code, encoding: "utf8", env: { ...process.env, TZ: "America/New_York" } },
+    {
+      input: code,
+      encoding: "utf8",
+      timeout: TIMEOUT_MS,
+      env: { ...process.env, TZ: "America/New_York" },
+    },
   ).trim();

@@ -43,3 +43,21 @@ export const scaleProgress = (
   end: number,
 ): ProgressListener | undefined =>
   onProgress && ((fraction) => onProgress(start + fraction * (end - start)));
+
+/** Awaits `processItem` for each of `items` in turn, giving each an equal share of the progress. */
+export const processInSequence = async <Item, Value>(
+  items: readonly Item[],
+  processItem: (item: Item, onItemProgress?: ProgressListener) => Promise<Value>,
+  onProgress?: ProgressListener,
+): Promise<Value[]> => {
+  const yieldIfDue = createCheckpoint(onProgress);
+  const values: Value[] = [];
+  for (const item of items) {
+    const end = (values.length + 1) / items.length;
+    values.push(
+      await processItem(item, scaleProgress(onProgress, values.length / items.length, end)),
+    );
+    await yieldIfDue(end);
+  }
+  return values;
+};

@@ -18,7 +18,7 @@ const MODAL_ROUTES = [
   "items/paste",
   "items/rename",
   "player",
-  "import-csv",
+  "import",
 ];
 
 // Modal routes slide up within the stack. As native iOS modals they would cover the sheets and the

@@ -17,6 +17,7 @@ export { default as ClipboardListIcon } from "lucide-react-native/icons/clipboar
 export { default as DownloadIcon } from "lucide-react-native/icons/download";
 export { default as FileSpreadsheetIcon } from "lucide-react-native/icons/file-spreadsheet";
 export { default as FileXIcon } from "lucide-react-native/icons/file-x";
+export { default as FilesIcon } from "lucide-react-native/icons/files";
 export { default as HouseIcon } from "lucide-react-native/icons/house";
 export { default as LibraryIcon } from "lucide-react-native/icons/library";
 export { default as ListIcon } from "lucide-react-native/icons/list";

@@ -13,6 +13,7 @@ export interface ActionRowProps extends TouchableProps {
   icon?: IconComponent;
   dotColor?: string;
   tone?: Tone;
+  titleVariant?: "body" | "strong";
   trailing?: ReactNode;
 }
 
@@ -23,6 +24,7 @@ export const ActionRow = ({
   dotColor,
   tone,
   trailing,
+  titleVariant,
   style,
   ...props
 }: ActionRowProps) => {
@@ -37,7 +39,9 @@ export const ActionRow = ({
       {Icon && <Icon size={20} color={palette[tone ?? "secondary"]} />}
       {dotColor && <Dot color={dotColor} />}
       <View style={layout.fill}>
-        <AppText tone={tone}>{title}</AppText>
+        <AppText variant={titleVariant} tone={tone}>
+          {title}
+        </AppText>
         {subtitle ? (
           <AppText variant="caption" tone="secondary">
             {subtitle}

@@ -1,8 +1,8 @@
-import { groupItems } from "../../utils/collections";
+import { dropDuplicates, groupItems } from "../../utils/collections";
 import { memoizeByReference } from "../../utils/memoize";
 import { type Result, createFailure } from "../../utils/result";
 import { compareText, normalizeName, normalizeSearchText } from "../../utils/text";
-import { MAX_ITEMS_PER_LIST, MAX_TEXT_LENGTHS } from "../rules/limits";
+import { MAX_ALIASES_PER_ITEM, MAX_ITEMS_PER_LIST, MAX_TEXT_LENGTHS } from "../rules/limits";
 import { type InputError, parseName } from "../rules/validation";
 import type { CatalogueItem } from "./entities";
 import {
@@ -52,6 +52,15 @@ export const findFieldItem = (catalogue: Catalogue, field: ReferenceField, id: s
 
 export const getNameKey = memoizeByReference((item: CatalogueItem) => normalizeName(item.name));
 const getSearchKey = memoizeByReference((item: CatalogueItem) => normalizeSearchText(item.name));
+
+/** Returns `item` with `names` as its newest aliases. */
+export const addAliases = (item: CatalogueItem, names: readonly string[]): CatalogueItem => {
+  if (names.length === 0) return item;
+  const aliases = dropDuplicates([...(item.aliases ?? []), ...names], normalizeName).filter(
+    (alias) => normalizeName(alias) !== normalizeName(item.name),
+  );
+  return { ...item, aliases: aliases.slice(-MAX_ALIASES_PER_ITEM) };
+};
 
 /** The items whose name looks like `name`, unarchived ones first. */
 export const findItemsByName = (catalogue: Catalogue, field: ReferenceField, name: string) => {

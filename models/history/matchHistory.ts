@@ -3,7 +3,14 @@ import { type ProgressListener, processInBatches, scaleProgress } from "../../ut
 import { compareText } from "../../utils/text";
 import type { Match } from "../entities/entities";
 import { type CatalogueList, listFieldsOfList } from "../entities/matchFields";
-import { type MatchPage, createPage, findMatchRow, readMatch, readMatches } from "./matchPage";
+import {
+  type MatchPage,
+  createPage,
+  findMatchRow,
+  listMatchIds,
+  readMatch,
+  readMatches,
+} from "./matchPage";
 
 /**
  * One player's matches, as sorted pages that do not overlap. Every operation keeps the untouched
@@ -146,6 +153,20 @@ export const rewritePages = async (
   await processInBatches(history, (page) => pages.push(...rewritePage(page)), onProgress, 1);
   return mergeSmallPages(pages);
 };
+
+export const removeMatches = async (
+  history: MatchHistory,
+  matchIds: ReadonlySet<string>,
+  onProgress?: ProgressListener,
+): Promise<MatchHistory> =>
+  matchIds.size === 0
+    ? history
+    : rewritePages(
+        history,
+        (page) => listMatchIds(page).some((id) => matchIds.has(id)),
+        (matches) => matches.filter((match) => !matchIds.has(match.id)),
+        onProgress,
+      );
 
 export const isItemInPage = (page: MatchPage, list: CatalogueList, itemId: string): boolean =>
   listFieldsOfList(list).some((field) => page.getColumn(field).ids.includes(itemId));

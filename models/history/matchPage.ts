@@ -119,3 +119,9 @@ export const findMatchRow = (page: MatchPage, matchId: string): number => {
   const offset = matchId.length === ID_LENGTH ? page.getColumn("matchIds").indexOf(matchId) : -1;
   return offset % ID_LENGTH === 0 ? offset / ID_LENGTH : -1;
 };
+
+export const listMatchIds = (
+  page: MatchPage,
+  rows = getRowSequence(page.header.rowCount),
+): string[] =>
+  rows.map((row) => page.getColumn("matchIds").slice(row * ID_LENGTH, (row + 1) * ID_LENGTH));

@@ -22,9 +22,17 @@ export const MAX_STAGE_NOTES = 1000;
 export const MAX_STORED_VALUE_BYTES = 2_000_000;
 
 export const MAX_MATCHES = 200_000;
-export const MAX_FINGERPRINTS_LENGTH = 120;
+export const MAX_FINGERPRINTS_LENGTH = 160;
 export const MAX_FILE_MEGABYTES = 128;
 export const MAX_FILE_BYTES = MAX_FILE_MEGABYTES * 1024 * 1024;
+
+export const MAX_ARCHIVE_GIGABYTES = 2;
+export const MAX_ARCHIVE_BYTES = MAX_ARCHIVE_GIGABYTES * 1024 ** 3;
+/** For one zip entry, one gzip member or one workbook. */
+export const MAX_UNPACKED_MEGABYTES = 64;
+export const MAX_UNPACKED_BYTES = MAX_UNPACKED_MEGABYTES * 1024 * 1024;
+// Leaves room for rows that are left out, and bounds the memory that a wrong file can take.
+export const MAX_IMPORT_ROWS = 1.25 * MAX_MATCHES;
 
 /** The limits on the data as a whole, with the number that their message shows. */
 export const CAPACITY_LIMITS = {

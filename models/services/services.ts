@@ -1,8 +1,3 @@
-import type { ProgressListener } from "../../utils/progress";
-import type { Result } from "../../utils/result";
-import type { Database } from "../database";
-import type { FileError } from "./fileErrors";
-
 export interface KeyValueStorage {
   getItem(key: string): Promise<string | null>;
   setItem(key: string, value: string): Promise<void>;
@@ -30,18 +25,13 @@ export interface ExportFile {
 }
 
 export interface FileService {
-  /** Resolves to null if the user cancels. */
-  pickFile(): Promise<PickedFile | null>;
+  /** Resolves to an empty list if the user cancels. */
+  pickFiles(options: { multiple: boolean }): Promise<PickedFile[]>;
   isSharingAvailable(): Promise<boolean>;
   /** Resolves when the share sheet closes, whether or not the user sent the file. */
   shareFile(file: ExportFile): Promise<void>;
   deleteCachedFiles(): void;
 }
-
-export type BackupReader = (
-  text: string,
-  onProgress?: ProgressListener,
-) => Promise<Result<Database, FileError>>;
 
 /** What an entry point hands to `Root`. */
 export interface Services {
@@ -49,7 +39,7 @@ export interface Services {
   /** For the second copy of the data. It must not fail together with `storage`. */
   replicaStorage: KeyValueStorage;
   files: FileService;
-  readBackup: BackupReader;
+
   playHapticTick(): void;
   /** Resolves to the SHA-256 digest of `text`, in hexadecimal. */
   hashText(text: string): Promise<string>;

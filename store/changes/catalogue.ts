@@ -1,6 +1,11 @@
 import { type PayloadAction, original } from "@reduxjs/toolkit";
 import { type Database, getAllPages, mapOwnedLists } from "../../models/database";
-import { findFieldItem, getFieldItems, getNameKey } from "../../models/entities/catalogue";
+import {
+  addAliases,
+  findFieldItem,
+  getFieldItems,
+  getNameKey,
+} from "../../models/entities/catalogue";
 import type { CatalogueItem, CurrentSetup } from "../../models/entities/entities";
 import { FIELD_SPECS, type ReferenceField } from "../../models/entities/matchFields";
 import { replaceReference } from "../../models/entities/references";
@@ -75,7 +80,7 @@ export const catalogueReducers = {
       items.filter((other) => other.id !== item.id),
       [payload.name],
     );
-    item.name = payload.name;
+    Object.assign(item, addAliases({ ...item, name: payload.name }, [item.name]));
   },
 
   itemArchived(draft: Database, { payload }: PayloadAction<ItemKey>) {
@@ -109,6 +114,8 @@ export const catalogueReducers = {
     // Merging an item that is in use must not leave it hidden from the pickers under both names.
     if (!source.archived) target.archived = false;
     source.archived = true;
+    Object.assign(target, addAliases(target, [...(source.aliases ?? []), source.name]));
+    source.aliases = [];
     redirectReferences(draft, id, targetId);
     draft.histories = payload.histories;
   },

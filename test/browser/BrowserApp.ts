@@ -159,11 +159,17 @@ export class BrowserApp {
     await this.page.mouse.wheel(0, distance);
   }
 
-  /** Taps `buttonName` and answers the file picker that it opens. */
+  /** Taps `buttonName` and answers the file picker that it opens. `text` can be a list. */
   async chooseFile(buttonName, text, name = "picked file") {
     const chooser = this.page.waitForEvent("filechooser");
     await this.locate("button", buttonName).click();
-    await (await chooser).setFiles({ name, mimeType: "text/plain", buffer: Buffer.from(text) });
+    await (
+      await chooser
+    ).setFiles(
+      [text]
+        .flat()
+        .map((content) => ({ name, mimeType: "text/plain", buffer: Buffer.from(content) })),
+    );
   }
 
   /** Taps `buttonName` and returns the file that it shares. */

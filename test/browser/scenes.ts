@@ -1,18 +1,33 @@
+import { createWorkbook } from "../../dev/sampleFiles/sampleWorkbook";
 import { joinList, translate } from "../../i18n";
 import { buildBackup } from "../support/backupBuilder";
 import { GEAR, LONG_STAGE, LONG_WEAPON, buildFullBackup } from "./fullBackup";
 
-const CSV_TEXT = `result,map,mode,kills,date
-win,${LONG_STAGE},Paint Rush,5,2026-03-14 20:00
-win,${LONG_STAGE},Paint Rush,5,2026-03-14 20:00
-lose,New Quay,Shell Game,2,2026-03-14 20:06
-draw,New Quay,Paint Rush,,2026-03-14 20:12
-win,New Quay,Paint Rush,250,2026-03-14 20:18`;
+const IMPORTED_ROWS = [
+  ["result", "map", "mode", "lobby", "kills", "date", "mood"],
+  ["win", LONG_STAGE, "Paint Rush (Open)", "Open", 5, "3/14 20:00Z", "fine"],
+  ["lose", "New Quay", "Shell Game", "Open", 2, "3/14 20:06Z"],
+  ["lose", "New Quay", "Shell Game", "Open", 2, "3/14 20:06Z"],
+  ["Wni", "New Quay", "Paint Rush"],
+  ["win", "うみねこ港", "Paint Rush", "Open", 250, "3/14 20:18Z"],
+];
 
 const tapKey = (app, key, role = "button") => app.tap(translate(key), role);
 const tapChange = (app, cardKey) => app.tapInGroup(translate(cardKey), translate("common.change"));
 const tapFirst = (app, prefix) =>
   app.pressControl(app.locate("button", new RegExp(`^${prefix}`)).first());
+/** For a row of a virtualised list, which exists only near the visible part. */
+const scrollToAndTap = async (app, prefix) => {
+  await app
+    .expect(async () => {
+      await app.scrollDown(150);
+      await app
+        .expect(app.locate("button", new RegExp(`^${prefix}`)).first())
+        .toBeVisible({ timeout: 100 });
+    })
+    .toPass({ intervals: [0], timeout: 15_000 });
+  await tapFirst(app, prefix);
+};
 const pressEscape = async (app) => {
   await app.locate("dialog").first().waitFor();
   await app.page.keyboard.press("Escape");
@@ -217,13 +232,40 @@ export const TOURS = {
     await tapKey(app, "settings.licences");
     await app.page.getByRole("button", { expanded: false }).first().click();
     await inspect("licences");
-    await tapKey(app, "common.back");
-    await tapKey(app, "csv.title");
-    await inspect("csv start");
-    await app.chooseFile(translate("csv.chooseFile"), CSV_TEXT, "season 3.csv");
-    await inspect("csv preview");
-    await app.scrollDown(9000);
-    await inspect("csv details");
+  },
+
+  "import screens": async (app, inspect, path) => {
+    await app.launch(
+      buildBackup({
+        players: ["Aoi", "Ren"],
+        matches: [{ stage: LONG_STAGE, splats: 4, playedAt: Date.UTC(2026, 2, 14, 20) }],
+      }),
+      path,
+    );
+    await tapKey(app, "tabs.settings", "tab");
+    await tapKey(app, "import.title");
+    await inspect("start");
+    await app.chooseFile(
+      translate("import.chooseFiles"),
+      createWorkbook({ March: IMPORTED_ROWS, 集計: [["Total"]] }),
+      "season 3.xlsx",
+    );
+    await inspect("year question");
+    await tapKey(app, "import.sheets", "combobox");
+    await inspect("sheets");
+    await tapKey(app, "common.done");
+    await app.tap("2026", "radio");
+    await inspect("preview");
+    await tapKey(app, "answer.update", "radio");
+    await app.scrollDown(600);
+    await inspect("questions");
+    await scrollToAndTap(app, translate("import.line", { line: 2 }));
+    await inspect("changed row");
+    await pressEscape(app);
+    await scrollToAndTap(app, translate("import.line", { line: 5 }));
+    await inspect("add anyway");
+    await pressEscape(app);
+    await inspect("skipped rows");
   },
 
   "failure screens": async (app, inspect, path) => {

@@ -1,7 +1,7 @@
 import { acceptanceScenarios } from "./acceptance";
 import { browsingScenarios } from "./browsing";
 import { catalogueScenarios } from "./catalogue";
-import { csvScenarios } from "./csv";
+import { importScenarios } from "./importing";
 import { loggingScenarios } from "./logging";
 import { matchFormScenarios } from "./matchForm";
 import { pastMatchScenarios } from "./pastMatches";
@@ -23,6 +23,6 @@ export const SCENARIO_GROUPS = {
   "history and stats": browsingScenarios,
   settings: settingsScenarios,
   restoring: restoreScenarios,
-  spreadsheets: csvScenarios,
+  spreadsheets: importScenarios,
   "failed writes": writeFailureScenarios,
 };

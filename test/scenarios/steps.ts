@@ -35,10 +35,10 @@ export const openCatalogueItem = async (app, sectionName, itemName) => {
   await app.tap(itemName);
 };
 
-export const openCsvPreview = async (app, text) => {
+export const openImportPreview = async (app, text) => {
   await app.openTab("Settings");
-  await app.tap("Add matches from CSV");
-  await app.chooseFile("Choose a file", text);
+  await app.tap("Add matches from a file");
+  await app.chooseFile("Choose files", text);
 };
 
 export const openRotation = (app) => app.tapInGroup("Now playing", "Change");

@@ -5,7 +5,7 @@ import {
   ROTATION,
   SAVE_FAILED,
   openCatalogueItem,
-  openCsvPreview,
+  openImportPreview,
   openPresets,
   openRotation,
   pickItem,
@@ -134,7 +134,7 @@ const ACTIONS = {
     expected: { players: [{}], matches: [] },
   },
   "importing a CSV file": {
-    steps: [(app) => openCsvPreview(app, "result,stage,date\nlose,Pier 9,2026-03-14")],
+    steps: [(app) => openImportPreview(app, "result,stage,date\nlose,Pier 9,2026-03-14")],
     button: "Add 1 match",
     expected: { matches: [{ outcome: "lose" }, {}] },
   },

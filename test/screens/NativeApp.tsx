@@ -2,7 +2,6 @@ import { act, fireEvent, render, screen, waitFor, within } from "@testing-librar
 import { Modal, Platform } from "react-native";
 import { Root } from "../../Root";
 import { PICKER_ROLE } from "../../components/rows/SelectRow";
-import { readBackup } from "../../transfer/backup/readBackup";
 import { ROTATION } from "../scenarios/steps";
 import { TestFiles } from "../support/TestFiles";
 import { TestStorage } from "../support/TestStorage";
@@ -24,7 +23,6 @@ export class NativeApp {
   services = {
     storage: new TestStorage(),
     files: new TestFiles(),
-    readBackup,
     playHapticTick: jest.fn(),
     createId: createTestId,
   };
@@ -109,7 +107,7 @@ export class NativeApp {
   async scrollDown() {}
 
   async chooseFile(buttonName, text) {
-    this.services.files.pickedText = text;
+    this.services.files.pickedContents = [text].flat();
     await this.tap(buttonName);
   }
 

@@ -133,13 +133,13 @@ describe("files", () => {
   });
 
   test("a picker that fails is reported", async () => {
-    app.services.files.pickFile = () => Promise.reject(new Error("No provider"));
+    app.services.files.pickFiles = () => Promise.reject(new Error("No provider"));
     await app.tap("Import backup");
     await app.expectText("The file couldn't be opened.");
   });
 
   test("a picker that never answers leaves the app usable", async () => {
-    app.services.files.pickFile = () => new Promise(() => undefined);
+    app.services.files.pickFiles = () => new Promise(() => undefined);
     await app.tap("Import backup");
     expect(await app.exportFile("Export backup")).toBeDefined();
   });

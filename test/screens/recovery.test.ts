@@ -4,7 +4,6 @@ import { SAVE_FAILED } from "../scenarios/steps";
 import { buildBackup, describeMatches } from "../support/backupBuilder";
 import { findDocumentKey, findPageKey, truncateValue } from "../support/corruption";
 import { buildDatabase, createSeededStorage, listMatches, parseBackup } from "../support/databases";
-import { createStubBackupReader } from "../support/stubBackupReader";
 import { takeUnexpectedErrors } from "../support/testServices";
 import { NativeApp } from "./NativeApp";
 
@@ -94,11 +93,8 @@ describe("corrupt data", () => {
   });
 
   test("can be replaced by a backup", async () => {
-    const readBackup = createStubBackupReader({
-      backup: await buildDatabase({ players: ["Mio"] }),
-    });
-    const { app } = await launchWithStorage(corruptSecondPage, { readBackup });
-    await app.chooseFile("Import backup", "backup");
+    const { app } = await launchWithStorage(corruptSecondPage);
+    await app.chooseFile("Import backup", JSON.stringify(buildBackup({ players: ["Mio"] })));
     await app.tap("Import");
     await app.expectChecked("Mio");
   });

@@ -1,29 +1,22 @@
-export const createTestFile = (content, name = "picked file") => {
-  const bytes = new Uint8Array(Buffer.from(content));
-  return {
-    name,
-    open: async () => ({
-      byteCount: bytes.length,
-      readBytes: async (offset, length) => bytes.slice(offset, offset + length),
-    }),
-    dispose: () => undefined,
-  };
-};
+import { createMemoryFile } from "../../dev/memoryFile";
+
+export const createTestFile = (content, name = "picked file") =>
+  createMemoryFile(name, new Uint8Array(Buffer.from(content)));
 
 /** Stands in for the file picker and the share sheet. */
 export class TestFiles {
-  /** The text of the next picked file. Null means that the user cancels. */
-  pickedText = null;
+  /** The text or bytes of each file that is picked next. None means that the user cancels. */
+  pickedContents = [];
   canShare = true;
   sharedFiles = [];
   cachedFiles = [];
   /** Settles when the share sheet closes. */
   shareSheetClosed = Promise.resolve();
 
-  async pickFile() {
-    if (this.pickedText === null) return null;
-    const file = createTestFile(this.pickedText);
-    return { ...file, open: () => this.openFile(file) };
+  async pickFiles() {
+    return this.pickedContents
+      .map((content) => createTestFile(content))
+      .map((file) => ({ ...file, open: () => this.openFile(file) }));
   }
 
   openFile(file) {

@@ -1,9 +1,8 @@
 // A plain reference for every kind of change. Each generator takes flattened content and returns a
 // random change with the content that it must produce, or undefined if none is possible.
 import { EMPTY_DATABASE } from "../../models/database";
-import { createItem, getFieldItems } from "../../models/entities/catalogue";
+import { createItem, findItem, getFieldItems } from "../../models/entities/catalogue";
 import {
-  CATALOGUE_LISTS,
   FIELD_SPECS,
   LOADOUT_FIELDS,
   OPT_IN_FIELDS,
@@ -11,9 +10,11 @@ import {
   createFieldRecord,
 } from "../../models/entities/matchFields";
 import { trackUsedFields } from "../../models/entities/tracking";
+import { MAX_ALIASES_PER_ITEM } from "../../models/rules/limits";
 import { mergeItem } from "../../store/changeBuilders";
 import { changes } from "../../store/changes";
-import { applyImportPlan } from "../../transfer/csv/importPlan";
+import { applyImportPlan } from "../../transfer/import/applyPlan";
+import { DEFAULT_DECISIONS } from "../../transfer/import/decisions";
 import { createRecord, toggleItem } from "../../utils/collections";
 import { describeMatches } from "./backupBuilder";
 import { buildDatabase, flattenDatabase } from "./databases";
@@ -92,11 +93,14 @@ const redirectReferences = (content, sourceId, targetId) => {
   };
 };
 
+const joinAliases = (...names) =>
+  [...new Set(names.flat().filter(Boolean))].slice(-MAX_ALIASES_PER_ITEM);
+
 const createItemUpdater = (createChange, getUpdate) => (content, random) => {
   const key = pickItemKey(content, random);
   if (!key) return undefined;
   const list = FIELD_SPECS[key.field].list;
-  const update = getUpdate(random);
+  const update = getUpdate(random, findItem(content[list], key.id));
   return [
     createChange({ ...key, ...update }),
     { [list]: replaceEntity(content[list], key.id, update) },
@@ -149,8 +153,9 @@ const GENERATORS = {
     const list = FIELD_SPECS[field].list;
     return [changes.itemsAdded({ field, items }), { [list]: [...content[list], ...items] }];
   },
-  itemRenamed: createItemUpdater(changes.itemRenamed, (random) => ({
+  itemRenamed: createItemUpdater(changes.itemRenamed, (random, item) => ({
     name: random.nextId().slice(0, 13),
+    aliases: joinAliases(item.aliases, item.name),
   })),
   itemArchived: createItemUpdater(changes.itemArchived, () => ({ archived: true })),
   itemRestored: createItemUpdater(changes.itemRestored, () => ({ archived: false })),
@@ -169,9 +174,12 @@ const GENERATORS = {
     const [source, target] = [0, 1].map(() => random.pickItem(getFieldItems(content, field)));
     if (source === target) return undefined;
     const list = FIELD_SPECS[field].list;
-    const withSource = replaceEntity(content[list], source.id, { archived: true });
+    const withSource = replaceEntity(content[list], source.id, { archived: true, aliases: [] });
     const items = replaceEntity(withSource, target.id, {
       archived: source.archived && target.archived,
+      aliases: joinAliases(
+        [target.aliases, source.aliases, source.name].flat().filter((name) => name !== target.name),
+      ),
     });
     return [
       mergeItem({ field, id: source.id }, target.id),
@@ -334,19 +342,29 @@ const GENERATORS = {
     ];
   },
 
-  csvImported: (content, random) => {
+  matchImported: (content, random) => {
     const match = generateMatch(content, random);
     if (!match) return undefined;
     const stage = createItem("stageId", random.nextId(), match.id.slice(0, 13));
-    const imported = { ...match, stageId: stage.id, createdAt: 5, updatedAt: 5 };
+    const imported = {
+      ...match,
+      stageId: stage.id,
+      fingerprints: "t0",
+      createdAt: 5,
+      updatedAt: 5,
+    };
     const plan = {
-      newMatches: [imported],
-      newItems: { ...createRecord(CATALOGUE_LISTS, () => []), stages: [stage] },
-      knownMatchCount: 0,
+      rows: [{ status: "new", values: imported, fingerprint: "t0" }],
+      unknownNames: [{ field: "stageId", item: stage }],
     };
     return [
       async (database) =>
-        changes.databaseReplaced(await applyImportPlan(database, plan, () => match.id, 5)),
+        changes.databaseReplaced(
+          await applyImportPlan(database, plan, DEFAULT_DECISIONS, {
+            createId: () => match.id,
+            now: 5,
+          }),
+        ),
       {
         matches: [...content.matches, imported],
         stages: [...content.stages, stage],

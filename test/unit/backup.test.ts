@@ -1,7 +1,7 @@
 import * as fc from "fast-check";
 import { MAX_FILE_BYTES } from "../../models/rules/limits";
 import { readBackup } from "../../transfer/backup/readBackup";
-import { readFileText } from "../../transfer/fileText";
+import { readBackupFile } from "../../transfer/backup/readBackupFile";
 import { describeFileError } from "../../views/transfer/fileMessages";
 import { createTestFile } from "../support/TestFiles";
 import { buildBackup, createTestId } from "../support/backupBuilder";
@@ -105,12 +105,12 @@ test("refuses a backup that is cut short at any point", () =>
     }),
   ));
 
-describe("readFileText", () => {
+describe("readBackupFile", () => {
   const createFile = (bytes) => ({ ...createTestFile(bytes), dispose: jest.fn() });
 
   test("refuses an oversized file without reading it", async () => {
     const file = { ...createFile("{}"), declaredByteCount: MAX_FILE_BYTES + 1, open: jest.fn() };
-    expect((await readFileText(file)).error).toEqual({ code: "tooLarge" });
+    expect((await readBackupFile(file)).error).toEqual({ code: "tooLarge" });
     expect(file.open).not.toHaveBeenCalled();
   });
 
@@ -119,7 +119,7 @@ describe("readFileText", () => {
     ["empty", Buffer.from("\uFEFF \n")],
   ])("refuses with %s, and still disposes of the file", async (code, bytes) => {
     const file = createFile(bytes);
-    expect((await readFileText(file)).error).toEqual({ code });
+    expect((await readBackupFile(file)).error).toEqual({ code });
     expect(file.dispose).toHaveBeenCalled();
   });
 });

@@ -5,7 +5,7 @@ import { changes } from "../../store/changes";
 import { commitChange } from "../../store/commitChange";
 import { readBackup } from "../../transfer/backup/readBackup";
 import { writeBackup } from "../../transfer/backup/writeBackup";
-import { writeCsv } from "../../transfer/csv/writeCsv";
+import { writeCsv } from "../../transfer/formats/csv/writeCsv";
 import { TestStorage } from "../support/TestStorage";
 import { openTestStore } from "../support/storeHarness";
 

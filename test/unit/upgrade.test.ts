@@ -13,7 +13,6 @@ import backup from "../fixtures/backup-v1-large.json";
 import storedValues from "../fixtures/storage-v1-large.json";
 import { TestStorage } from "../support/TestStorage";
 import { editValue } from "../support/corruption";
-import { importCsvText } from "../support/csvHarness";
 import {
   buildDatabase,
   listMatches,
@@ -21,6 +20,7 @@ import {
   parseBackup,
   readStoredDatabase,
 } from "../support/databases";
+import { importFile } from "../support/importHarness";
 import { openTestStore } from "../support/storeHarness";
 import { createStorageServices } from "../support/testServices";
 
@@ -50,10 +50,10 @@ test("a backup opens whole", async () => expectWholeData(await parseBackup(backu
 
 test("a CSV export gives the same matches", async () => {
   const text = readFileSync(path.join(__dirname, "../fixtures/export-v1-large.csv"), "utf8");
-  const imported = await importCsvText(
+  const imported = await importFile(
     await buildDatabase({ players: ["Aoi", "Ren", "ひなた"] }),
     text,
-    true,
+    { decisions: { duplicate: "add" } },
   );
   const listValues = (database) =>
     listNamedMatches(database).map((match) => ({ ...match, stage: normalizeName(match.stage) }));

@@ -1,5 +1,11 @@
 import * as v from "@badrap/valita";
-import { type Documents, EMPTY_DATABASE, addMatches, sortPlayers } from "../../models/database";
+import {
+  type Database,
+  type Documents,
+  EMPTY_DATABASE,
+  addMatches,
+  sortPlayers,
+} from "../../models/database";
 import type { Match } from "../../models/entities/entities";
 import { trackUsedFields } from "../../models/entities/tracking";
 import { createDayClamp, inferPlayedOn } from "../../models/history/playedTime";
@@ -16,7 +22,6 @@ import {
 } from "../../models/rules/schemas";
 import { isValidTimestamp } from "../../models/rules/validation";
 import type { FileError } from "../../models/services/fileErrors";
-import type { BackupReader } from "../../models/services/services";
 import { DAY_MS, type DayNumber } from "../../utils/calendar";
 import { createRecord } from "../../utils/collections";
 import { type ProgressListener, processInBatches, scaleProgress } from "../../utils/progress";
@@ -123,7 +128,10 @@ const readBackupMatches = async (
   return firstError ? createFailure(firstError) : createSuccess(Array.from(matchesById.values()));
 };
 
-export const readBackup: BackupReader = async (text, onProgress) => {
+export const readBackup = async (
+  text: string,
+  onProgress?: ProgressListener,
+): Promise<Result<Database, FileError>> => {
   const json = parseBackupJson(text);
   if (!json.ok) return json;
 

@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import { Button, EmptyState, type IconComponent, SearchIcon } from "../../components";
+import { Button, EmptyState, FilesIcon, type IconComponent, SearchIcon } from "../../components";
 import { translate } from "../../i18n";
 
 interface NoMatchesProps {
@@ -17,5 +17,11 @@ export const NoMatches = ({ icon, hasHistory, onClearFilter }: NoMatchesProps) =
   ) : (
     <EmptyState icon={icon} message={translate("common.noMatches")}>
       <Button label={translate("common.goHome")} onPress={() => router.navigate("/")} />
+      <Button
+        variant="plain"
+        icon={FilesIcon}
+        label={translate("import.title")}
+        onPress={() => router.navigate("/import")}
+      />
     </EmptyState>
   );

@@ -20,7 +20,7 @@ import { formatMatchCount, joinDetails, translate } from "../../i18n";
 import { EMPTY_FILTER, type MatchFilter, isFilterActive } from "../../stats/filter";
 import { getWinRecord } from "../../stats/winRecord";
 import { browsingChanged } from "../../store/browsingSlice";
-import { writeCsv } from "../../transfer/csv/writeCsv";
+import { writeCsv } from "../../transfer/formats/csv/writeCsv";
 import { NoMatches } from "../common/NoMatches";
 import { Screen } from "../common/Screen";
 import { formatShortRecord, formatWinRate } from "../common/figures";

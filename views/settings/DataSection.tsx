@@ -20,7 +20,7 @@ import { changes } from "../../store/changes";
 import { commitMajorChange } from "../../store/commitChange";
 import type { RestorePoint } from "../../store/persistence/manifest";
 import { writeBackup } from "../../transfer/backup/writeBackup";
-import { writeCsv } from "../../transfer/csv/writeCsv";
+import { writeCsv } from "../../transfer/formats/csv/writeCsv";
 import { useToday } from "../common/clock";
 import { formatRelativeDay } from "../common/labels";
 import { useServices } from "../common/services";
@@ -101,9 +101,9 @@ export const DataSection = () => {
         />
         <ActionRow
           icon={FileSpreadsheetIcon}
-          title={translate("csv.title")}
+          title={translate("import.title")}
           subtitle={translate("settings.importCsvHint")}
-          onPress={() => router.navigate("/import-csv")}
+          onPress={() => router.navigate("/import")}
         />
       </RowGroup>
       <RestorePointsSection />

@@ -1,8 +1,16 @@
-import { formatLabelled, translate } from "../../i18n";
-import { CAPACITY_LIMITS, type CapacityLimit, MAX_FILE_MEGABYTES } from "../../models/rules/limits";
+import { formatLabelled, joinList, translate } from "../../i18n";
+import {
+  CAPACITY_LIMITS,
+  type CapacityLimit,
+  MAX_ARCHIVE_GIGABYTES,
+  MAX_FILE_MEGABYTES,
+  MAX_UNPACKED_MEGABYTES,
+} from "../../models/rules/limits";
 import { type FileError, formatPath } from "../../models/services/fileErrors";
-import type { RejectedRow } from "../../transfer/csv/parseRecord";
-import type { CsvQuestion } from "../../transfer/csv/readCsv";
+import type { RowOrigin, RowProblem } from "../../transfer/import/sourceRow";
+import type { TableField } from "../../transfer/tables/headings";
+import type { TimeQuestion } from "../../transfer/tables/parseTimes";
+import { createExcerpt } from "../../utils/text";
 import { describeLimit } from "../common/saving/describeLimit";
 
 const isCapacityError = (error: FileError): error is { code: CapacityLimit } =>
@@ -17,8 +25,11 @@ export const describeFileError = (error: FileError): string => {
       return translate("fileError.malformedJson", error);
     case "newerVersion":
       return translate("fileError.newerVersion", error);
-    case "unbalancedQuote":
-      return translate("fileError.unbalancedQuote", error);
+    case "archiveTooLarge":
+      return translate("fileError.archiveTooLarge", { max: MAX_ARCHIVE_GIGABYTES });
+    case "entryTooLarge":
+    case "invalidGzipSize":
+      return translate(`fileError.${error.code}`, { max: MAX_UNPACKED_MEGABYTES });
     case "invalidValue":
     case "invalidTime":
       return translate(`fileError.${error.code}`, {
@@ -35,14 +46,25 @@ export const describeFileError = (error: FileError): string => {
   }
 };
 
-export const describeCsvQuestion = (question: CsvQuestion): string =>
-  question.code === "missingColumn"
-    ? translate("csv.missingColumn", { field: translate(`field.${question.field}`) })
-    : translate(`csv.${question.code}`);
+export const describeMissingColumn = (field: TableField): string =>
+  translate("question.missingColumn", { field: translate(`field.${field}`) });
 
-export const describeRejectedRow = ({ line, reason, cell }: RejectedRow): string => {
-  const summary = formatLabelled(translate("csv.line", { line }), translate(`rejection.${reason}`));
-  if (!cell?.value || reason === "draw" || reason === "exemptedLoss") return summary;
-  const annotation = formatLabelled(translate(`field.${cell.field}`), cell.value);
-  return translate("common.annotated", { name: summary, annotation });
+export const describeTimeQuestion = (question: TimeQuestion): string =>
+  question.code === "day"
+    ? translate("question.day")
+    : translate(`question.${question.code}`, { example: createExcerpt(question.example) });
+
+export const describeOrigin = ({ name, line }: RowOrigin, namesFile: boolean): string =>
+  joinList([
+    (namesFile || line === undefined) && createExcerpt(name),
+    line !== undefined && translate("import.line", { line }),
+  ]);
+
+export const describeProblem = ({ reason, cell }: RowProblem): string => {
+  const name = translate(`problem.${reason}`);
+  if (!cell?.value || (cell.field === "outcome" && reason !== "unknownOutcome")) return name;
+  return translate("common.annotated", {
+    name,
+    annotation: formatLabelled(translate(`field.${cell.field}`), cell.value),
+  });
 };

@@ -2,10 +2,10 @@ import { DownloadIcon } from "../../components";
 import { formatMatchCount, joinList, joinSentences, translate } from "../../i18n";
 import { type Database, countAllMatches } from "../../models/database";
 import type { RestoreCause } from "../../store/persistence/manifest";
+import { readBackupFile } from "../../transfer/backup/readBackupFile";
 import type { ProgressListener } from "../../utils/progress";
 import { createExcerpt } from "../../utils/text";
 import { useProgressRunner } from "../common/saving/ProgressHost";
-import { useServices } from "../common/services";
 import { ConfirmationSheet } from "../common/sheets/ConfirmationSheet";
 import { useFileReader } from "./useFileReader";
 
@@ -24,7 +24,10 @@ export const useBackupImport = (
   ) => Promise<void>,
 ) => {
   const runWithProgress = useProgressRunner();
-  const { file, chooseFile, clearFile, errorSheet } = useFileReader(useServices().readBackup);
+  const { file, chooseFile, clearFile, errorSheet } = useFileReader(
+    ([pickedFile], onProgress) => readBackupFile(pickedFile, onProgress),
+    { multiple: false },
+  );
 
   const confirmationSheet = file && (
     <ConfirmationSheet

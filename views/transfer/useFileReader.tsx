@@ -3,7 +3,7 @@ import { FileXIcon } from "../../components";
 import { translate } from "../../i18n";
 import { callDevice } from "../../models/errors";
 import type { FileError } from "../../models/services/fileErrors";
-import { readFileText } from "../../transfer/fileText";
+import type { PickedFile } from "../../models/services/services";
 import { type ProgressListener, TASK_CANCELLED } from "../../utils/progress";
 import type { Result } from "../../utils/result";
 import { useProgressRunner } from "../common/saving/ProgressHost";
@@ -11,13 +11,16 @@ import { useServices } from "../common/services";
 import { AlertSheet } from "../common/sheets/AlertSheet";
 import { describeFileError } from "./fileMessages";
 
-type TextParser<Content> = (
-  text: string,
+type FileReader<Content> = (
+  files: PickedFile[],
   onProgress: ProgressListener,
-) => Result<Content, FileError> | Promise<Result<Content, FileError>>;
+) => Promise<Result<Content, FileError>>;
 
-/** Picks a file and parses it with `parseText`. `errorSheet` explains a refusal. */
-export const useFileReader = <Content,>(parseText: TextParser<Content>) => {
+/** Lets the user pick files, and reads them with `readFiles`. `errorSheet` explains a refusal. */
+export const useFileReader = <Content,>(
+  readFiles: FileReader<Content>,
+  options: { multiple: boolean },
+) => {
   const { files, reportError } = useServices();
   const runWithProgress = useProgressRunner();
   // The system picker throws if it is opened twice.
@@ -29,17 +32,14 @@ export const useFileReader = <Content,>(parseText: TextParser<Content>) => {
     if (isPickingRef.current) return;
     isPickingRef.current = true;
     try {
-      const pickedFile = await callDevice("Picking a file", () => files.pickFile());
-      if (!pickedFile) return;
+      const pickedFiles = await callDevice("Picking files", () => files.pickFiles(options));
+      if (pickedFiles.length === 0) return;
       const result = await runWithProgress(
         translate("transfer.reading"),
-        async (onProgress) => {
-          const text = await readFileText(pickedFile);
-          return text.ok ? parseText(text.value, onProgress) : text;
-        },
+        (onProgress) => readFiles(pickedFiles, onProgress),
         { isCancellable: true },
       );
-      if (result.ok) setFile({ name: pickedFile.name, content: result.value });
+      if (result.ok) setFile({ name: pickedFiles[0].name, content: result.value });
       else setError(result.error);
     } catch (cause) {
       if (cause === TASK_CANCELLED) return;

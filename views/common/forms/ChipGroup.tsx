@@ -1,4 +1,4 @@
-import { View } from "react-native";
+import { ScrollView, View } from "react-native";
 import { AppText, Chip, layout } from "../../../components";
 
 interface ChipGroupProps<Value> {
@@ -6,6 +6,8 @@ interface ChipGroupProps<Value> {
   options: { value: Value; label: string }[];
   selectedValue: Value | undefined;
   onSelect: (value: Value) => void;
+  /** Keeps many options on one line. */
+  scrolls?: boolean;
 }
 
 /** A labelled choice of one among a few options. */
@@ -14,12 +16,10 @@ export const ChipGroup = <Value,>({
   options,
   selectedValue,
   onSelect,
-}: ChipGroupProps<Value>) => (
-  <View style={layout.stack}>
-    <AppText variant="detail" tone="secondary">
-      {label}
-    </AppText>
-    <View role="radiogroup" aria-label={label} style={layout.wrappingRow}>
+  scrolls,
+}: ChipGroupProps<Value>) => {
+  const chips = (
+    <View role="radiogroup" aria-label={label} style={scrolls ? layout.row : layout.wrappingRow}>
       {options.map((option, index) => (
         <Chip
           key={index}
@@ -31,5 +31,19 @@ export const ChipGroup = <Value,>({
         />
       ))}
     </View>
-  </View>
-);
+  );
+  return (
+    <View style={layout.stack}>
+      <AppText variant="detail" tone="secondary">
+        {label}
+      </AppText>
+      {scrolls ? (
+        <ScrollView horizontal showsHorizontalScrollIndicator={false}>
+          {chips}
+        </ScrollView>
+      ) : (
+        chips
+      )}
+    </View>
+  );
+};

@@ -1,3 +1,4 @@
+import type { ReactNode } from "react";
 import { ChoiceRow, RowGroup, Sheet } from "../../../components";
 import type { PickerOption } from "../forms/SearchPicker";
 import { PanelTitle } from "./PanelTitle";
@@ -8,6 +9,8 @@ interface ChoiceSheetProps<Value> {
   selectedValue: Value;
   onSelect: (value: Value) => void;
   onClose: () => void;
+  /** Shown above the options. */
+  children?: ReactNode;
 }
 
 /** A choice of one among a few options. */
@@ -17,9 +20,11 @@ export const ChoiceSheet = <Value,>({
   selectedValue,
   onSelect,
   onClose,
+  children,
 }: ChoiceSheetProps<Value>) => (
   <Sheet label={title} onClose={onClose}>
     <PanelTitle title={title} onClose={onClose} />
+    {children}
     <RowGroup>
       {options.map(({ value, ...texts }) => (
         <ChoiceRow

@@ -1,1 +1,0 @@
-export { CsvImportScreen as default } from "../views/csvImport/CsvImportScreen";

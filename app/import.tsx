@@ -1,0 +1,1 @@
+export { ImportScreen as default } from "../views/import/ImportScreen";
