@@ -1,1 +1,1 @@
-export { BreakdownScreen as default } from "../views/stats/BreakdownScreen";
+export { BreakdownScreen as default } from "../views/stats/breakdown/BreakdownScreen";

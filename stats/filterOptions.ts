@@ -2,7 +2,7 @@ import { type Catalogue, findDimensionItem } from "../models/entities/catalogue"
 import type { Dimension } from "../models/entities/matchFields";
 import type { MatchHistory } from "../models/history/matchHistory";
 import type { ItemIds } from "./filter";
-import { rankItems } from "./ranking";
+import { rankItems, sortMostPlayedFirst } from "./ranking";
 import { selectAllMatches } from "./selection";
 
 /** The items that `history` has, most played first, followed by the rest of `selectedIds`. */
@@ -12,9 +12,9 @@ export const listFilterOptions = (
   dimension: Dimension,
   selectedIds: ItemIds,
 ) => {
-  const { ranked, notSet } = rankItems(selectAllMatches(history), catalogue, dimension, "matches");
+  const { items, notSet } = rankItems(selectAllMatches(history), catalogue, dimension);
   const countsById = new Map<string | null, number>(
-    ranked.map(({ item, totals }) => [item.id, totals.matchCount]),
+    sortMostPlayedFirst(items).map(({ item, totals }) => [item.id, totals.matchCount]),
   );
   for (const id of selectedIds) {
     if (!countsById.has(id)) countsById.set(id, id === null ? (notSet?.matchCount ?? 0) : 0);

@@ -7,7 +7,7 @@ import { findPartitionIndex } from "../utils/collections";
 import { memoizeByReference } from "../utils/memoize";
 import { filterByItems } from "./filter";
 import { listNewestMatches, selectAllMatches, selectTimeRange } from "./selection";
-import { MAX_SESSION_GAP_MS, getCurrentSession } from "./sequence";
+import { MAX_SESSION_GAP_MS, getCurrentSession } from "./sessions";
 import { addWinRecord, createWinRecord, getWinRecord } from "./winRecord";
 
 const RECENT_MATCH_COUNT = 5;

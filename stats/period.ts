@@ -33,20 +33,21 @@ export const getPeriodRange = (period: Period, now: number): TimeRange => {
   return { start: addDays(now, 1 - DAY_COUNTS[period]), end: addDays(now, 1) };
 };
 
-/** The days of `range` that also belong to `period`. */
-export const intersectPeriod = (period: Period, range: TimeRange, now: number): CustomPeriod => {
-  const { start, end } = getPeriodRange(period, now);
-  return {
-    firstDay: getDayNumber(Math.max(start, range.start)),
-    lastDay: getDayNumber(Math.min(end, range.end) - 1),
-  };
-};
+export const toCustomPeriod = ({ start, end }: TimeRange): CustomPeriod => ({
+  firstDay: getDayNumber(start),
+  lastDay: getDayNumber(end - 1),
+});
+
+export const intersectRanges = (left: TimeRange, right: TimeRange): TimeRange => ({
+  start: Math.max(left.start, right.start),
+  end: Math.min(left.end, right.end),
+});
 
 /** The season that contains `now`, and the one before it. */
 export const getRecentSeasons = (
   now: number,
 ): Record<"thisSeason" | "lastSeason", CustomPeriod> => {
-  const getSeason = (time: number) => intersectPeriod("all", getCalendarRange(time, "season"), now);
+  const getSeason = (time: number) => toCustomPeriod(getCalendarRange(time, "season"));
   return {
     thisSeason: getSeason(now),
     lastSeason: getSeason(getCalendarRange(now, "season").start - 1),

@@ -1,77 +1,98 @@
 import { type Catalogue, compareItemNames, findDimensionItem } from "../models/entities/catalogue";
 import type { CatalogueItem } from "../models/entities/entities";
-import type { Dimension } from "../models/entities/matchFields";
-import type { MatchSelection } from "./selection";
+import type { Dimension, GearSlot } from "../models/entities/matchFields";
+import { memoizeByValue } from "../utils/memoize";
+import { type MatchSelection, narrowSelection } from "./selection";
+import { type Verdict, getVerdicts } from "./significance";
 import { type Totals, getTotalsByItem } from "./totals";
-import { MIN_SAMPLE_SIZE, type WinRecord, getWilsonInterval } from "./winRecord";
-
-export const SORT_ORDERS = ["matches", "winRate", "name"] as const;
-export type SortOrder = (typeof SORT_ORDERS)[number];
+import { compareWinRates, getWinRecord, hasEnoughMatches, sumWinRecords } from "./winRecord";
 
 export interface ItemTotals {
   item: CatalogueItem;
   totals: Totals;
+  verdict: Verdict;
 }
 
 export interface Ranking {
-  ranked: ItemTotals[];
-  /** In the win-rate order, the items with too few matches to rank. Otherwise empty. */
-  unranked: ItemTotals[];
+  /** Those with a clear verdict first, and otherwise the most played first. */
+  items: ItemTotals[];
   /** The matches that have no item of the dimension. */
   notSet: Totals | undefined;
 }
 
-const compareByName = (left: ItemTotals, right: ItemTotals) =>
-  compareItemNames(left.item, right.item);
+const VERDICT_ORDER = { stronger: 0, weaker: 1, unclear: 2 };
 
 const compareByMatches = (left: ItemTotals, right: ItemTotals) =>
-  right.totals.matchCount - left.totals.matchCount || compareByName(left, right);
+  right.totals.matchCount - left.totals.matchCount || compareItemNames(left.item, right.item);
 
-// Cross-multiplication compares the exact rates.
-const compareByWinRate = (left: ItemTotals, right: ItemTotals) =>
-  right.totals.winCount * left.totals.matchCount - left.totals.winCount * right.totals.matchCount ||
-  compareByMatches(left, right);
+const selectMatchesWithOpponents = (selection: MatchSelection) =>
+  narrowSelection(selection, ({ page, rows }) => {
+    const { starts } = page.getColumn("opponentWeaponIds");
+    const keptRows: number[] = [];
+    for (const row of rows) if (starts[row + 1] > starts[row]) keptRows.push(row);
+    return keptRows;
+  });
 
-export const hasEnoughMatches = ({ totals }: { totals: WinRecord }) =>
-  totals.matchCount >= MIN_SAMPLE_SIZE;
+/** Compares each item only with the matches that record the same field. */
+const judgeItems = (
+  selection: MatchSelection,
+  dimension: Dimension,
+  rows: Omit<ItemTotals, "verdict">[],
+): Verdict[] => {
+  // Tags are chosen after the result.
+  if (dimension === "tags") return rows.map(() => "unclear");
+  const getTotal = memoizeByValue((slot: GearSlot | undefined) =>
+    dimension === "opponents"
+      ? getWinRecord(selectMatchesWithOpponents(selection))
+      : sumWinRecords(rows.filter(({ item }) => item.slot === slot).map(({ totals }) => totals)),
+  );
+  return getVerdicts(
+    rows.map(({ item, totals }) => ({ record: totals, total: getTotal(item.slot) })),
+  );
+};
 
 export const rankItems = (
   selection: MatchSelection,
   catalogue: Catalogue,
   dimension: Dimension,
-  order: SortOrder,
 ): Ranking => {
   const totalsById = getTotalsByItem(selection, dimension);
-  const notSet = totalsById.get(null);
-  const rows: ItemTotals[] = [];
-  totalsById.forEach((totals, id) => {
+  const rows = Array.from(totalsById).flatMap(([id, totals]) => {
     const item = findDimensionItem(catalogue, dimension, id);
-    if (item) rows.push({ item, totals });
+    return item ? [{ item, totals }] : [];
   });
-  if (order === "winRate") {
-    return {
-      ranked: rows.filter(hasEnoughMatches).sort(compareByWinRate),
-      unranked: rows.filter((row) => !hasEnoughMatches(row)).sort(compareByMatches),
-      notSet,
-    };
-  }
-  const compareRows = order === "name" ? compareByName : compareByMatches;
-  return { ranked: rows.sort(compareRows), unranked: [], notSet };
+  const verdicts = judgeItems(selection, dimension, rows);
+  return {
+    items: rows
+      .map((row, index) => ({ ...row, verdict: verdicts[index] }))
+      .sort(
+        (left, right) =>
+          VERDICT_ORDER[left.verdict] - VERDICT_ORDER[right.verdict] ||
+          compareByMatches(left, right),
+      ),
+    notSet: totalsById.get(null),
+  };
 };
 
-/**
- * Among the rows with enough matches, the one with the highest lower bound and the one with the
- * lowest upper bound. Returns undefined unless they are two different rows.
- */
-export const findExtremes = <Row extends { totals: WinRecord }>(rows: Row[]) => {
-  const candidates = rows
-    .filter(hasEnoughMatches)
-    .map((row) => ({ row, interval: getWilsonInterval(row.totals) }));
-  let strongest = candidates[0];
-  let weakest = candidates[0];
-  for (const candidate of candidates) {
-    if (candidate.interval.lower > strongest.interval.lower) strongest = candidate;
-    if (candidate.interval.upper < weakest.interval.upper) weakest = candidate;
-  }
-  return strongest === weakest ? undefined : { strongest: strongest.row, weakest: weakest.row };
+export const sortMostPlayedFirst = (items: ItemTotals[]): ItemTotals[] =>
+  [...items].sort(compareByMatches);
+
+/** Items with too few matches follow all the others. */
+export const sortBestFirst = (items: ItemTotals[]): ItemTotals[] =>
+  [...items].sort(
+    (left, right) =>
+      Number(hasEnoughMatches(right.totals)) - Number(hasEnoughMatches(left.totals)) ||
+      compareWinRates(right.totals, left.totals) ||
+      compareByMatches(left, right),
+  );
+
+/** The highest and lowest win rate among the items with enough matches, if those differ. */
+export const findExtremes = (
+  items: ItemTotals[],
+): Record<"best" | "worst", ItemTotals> | undefined => {
+  const candidates = sortBestFirst(items.filter(({ totals }) => hasEnoughMatches(totals)));
+  const worst = candidates.find(
+    ({ totals }) => compareWinRates(totals, candidates[candidates.length - 1].totals) === 0,
+  );
+  return worst && worst !== candidates[0] ? { best: candidates[0], worst } : undefined;
 };

@@ -1,7 +1,7 @@
 import type { Match } from "../models/entities/entities";
 import { type MatchPage, getRowSequence, readMatches } from "../models/history/matchPage";
 import type { TimeRange } from "../utils/calendar";
-import { findPartitionIndex } from "../utils/collections";
+import { findPartitionIndex, sumValues } from "../utils/collections";
 
 /** Some rows of a page, in ascending order. Never empty. */
 export interface PageSlice {
@@ -83,4 +83,38 @@ export const splitByTime = <Range extends TimeRange>(
     }
   }
   return buckets;
+};
+
+export const countSelection = (selection: MatchSelection): number =>
+  sumValues(selection.map((slice) => slice.rows.length));
+
+/** The matches from position `start` up to `end`, counted from the oldest. */
+export const sliceSelection = (
+  selection: MatchSelection,
+  start: number,
+  end = Infinity,
+): MatchSelection => {
+  let offset = 0;
+  return narrowSelection(selection, ({ rows }) => {
+    const keptRows = rows.slice(Math.max(start - offset, 0), Math.max(end - offset, 0));
+    offset += rows.length;
+    return keptRows;
+  });
+};
+
+/** Splits `selection` into groups. `assignRows` pushes each row of a slice onto the list of its group, if any. */
+export const partitionSelection = (
+  selection: MatchSelection,
+  groupCount: number,
+  assignRows: (slice: PageSlice, rowsByGroup: number[][]) => void,
+): MatchSelection[] => {
+  const groups = Array.from({ length: groupCount }, (): PageSlice[] => []);
+  for (const slice of selection) {
+    const rowsByGroup = groups.map((): number[] => []);
+    assignRows(slice, rowsByGroup);
+    rowsByGroup.forEach(
+      (rows, index) => rows.length > 0 && groups[index].push({ page: slice.page, rows }),
+    );
+  }
+  return groups;
 };

@@ -1,14 +1,15 @@
-import type { Match } from "../models/entities/entities";
 import { type CalendarUnit, type TimeRange, addDays, getCalendarRange } from "../utils/calendar";
-import { type MatchSelection, listNewestMatches } from "./selection";
+import { sumValues } from "../utils/collections";
+import type { MatchSelection } from "./selection";
 import { type PeriodTotals, TABLE_METRICS, type Totals, getTableAverage } from "./totals";
-import { type WinRecord, getWinRate } from "./winRecord";
+import { MIN_SAMPLE_SIZE, type WinRecord, getWinRate } from "./winRecord";
 
 export const TREND_MEASURES = ["winRate", ...TABLE_METRICS] as const;
 export type TrendMeasure = (typeof TREND_MEASURES)[number];
 
 export const MAX_CHART_DAYS = 366;
-export const COMPARISON_WINDOW_SIZE = 100;
+export const MAX_CHART_POINTS = 200;
+export const ROLLING_WINDOW_SIZE = 50;
 
 export interface Trend {
   /** The start times of the first and last day, week or month on the axis. */
@@ -45,17 +46,29 @@ export const getTrend = (
   };
 };
 
-const countOutcomes = (matches: Match[]): WinRecord => ({
-  matchCount: matches.length,
-  winCount: matches.filter((match) => match.outcome === "win").length,
-});
+export interface RollingWindow {
+  /** Of the window's last match, from 1. */
+  matchNumber: number;
+  record: WinRecord;
+}
 
-/** The records of the newest window of matches and the one before, if both are full. */
-export const compareRecentWindows = (selection: MatchSelection) => {
-  const matches = listNewestMatches(selection, 2 * COMPARISON_WINDOW_SIZE);
-  if (matches.length < 2 * COMPARISON_WINDOW_SIZE) return undefined;
-  return {
-    latest: countOutcomes(matches.slice(0, COMPARISON_WINDOW_SIZE)),
-    previous: countOutcomes(matches.slice(COMPARISON_WINDOW_SIZE)),
-  };
+/** Evenly spaced windows that end with the newest match. A short history's start before they are full. */
+export const listRollingWindows = (selection: MatchSelection): RollingWindow[] => {
+  const sliceWins = selection.map(({ page, rows }) => {
+    const pageWins = page.getColumn("wins");
+    return rows.length === pageWins.length ? pageWins : rows.map((row) => pageWins[row]);
+  });
+  const wins = ([] as number[]).concat(...sliceWins);
+  const firstNumber =
+    wins.length >= ROLLING_WINDOW_SIZE + MIN_SAMPLE_SIZE ? ROLLING_WINDOW_SIZE : 1;
+  const step = Math.ceil((wins.length - firstNumber + 1) / MAX_CHART_POINTS);
+  const windows: RollingWindow[] = [];
+  for (let matchNumber = wins.length; matchNumber >= firstNumber; matchNumber -= step) {
+    const windowWins = wins.slice(Math.max(matchNumber - ROLLING_WINDOW_SIZE, 0), matchNumber);
+    windows.push({
+      matchNumber,
+      record: { matchCount: windowWins.length, winCount: sumValues(windowWins) },
+    });
+  }
+  return windows.reverse();
 };

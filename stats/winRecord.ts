@@ -59,6 +59,15 @@ export const getWilsonInterval = ({ matchCount, winCount }: WinRecord): Confiden
   return { lower: Math.max(centre - margin, 0), upper: Math.min(centre + margin, 1) };
 };
 
-/** Whether the interval of `record` lies wholly above the interval of `other`. */
-export const isClearlyHigher = (record: WinRecord, other: WinRecord): boolean =>
-  getWilsonInterval(record).lower > getWilsonInterval(other).upper;
+export const hasEnoughMatches = (record: WinRecord): boolean =>
+  record.matchCount >= MIN_SAMPLE_SIZE;
+
+/** Ascending. Cross-multiplication compares the exact rates. */
+export const compareWinRates = (left: WinRecord, right: WinRecord): number =>
+  left.winCount * right.matchCount - right.winCount * left.matchCount;
+
+export const sumWinRecords = (records: WinRecord[]): WinRecord => {
+  const total = createWinRecord();
+  for (const record of records) addWinRecord(total, record);
+  return total;
+};

@@ -14,13 +14,14 @@ export type StatsTab = Dimension | "periods";
 interface BrowsingState {
   historyFilter: MatchFilter;
   statsFilter: MatchFilter;
-  statsTab: StatsTab;
+  /** Null until the player chooses one. */
+  statsTab: StatsTab | null;
 }
 
 const initialState: BrowsingState = {
   historyFilter: EMPTY_FILTER,
   statsFilter: EMPTY_FILTER,
-  statsTab: "rules",
+  statsTab: null,
 };
 
 /** The specification's five tabs come first. */

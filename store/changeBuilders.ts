@@ -1,5 +1,6 @@
-import { alignDatabase, getHistory, mapHistories } from "../models/database";
+import { alignDatabase, getHistory, getPlayerPresets, mapHistories } from "../models/database";
 import type { Match } from "../models/entities/entities";
+import { getLoadout, suggestPresetName } from "../models/entities/loadout";
 import { FIELD_SPECS, type FieldValues } from "../models/entities/matchFields";
 import { replaceReference } from "../models/entities/references";
 import { ExpectedError } from "../models/errors";
@@ -9,6 +10,8 @@ import {
   isItemInPage,
   rewritePages,
 } from "../models/history/matchHistory";
+import { filterByItems } from "../stats/filter";
+import { listNewestMatches, selectAllMatches } from "../stats/selection";
 import type { ProgressListener } from "../utils/progress";
 import { changes } from "./changes";
 import type { ItemKey } from "./changes/catalogue";
@@ -47,3 +50,29 @@ export const mergeItem =
 
 export const alignToTimeZone: ChangeBuilder = async (database) =>
   changes.databaseReplaced(await alignDatabase(database));
+
+/** Activates the newest preset with the weapon, or makes one with the gear that it was last played with. */
+export const activateWeapon =
+  (playerId: string, weaponId: string, createId: () => string): ChangeBuilder =>
+  async (database) => {
+    const presets = getPlayerPresets(database, playerId);
+    const [preset] = presets
+      .filter((other) => other.weaponId === weaponId)
+      .sort((left, right) => right.updatedAt - left.updatedAt);
+    if (preset) return changes.presetActivated(preset);
+
+    const [lastMatch] = listNewestMatches(
+      filterByItems(selectAllMatches(getHistory(database, playerId)), "weapons", [weaponId]),
+      1,
+    );
+    const loadout = { ...getLoadout(lastMatch), weaponId };
+    const name = suggestPresetName(database, loadout, presets);
+    if (name === undefined) throw new Error(`No weapon has id ${weaponId}`);
+    return changes.activePresetSaved({
+      id: createId(),
+      playerId,
+      name,
+      ...loadout,
+      updatedAt: Date.now(),
+    });
+  };

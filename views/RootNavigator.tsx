@@ -7,7 +7,16 @@ import { PendingChangesGate } from "./shell/PendingChangesGate";
 import { SaveFeedback } from "./shell/SaveFeedback";
 import { UndoToast } from "./shell/UndoToast";
 
-const PUSHED_ROUTES = ["presets/index", "breakdown", "licences", "tracking"];
+const PUSHED_ROUTES = [
+  "presets/index",
+  "breakdown",
+  "licences",
+  "tracking",
+  "stage-by-rule",
+  "patterns",
+  "matches",
+  "what-to-bring",
+];
 const MODAL_ROUTES = [
   "match/new",
   "match/[id]",
@@ -19,6 +28,7 @@ const MODAL_ROUTES = [
   "items/rename",
   "player",
   "import",
+  "stage-note",
 ];
 
 // Modal routes slide up within the stack. As native iOS modals they would cover the sheets and the

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { Dot } from "../marks/Dot";
+import type { IconComponent } from "../marks/icons";
 import { Touchable, type TouchableProps } from "../taps/Touchable";
 import { AppText } from "../text/AppText";
 import { MIN_TARGET_SIZE, layout, useIsLargeText, usePalette } from "../theme/theme";
@@ -11,7 +12,8 @@ interface ChipProps extends TouchableProps {
   wrapsLabel?: boolean;
   /** For a chip that lies on a card. */
   isRaised?: boolean;
-  /** Replaces the dot. */
+  /** Each of these replaces the dot. */
+  icon?: IconComponent;
   mark?: ReactNode;
 }
 
@@ -20,6 +22,7 @@ export const Chip = ({
   isOn,
   wrapsLabel,
   isRaised,
+  icon: Icon,
   mark,
   role,
   style,
@@ -39,7 +42,11 @@ export const Chip = ({
       ]}
       {...props}
     >
-      {mark ?? <Dot color={isOn ? palette.accent : palette.muted} />}
+      {Icon ? (
+        <Icon size={14} color={palette.accent} style={layout.fixed} />
+      ) : (
+        (mark ?? <Dot color={isOn ? palette.accent : palette.muted} />)
+      )}
       <AppText
         variant={isOn ? "label" : "detail"}
         tone={isOn ? "accent" : "text"}

@@ -19,9 +19,12 @@ export { default as FileSpreadsheetIcon } from "lucide-react-native/icons/file-s
 export { default as FileXIcon } from "lucide-react-native/icons/file-x";
 export { default as FilesIcon } from "lucide-react-native/icons/files";
 export { default as HouseIcon } from "lucide-react-native/icons/house";
+export { default as LayoutGridIcon } from "lucide-react-native/icons/layout-grid";
 export { default as LibraryIcon } from "lucide-react-native/icons/library";
+export { default as LightbulbIcon } from "lucide-react-native/icons/lightbulb";
 export { default as ListIcon } from "lucide-react-native/icons/list";
 export { default as MergeIcon } from "lucide-react-native/icons/merge";
+export { default as NotebookPenIcon } from "lucide-react-native/icons/notebook-pen";
 export { default as PencilIcon } from "lucide-react-native/icons/pencil";
 export { default as PlusIcon } from "lucide-react-native/icons/plus";
 export { default as RotateCcwIcon } from "lucide-react-native/icons/rotate-ccw";

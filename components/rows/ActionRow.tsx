@@ -14,6 +14,7 @@ export interface ActionRowProps extends TouchableProps {
   dotColor?: string;
   tone?: Tone;
   titleVariant?: "body" | "strong";
+  subtitleVariant?: "caption" | "detail";
   trailing?: ReactNode;
 }
 
@@ -25,6 +26,7 @@ export const ActionRow = ({
   tone,
   trailing,
   titleVariant,
+  subtitleVariant = "caption",
   style,
   ...props
 }: ActionRowProps) => {
@@ -43,7 +45,7 @@ export const ActionRow = ({
           {title}
         </AppText>
         {subtitle ? (
-          <AppText variant="caption" tone="secondary">
+          <AppText variant={subtitleVariant} tone="secondary">
             {subtitle}
           </AppText>
         ) : null}

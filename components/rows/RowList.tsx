@@ -1,14 +1,22 @@
-import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
-import { type ReactElement, useCallback, useRef } from "react";
+import {
+  FlashList,
+  type FlashListProps,
+  type FlashListRef,
+  type ListRenderItem,
+} from "@shopify/flash-list";
+import { type ReactElement, useCallback, useMemo, useRef } from "react";
+import { View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { useChangeEffect } from "../hooks/useChangeEffect";
-import { SPACING, useGutter } from "../theme/theme";
+import { SPACING, useGutter, usePalette } from "../theme/theme";
 
 export interface ListRow {
   key: string;
   /** A mounted row is recycled only for a row of the same type. */
   type: string;
-  render: (list: { scrollToRow(key: string): void }) => ReactElement;
+  /** Stays at the top of the list once it has been scrolled there. */
+  isSticky?: boolean;
+  render: () => ReactElement;
 }
 
 interface RowListProps extends Pick<
@@ -49,13 +57,18 @@ export const RowList = ({
   const listRef = useRef<FlashListRef<ListRow>>(null);
   useChangeEffect(scrollResetKey, () => listRef.current?.scrollToTop({ animated: false }));
 
-  const renderRow = useCallback(
-    ({ item }: { item: ListRow }) =>
-      item.render({
-        scrollToRow: (key) =>
-          listRef.current?.scrollToIndex({ index: rows.findIndex((row) => row.key === key) }),
-      }),
-    [rows],
+  const backgroundColor = usePalette().page;
+  const stickyIndex = rows.findIndex((row) => row.isSticky);
+  const stickyIndexes = useMemo(() => (stickyIndex < 0 ? undefined : [stickyIndex]), [stickyIndex]);
+  const renderRow = useCallback<ListRenderItem<ListRow>>(
+    ({ item, target }) => {
+      if (target !== "StickyHeader") return item.render();
+      // The list keeps its sticky index for one render after the rows change.
+      return item.isSticky ? (
+        <View style={{ paddingHorizontal: gutter, backgroundColor }}>{item.render()}</View>
+      ) : null;
+    },
+    [gutter, backgroundColor],
   );
 
   return (
@@ -66,6 +79,7 @@ export const RowList = ({
       getItemType={getRowType}
       renderItem={renderRow}
       ListHeaderComponent={header}
+      stickyHeaderIndices={stickyIndexes}
       maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
       onEndReachedThreshold={2}
       keyboardShouldPersistTaps="handled"

@@ -1,10 +1,13 @@
 import { Text, type TextProps } from "react-native";
-import type { Tone } from "../theme/palettes";
+import type { Ink } from "../theme/inks";
+import { PALETTES, type Tone } from "../theme/palettes";
 import { typography, useIsLargeText, usePalette } from "../theme/theme";
 
 interface AppTextProps extends TextProps {
   variant?: keyof typeof typography;
   tone?: Tone;
+  /** Overrides `tone`. */
+  ink?: Ink;
   /** Like `numberOfLines`, but lifted with large text so that nothing is cut off. */
   maxLines?: number;
 }
@@ -19,6 +22,7 @@ const MAX_FONT_SCALES: Partial<Record<keyof typeof typography, number>> = {
 export const AppText = ({
   variant = "body",
   tone = "text",
+  ink,
   maxLines,
   style,
   ...props
@@ -29,7 +33,11 @@ export const AppText = ({
     <Text
       numberOfLines={isLargeText ? undefined : maxLines}
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
-      style={[typography[variant], { color: palette[tone] }, style]}
+      style={[
+        typography[variant],
+        { color: ink?.[palette === PALETTES.dark ? "dark" : "light"] ?? palette[tone] },
+        style,
+      ]}
       {...props}
     />
   );

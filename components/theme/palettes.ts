@@ -14,6 +14,11 @@ const LIGHT_PALETTE = {
   loseTint: "#fbe4d5",
   danger: "#b91c1c",
   onFill: "#ffffff",
+  /** Bright in both schemes, so text on it is `onInk`. */
+  loseInk: "#ff8a1f",
+  onInk: "#18181b",
+  /** Crosses and bars, which need 3:1. */
+  loseMark: "#e35d00",
   splats: "#16a34a",
   deaths: "#dc2626",
   specials: "#b58105",
@@ -37,6 +42,9 @@ const DARK_PALETTE: Palette = {
   loseTint: "#4a3020",
   danger: "#fca5a5",
   onFill: "#18181b",
+  loseInk: "#ff9433",
+  onInk: "#18181b",
+  loseMark: "#ff9433",
   splats: "#4ade80",
   deaths: "#f87171",
   specials: "#facc15",

@@ -19,11 +19,13 @@ export const typography = StyleSheet.create({
   label: { fontSize: 14, lineHeight: 19, fontWeight: "600" },
   detail: { fontSize: 14, lineHeight: 19 },
   caption: { fontSize: 12, lineHeight: 16 },
+  tiny: { fontSize: 11, lineHeight: 13 },
 });
 
 export const layout = StyleSheet.create({
   fill: { flex: 1 },
   shrink: { flexShrink: 1 },
+  fixed: { flexShrink: 0 },
   row: { flexDirection: "row", alignItems: "center", gap: SPACING.small },
   wrappingRow: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: SPACING.small },
   fieldRow: { flexDirection: "row", flexWrap: "wrap", alignItems: "flex-end", gap: SPACING.small },
@@ -42,3 +44,5 @@ export const useIsLargeText = (): boolean => useWindowDimensions().fontScale > L
 /** The horizontal padding that centres the content column. */
 export const useGutter = (): number =>
   SPACING.section + Math.max(useWindowDimensions().width - MAX_CONTENT_WIDTH, 0) / 2;
+
+export const useContentWidth = (): number => useWindowDimensions().width - 2 * useGutter();

@@ -1,7 +1,8 @@
 import { type PayloadAction, original } from "@reduxjs/toolkit";
 import { type Database, findPlayer, mapOwnedLists, sortPlayers } from "../../models/database";
-import type { CurrentSetup, Player } from "../../models/entities/entities";
+import type { CurrentSetup, Player, StageNote } from "../../models/entities/entities";
 import type { OptInField } from "../../models/entities/matchFields";
+import { hasStageNoteKey } from "../../models/entities/stageNotes";
 import { dropDuplicateEntries } from "../../models/rules/integrity";
 import { toggleItem } from "../../utils/collections";
 
@@ -57,6 +58,12 @@ export const playerReducers = {
       ({ lobbyId }) => lobbyId !== null,
     );
     draft.lobbySetups = dropDuplicateEntries("lobbySetups", [...newestSetups, ...lobbySetups]);
+  },
+
+  /** An empty `text` removes the note. */
+  stageNoteSaved(draft: Database, { payload: note }: PayloadAction<StageNote>) {
+    const otherNotes = original(draft).stageNotes.filter((other) => !hasStageNoteKey(other, note));
+    draft.stageNotes = note.text === "" ? otherNotes : [...otherNotes, note];
   },
 
   trackingToggled(

@@ -21,6 +21,10 @@ export const presetReducers = {
     else saveActivePreset(draft, preset);
   },
 
+  activePresetSaved(draft: Database, { payload: preset }: PayloadAction<Preset>) {
+    saveActivePreset(draft, preset);
+  },
+
   presetActivated(draft: Database, { payload }: PayloadAction<Pick<Preset, "id" | "playerId">>) {
     requirePlayer(draft, payload.playerId).activePresetId = payload.id;
   },

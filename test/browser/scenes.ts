@@ -128,8 +128,12 @@ export const TOURS = {
     await inspect("by stage");
     await app.scrollDown(700);
     await inspect("stage table");
-    await app.scrollDown(9000);
+    await tapKey(app, "stats.grid");
     await inspect("grid");
+    await app.tap("Paint Rush");
+    await inspect("matches of a rule");
+    await tapKey(app, "common.back");
+    await tapKey(app, "common.back");
     await app.scrollDown(-9000);
     await tapKey(app, "stats.periods");
     await app.scrollDown(270);
@@ -140,12 +144,19 @@ export const TOURS = {
     await inspect("insights");
     await app.scrollDown(9000);
     await inspect("streaks");
+    await tapKey(app, "common.back");
     await app.scrollDown(-30000);
     await tapKey(app, "stats.gear");
     await app.scrollDown(9000);
     await inspect("by gear");
     await tapFirst(app, GEAR.head);
     await inspect("breakdown");
+    await tapKey(app, "common.back");
+    await tapKey(app, "tabs.home", "tab");
+    await tapFirst(app, translate("home.whatToBring"));
+    await inspect("what to bring");
+    await tapFirst(app, translate("briefing.addNotes"));
+    await inspect("stage note");
   },
 
   "tracking screens": async (app, inspect, path) => {

@@ -34,7 +34,7 @@ export const importScenarios = {
     await app.launch(buildBackup());
     await app.openTab("History");
     await app.tap("Add matches from a file");
-    await app.chooseFile("Choose files", [
+    await app.chooseFile("Choose a file", [
       EXPORT_WRITERS["Conch Bay zip"](battles.slice(0, 2)),
       EXPORT_WRITERS["stat.ink"](battles.slice(1)),
     ]);

@@ -38,7 +38,7 @@ export const openCatalogueItem = async (app, sectionName, itemName) => {
 export const openImportPreview = async (app, text) => {
   await app.openTab("Settings");
   await app.tap("Add matches from a file");
-  await app.chooseFile("Choose files", text);
+  await app.chooseFile("Choose a file", text);
 };
 
 export const openRotation = (app) => app.tapInGroup("Now playing", "Change");

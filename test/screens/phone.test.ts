@@ -127,7 +127,7 @@ describe("files", () => {
   });
 
   test("cancelling the picker leaves Settings as it was", async () => {
-    await app.chooseFile("Import backup", null);
+    await app.chooseFile("Import backup", []);
     await app.expectControl("Export backup");
     expect(app.services.storage.listWrites()).toEqual([]);
   });

@@ -2,6 +2,7 @@
 // random change with the content that it must produce, or undefined if none is possible.
 import { EMPTY_DATABASE } from "../../models/database";
 import { createItem, findItem, getFieldItems } from "../../models/entities/catalogue";
+import { getLoadout } from "../../models/entities/loadout";
 import {
   FIELD_SPECS,
   LOADOUT_FIELDS,
@@ -187,6 +188,41 @@ const GENERATORS = {
     ];
   },
 
+  stageNoteSaved: (content, random) => {
+    const key = {
+      playerId: random.pickItem(content.players).id,
+      ruleId: pickId(content, random, "ruleId"),
+      stageId: content.stages[0]?.id,
+    };
+    const note = { ...key, text: random.pickItem(["", "Hold mid"]), updatedAt: 3 };
+    const otherNotes = content.stageNotes.filter((other) =>
+      Object.keys(key).some((name) => other[name] !== key[name]),
+    );
+    return (
+      key.stageId && [
+        changes.stageNoteSaved(note),
+        { stageNotes: note.text ? [...otherNotes, note] : otherNotes },
+      ]
+    );
+  },
+
+  activePresetSaved: (content, random) => {
+    const playerId = random.pickItem(content.players).id;
+    const preset = {
+      id: random.nextId(),
+      playerId,
+      name: "Active",
+      ...getLoadout(undefined),
+      updatedAt: 2,
+    };
+    return [
+      changes.activePresetSaved(preset),
+      {
+        presets: [...content.presets, preset],
+        players: replaceEntity(content.players, playerId, { activePresetId: preset.id }),
+      },
+    ];
+  },
   presetSaved: (content, random) => {
     const previous = random.pickItem([undefined, ...content.presets]);
     const playerId = previous?.playerId ?? random.pickItem(content.players).id;

@@ -99,7 +99,7 @@ const assertAfterEachImport = (edits, checkState) =>
         for (const [name, index, row] of [["addRow", 0, firstRow], ...steps]) {
           await edits[name](state, index, row);
           state.database = await importFile(state.database, formatSheet(state.rows), {
-            decisions: { changed: "update" },
+            decisions: { changed: "update", similar: "skip" },
           });
           checkState(state);
         }

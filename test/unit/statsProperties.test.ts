@@ -1,14 +1,16 @@
 import { DIMENSIONS } from "../../models/entities/matchFields";
 import { EMPTY_FILTER, applyFilter, narrowFilter } from "../../stats/filter";
 import { getHomeSummary } from "../../stats/homeSummary";
-import { getInsights } from "../../stats/insights";
 import { createUsageCounter } from "../../stats/itemUsage";
 import { listMatchDays } from "../../stats/matchDays";
 import { METRICS, getMetricAverage, getSplatsPerDeath } from "../../stats/metrics";
+import { getPattern } from "../../stats/patterns/patterns";
+import { getLongestStreaks } from "../../stats/patterns/streaks";
 import { getCurrentPower, listPowerSeries } from "../../stats/power";
 import { listNewestMatches } from "../../stats/selection";
 import { getStageRuleGrid } from "../../stats/stageRuleGrid";
 import { getTotals, getTotalsByItem, getTotalsByPeriod } from "../../stats/totals";
+import { listRollingWindows } from "../../stats/trend";
 import { getWinRecord } from "../../stats/winRecord";
 import { HOUR_MS } from "../../utils/calendar";
 import { groupItems } from "../../utils/collections";
@@ -118,7 +120,7 @@ test("records by time of day equal the reference, without date-only matches", ()
     const expected = [0, 1, 2, 3].map((part) =>
       countRecord(matches.filter((match) => getPart(match) === part)),
     );
-    expect(getInsights(history, selection).dayParts).toEqual(expected);
+    expect(getPattern("timeOfDay", history, selection).records).toEqual(expected);
   }));
 
 test("records by weekday equal the reference", () =>
@@ -126,7 +128,7 @@ test("records by weekday equal the reference", () =>
     const expected = [1, 2, 3, 4, 5, 6, 0].map((weekday) =>
       countRecord(matches.filter((match) => new Date(match.playedAt).getDay() === weekday)),
     );
-    expect(getInsights(history, selection).weekdays).toEqual(expected);
+    expect(getPattern("weekday", history, selection).records).toEqual(expected);
   }));
 
 test("the record after two losses follows the unfiltered sessions", () =>
@@ -138,14 +140,12 @@ test("the record after two losses follows the unfiltered sessions", () =>
           session[index - 1]?.outcome === "lose" && session[index - 2]?.outcome === "lose",
       ),
     );
-    expect(getInsights(history, selection).sequence).toMatchObject({
-      sessionCount: sessions.filter((session) => session.some((match) => matches.includes(match)))
-        .length,
-      afterTwoLosses: countRecord(matches.filter((match) => afterLosses.includes(match))),
-      otherMatches: countRecord(
+    expect(getPattern("afterLosses", history, selection).records).toEqual([
+      countRecord(matches.filter((match) => afterLosses.includes(match))),
+      countRecord(
         matches.filter((match) => match.playedOn === null && !afterLosses.includes(match)),
       ),
-    });
+    ]);
   }));
 
 test("a filter does not splice streaks", () =>
@@ -155,20 +155,38 @@ test("a filter does not splice streaks", () =>
       .join("");
     const measureLongestRun = (pattern) =>
       Math.max(0, ...(letters.match(pattern) ?? []).map((run) => run.length));
-    expect(getInsights(history, selection).sequence).toMatchObject({
-      longestWinStreak: measureLongestRun(/w+/g),
-      longestLossStreak: measureLongestRun(/l+/g),
+    expect(getLongestStreaks(history, selection)).toEqual({
+      win: measureLongestRun(/w+/g),
+      lose: measureLongestRun(/l+/g),
     });
   }));
 
 test("the last 100 matches are compared with the 100 before", () =>
   checkStatsProperty(({ history, selection, matches }) => {
-    const expected = {
-      latest: countRecord(matches.slice(-100)),
-      previous: countRecord(matches.slice(-200, -100)),
-    };
-    expect(getInsights(history, selection).recentWindows).toEqual(
-      matches.length < 200 ? undefined : expected,
+    expect(getPattern("improving", history, selection)).toMatchObject({
+      records: [countRecord(matches.slice(-100)), countRecord(matches.slice(-200, -100))],
+      missingMatchCount: Math.max(200 - matches.length, 0),
+    });
+  }));
+
+test("the bands of deaths hold the matches within their bounds", () =>
+  checkStatsProperty(({ history, selection, matches }) => {
+    const { bands, records } = getPattern("deaths", history, selection);
+    expect(records).toEqual(
+      bands.map(({ min, max }) =>
+        countRecord(
+          matches.filter(({ deaths }) => deaths !== null && deaths >= min && deaths <= max),
+        ),
+      ),
+    );
+  }));
+
+test("each point of the rolling line covers the 50 matches up to it", () =>
+  checkStatsProperty(({ selection, matches }) => {
+    const windows = listRollingWindows(selection);
+    expect(windows.at(-1)?.matchNumber ?? 0).toBe(matches.length);
+    expect(windows.map(({ record }) => record)).toEqual(
+      windows.map(({ matchNumber }) => countRecord(matches.slice(0, matchNumber).slice(-50))),
     );
   }));
 

@@ -13,8 +13,8 @@ const BATTLE_COUNTS = {
   "s3s results.json": 20,
   "stat.ink": 210,
   "SplatNet 2": 20,
-  CSV: 25_000,
-  XLSX: 42_000,
+  CSV: 30_000,
+  XLSX: 50_000,
   IkaLog: 40_000,
 };
 

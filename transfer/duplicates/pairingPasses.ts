@@ -40,15 +40,11 @@ const compareEditedCells = (
   const previous = findFingerprint(counterpart, candidate.fingerprint, part);
   if (!previous || !isTableFingerprint(previous)) return undefined;
   const editedFields = listEditedFields(candidate.fingerprint, previous);
-  // Short hashes can collide, which must never pass two stages off as one.
-  const fields =
-    editedFields.length === 0 || editedFields.includes("stageId")
-      ? editedFields
-      : [...editedFields, "stageId" as const];
-  return {
-    pairing: compareFields(candidate, counterpart, fields),
-    sheet: getFingerprintPart(previous, "sheet"),
-  };
+  const pairing = compareFields(candidate, counterpart, editedFields);
+  // The stage was edited in the app, or the short hashes of two stages collide.
+  if (pairing.status === "known" && candidate.values.stageId !== counterpart.values.stageId)
+    pairing.status = "similar";
+  return { pairing, sheet: getFingerprintPart(previous, "sheet") };
 };
 
 export const UNCHANGED_ROW_PASS: PairingPass = {

@@ -47,3 +47,11 @@ export const formatPower = (power: number, change?: number): string =>
   [power.toFixed(1), change && (change > 0 ? "▲" : "▼") + Math.abs(change).toFixed(1)]
     .filter(Boolean)
     .join(" ");
+
+/** "4 matches · 3W–1L · 75.0%" */
+export const formatFullRecord = (record: WinRecord): string =>
+  joinDetails([formatMatchCount(record.matchCount), formatRecordAndRate(record)]);
+
+/** "3W–1L · 75.0%" */
+export const formatRecordAndRate = (record: WinRecord): string =>
+  joinDetails([formatShortRecord(record), record.matchCount > 0 && formatWinRate(record)]);

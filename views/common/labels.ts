@@ -1,4 +1,4 @@
-import { assignRuleColors } from "../../components";
+import { assignRuleInks } from "../../components";
 import { formatDate, translate } from "../../i18n";
 import { type Catalogue, findFieldItem } from "../../models/entities/catalogue";
 import type { CatalogueItem, Loadout, PlayedTime } from "../../models/entities/entities";
@@ -32,8 +32,11 @@ export const listLoadoutNames = (catalogue: Catalogue, loadout: Loadout): string
   );
 
 /** Returns undefined unless `id` is a rule's. */
+export const getRuleInk = (catalogue: Catalogue, id: string | null | undefined) =>
+  id ? assignRuleInks(catalogue.rules).get(id) : undefined;
+
 export const getRuleColor = (catalogue: Catalogue, id: string | null | undefined) =>
-  id ? assignRuleColors(catalogue.rules).get(id) : undefined;
+  getRuleInk(catalogue, id)?.fill;
 
 export const formatPlayedTime = ({ playedAt, playedOn }: PlayedTime): string =>
   formatDate(playedAt, playedOn === null ? "dateAndTime" : "date");

@@ -12,12 +12,9 @@ import {
 import { formatLabelled, joinDetails, joinList, translate } from "../../i18n";
 import { type Catalogue, findItem } from "../../models/entities/catalogue";
 import type { CatalogueItem } from "../../models/entities/entities";
-import { EMPTY_FILTER } from "../../stats/filter";
 import type { WinRecord } from "../../stats/winRecord";
-import { browsingChanged } from "../../store/browsingSlice";
 import { describeRecord, formatShortRecord, formatWinRate } from "../common/figures";
 import { formatItemName, getRuleColor } from "../common/labels";
-import { useAppDispatch } from "../common/storeHooks";
 import { SetupCard } from "./SetupCard";
 
 interface NowPlayingCardProps {
@@ -38,18 +35,8 @@ export const NowPlayingCard = ({
 }: NowPlayingCardProps) => {
   const palette = usePalette();
   const isLargeText = useIsLargeText();
-  const dispatch = useAppDispatch();
-  const rule = findItem(catalogue.rules, ruleId);
 
-  const openWeaponStats = () => {
-    const statsFilter = {
-      ...EMPTY_FILTER,
-      rules: rule ? [rule.id] : [],
-      stages: stages.map((stage) => stage.id),
-    };
-    dispatch(browsingChanged({ statsFilter, statsTab: "weapons" }));
-    router.navigate("/stats");
-  };
+  const rule = findItem(catalogue.rules, ruleId);
 
   const spokenRecords = stages.map((stage, index) =>
     formatLabelled(stage.name, describeRecord(records[index])),
@@ -70,7 +57,7 @@ export const NowPlayingCard = ({
       ) : (
         <Touchable
           aria-label={joinList([translate("home.whatToBring"), ...spokenRecords])}
-          onPress={openWeaponStats}
+          onPress={() => router.navigate("/what-to-bring")}
         >
           {stages.map((stage, index) => (
             <View key={stage.id} style={!isLargeText && layout.row}>

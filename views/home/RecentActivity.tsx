@@ -5,7 +5,7 @@ import { formatDate, translate } from "../../i18n";
 import type { Catalogue } from "../../models/entities/catalogue";
 import type { Match } from "../../models/entities/entities";
 import type { getHomeSummary } from "../../stats/homeSummary";
-import type { CurrentSession } from "../../stats/sequence";
+import type { CurrentSession } from "../../stats/sessions";
 import { getDayStart } from "../../utils/calendar";
 import { MatchRow } from "../common/MatchRow";
 import { QuickTags } from "./QuickTags";

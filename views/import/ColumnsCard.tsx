@@ -21,7 +21,7 @@ const describeUnusedColumns = (headings: string[]) => {
   const count = headings.length - MAX_NAMED_COLUMNS;
   const names = joinList([
     ...headings.slice(0, MAX_NAMED_COLUMNS).map(createExcerpt),
-    count > 0 && translate("import.andMore", { count }),
+    count > 0 && translate("common.andMore", { count }),
   ]);
   return translate("import.unusedColumns", { names });
 };

@@ -37,38 +37,37 @@ export const CorrectionSheet = ({ title, row, preview, onClose }: CorrectionShee
   };
 
   return (
-    <>
-      <Sheet label={title} onClose={onClose}>
-        <PanelTitle title={title} onClose={onClose} />
-        <AppText tone="secondary">{describeSourceRow(row.source)}</AppText>
-        {!outcome && (
-          <ChipGroup
-            label={translate("field.outcome")}
-            options={OUTCOMES.map((value) => ({ value, label: translate(`outcome.${value}`) }))}
-            selectedValue={correction.outcome}
-            onSelect={(value) => updateCorrection({ outcome: value })}
+    <Sheet label={title} onClose={onClose}>
+      <PanelTitle title={title} onClose={onClose} />
+      <AppText tone="secondary">{describeSourceRow(row.source)}</AppText>
+      {!outcome && (
+        <ChipGroup
+          label={translate("field.outcome")}
+          options={OUTCOMES.map((value) => ({ value, label: translate(`outcome.${value}`) }))}
+          selectedValue={correction.outcome}
+          onSelect={(value) => updateCorrection({ outcome: value })}
+        />
+      )}
+      <RowGroup>
+        {!fields.stageId && (
+          <SelectRow
+            label={stageLabel}
+            value={correction.stageName}
+            placeholder={translate("picker.choose")}
+            isRequired
+            isOpen={isPickerOpen}
+            onPress={() => setIsPickerOpen(true)}
           />
         )}
-        <RowGroup>
-          {!fields.stageId && (
-            <SelectRow
-              label={stageLabel}
-              value={correction.stageName}
-              placeholder={translate("picker.choose")}
-              isRequired
-              isOpen={isPickerOpen}
-              onPress={() => setIsPickerOpen(true)}
-            />
-          )}
-          {!time && <DayField day={correction.day} onSelect={(day) => updateCorrection({ day })} />}
-        </RowGroup>
-        <Button
-          variant="primary"
-          label={translate("import.addAnyway")}
-          disabled={!isComplete}
-          onPress={addRow}
-        />
-      </Sheet>
+        {!time && <DayField day={correction.day} onSelect={(day) => updateCorrection({ day })} />}
+      </RowGroup>
+      <Button
+        variant="primary"
+        label={translate("import.addAnyway")}
+        disabled={!isComplete}
+        onPress={addRow}
+      />
+
       {isPickerOpen && (
         <SearchPicker
           label={stageLabel}
@@ -81,6 +80,6 @@ export const CorrectionSheet = ({ title, row, preview, onClose }: CorrectionShee
           onClose={() => setIsPickerOpen(false)}
         />
       )}
-    </>
+    </Sheet>
   );
 };

@@ -28,7 +28,7 @@ export const ImportScreen = () => {
         <Button variant="primary" label={translate("import.chooseFiles")} onPress={chooseFile} />
       }
     >
-      <ScrollBody tabIndex={0} contentContainerStyle={layout.stack}>
+      <ScrollBody focusable contentContainerStyle={layout.stack}>
         <EmptyState icon={FilesIcon} message={translate("import.intro")} />
         {renderFormats(translate("settings.spreadsheets"), translate("import.spreadsheetFormats"))}
         {renderFormats(translate("import.otherApps"), translate("import.otherAppFormats"))}

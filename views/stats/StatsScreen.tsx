@@ -1,10 +1,22 @@
-import { useMemo, useReducer } from "react";
+import { router } from "expo-router";
+import { useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { Button, ChartColumnIcon, RowList, SPACING, Segments } from "../../components";
+import {
+  Button,
+  ChartColumnIcon,
+  LabelledAction,
+  LayoutGridIcon,
+  LightbulbIcon,
+  RowList,
+  SPACING,
+  Segments,
+} from "../../components";
 import { translate } from "../../i18n";
+import type { MatchHistory } from "../../models/history/matchHistory";
 import { EMPTY_FILTER, type MatchFilter, isFilterActive } from "../../stats/filter";
 import { TABLE_METRICS, getTableAverage, getTotals } from "../../stats/totals";
 import { type StatsTab, browsingChanged, listStatsTabs } from "../../store/browsingSlice";
+import type { CalendarUnit } from "../../utils/calendar";
 import { NoMatches } from "../common/NoMatches";
 import { Screen } from "../common/Screen";
 import { formatAverage } from "../common/figures";
@@ -15,27 +27,31 @@ import { useFilteredMatches } from "../filters/useFilteredMatches";
 import { SummaryCard } from "./SummaryCard";
 import { createItemTabRows } from "./itemTabRows";
 import { createPeriodTabRows } from "./periodTabRows";
-import { COLLAPSED_LISTS, DEFAULT_TAB_OPTIONS, type TabOptions } from "./tabOptions";
+import type { TableSort } from "./table/tableSort";
 
-const mergeOptions = (options: TabOptions, update: Partial<TabOptions>) => ({
-  ...options,
-  ...update,
-});
+/** Every match has a stage, but a new player may have no rule yet. */
+const getDefaultTab = (history: MatchHistory): StatsTab =>
+  history.length === 0 || history.some((page) => page.getColumn("ruleId").ids.some(Boolean))
+    ? "rules"
+    : "stages";
 
 export const StatsScreen = () => {
   const dispatch = useAppDispatch();
-  const tab = useFocusedSelector((state) => state.browsing.statsTab);
+  const chosenTab = useFocusedSelector((state) => state.browsing.statsTab);
   const filter = useFocusedSelector((state) => state.browsing.statsFilter);
   const matches = useFilteredMatches(filter);
-  const [options, updateOptions] = useReducer(mergeOptions, DEFAULT_TAB_OPTIONS);
+  const tab = chosenTab ?? getDefaultTab(matches.history);
+  const [sort, setSort] = useState<TableSort>();
+  const [unit, setUnit] = useState<CalendarUnit>("day");
   const totals = useMemo(() => getTotals(matches.selection), [matches.selection]);
 
   const rows = useMemo(() => {
     if (matches.selection.length === 0) return [];
+    const sortState = { sort, onSort: setSort };
     return tab === "periods"
-      ? createPeriodTabRows(matches, options, updateOptions)
-      : createItemTabRows(matches, tab, options, updateOptions);
-  }, [matches, tab, options]);
+      ? createPeriodTabRows(matches, unit, setUnit, sortState)
+      : createItemTabRows(matches, tab, sortState);
+  }, [matches, tab, sort, unit]);
 
   const setFilter = (statsFilter: MatchFilter) => dispatch(browsingChanged({ statsFilter }));
   const hasItemFilter = isFilterActive({ ...filter, period: "all" });
@@ -43,7 +59,7 @@ export const StatsScreen = () => {
   const clearFilter = () =>
     setFilter({ ...EMPTY_FILTER, period: hasItemFilter ? filter.period : "all" });
   const selectTab = (statsTab: StatsTab) => {
-    updateOptions(COLLAPSED_LISTS);
+    if (statsTab === "periods" || tab === "periods") setSort(undefined);
     dispatch(browsingChanged({ statsTab }));
   };
 
@@ -90,6 +106,22 @@ export const StatsScreen = () => {
       kind="tab"
       title={translate("tabs.stats")}
       subtitle={matches.database.players.length > 1 ? matches.player.name : undefined}
+      actions={
+        matches.history.length > 0 && (
+          <>
+            <LabelledAction
+              icon={LayoutGridIcon}
+              label={translate("stats.grid")}
+              onPress={() => router.navigate("/stage-by-rule")}
+            />
+            <LabelledAction
+              icon={LightbulbIcon}
+              label={translate("insights.title")}
+              onPress={() => router.navigate("/patterns")}
+            />
+          </>
+        )
+      }
     >
       <RowList header={header} rows={rows} scrollResetKey={filter} />
     </Screen>

@@ -1,3 +1,4 @@
+import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText, Card, SPACING, layout } from "../../components";
 import { formatMatchCount, joinList } from "../../i18n";
@@ -7,9 +8,10 @@ import { describeRecord, formatOutcomeCounts, formatWinRate } from "../common/fi
 interface SummaryCardProps {
   record: WinRecord;
   figures: { label: string; value: string }[];
+  children?: ReactNode;
 }
 
-export const SummaryCard = ({ record, figures }: SummaryCardProps) => (
+export const SummaryCard = ({ record, figures, children }: SummaryCardProps) => (
   <Card
     accessible
     role="group"
@@ -17,8 +19,9 @@ export const SummaryCard = ({ record, figures }: SummaryCardProps) => (
       describeRecord(record),
       ...figures.map(({ label, value }) => `${label} ${value}`),
     ])}
+    style={styles.card}
   >
-    <View style={[layout.wrappingRow, styles.record]}>
+    <View style={styles.line}>
       <AppText variant="figure" tone="accent">
         {formatWinRate(record)}
       </AppText>
@@ -30,23 +33,24 @@ export const SummaryCard = ({ record, figures }: SummaryCardProps) => (
       </View>
     </View>
     {record.matchCount > 0 && (
-      <View>
+      <View style={styles.line}>
         {figures.map(({ label, value }) => (
-          <View key={label} style={[layout.wrappingRow, layout.spaceBetween, styles.figure]}>
-            <AppText variant="detail" tone="secondary">
-              {label}
-            </AppText>
-            <AppText variant="detail" style={[layout.tabularFigures, layout.shrink]}>
-              {value}
-            </AppText>
-          </View>
+          <AppText key={label} variant="caption" tone="secondary" style={layout.shrink}>
+            {label} <AppText variant="caption">{value}</AppText>
+          </AppText>
         ))}
       </View>
     )}
+    {children}
   </Card>
 );
 
 const styles = StyleSheet.create({
-  record: { columnGap: SPACING.section, rowGap: 0 },
-  figure: { rowGap: 0, paddingVertical: 2 },
+  card: { gap: SPACING.tight, paddingVertical: SPACING.small },
+  line: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: SPACING.section,
+  },
 });

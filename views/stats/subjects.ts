@@ -1,91 +1,79 @@
 import * as v from "@badrap/valita";
 import { router } from "expo-router";
-import { formatDate, translate } from "../../i18n";
+import { formatDate, formatDateRange, translate } from "../../i18n";
 import { type Catalogue, findDimensionItem } from "../../models/entities/catalogue";
-import { OUTCOMES } from "../../models/entities/entities";
-import { DIMENSIONS } from "../../models/entities/matchFields";
+import { MAX_TIMESTAMP } from "../../models/rules/limits";
 import { createEnumSchema } from "../../models/rules/schemas";
-import { isValidTimestamp } from "../../models/rules/validation";
 import { type DimensionItem, type MatchFilter, narrowFilter } from "../../stats/filter";
-import { RELATIVE_PERIODS, intersectPeriod } from "../../stats/period";
-import type { Totals } from "../../stats/totals";
-import { CALENDAR_UNITS, type CalendarUnit, DAY_MS, getCalendarRange } from "../../utils/calendar";
-import { createRecord } from "../../utils/collections";
-import { parseJson } from "../../utils/text";
-import { formatGearSlot, getRuleColor } from "../common/labels";
-import type { FilteredMatches } from "../filters/useFilteredMatches";
+import { toCustomPeriod } from "../../stats/period";
+import {
+  CALENDAR_UNITS,
+  type CalendarUnit,
+  type TimeRange,
+  getCalendarRange,
+} from "../../utils/calendar";
+import { formatGearSlot } from "../common/labels";
+import { dimensionItemSchema, filterSchema } from "../filters/filterSchema";
 
-/** What one row of a table is about: an item, or a day, week or month. */
-export type Subject = DimensionItem | { unit: CalendarUnit; start: number };
+/** A day, week, month or season, cut to the filter's period. */
+export interface PeriodSubject {
+  unit: CalendarUnit;
+  range: TimeRange;
+}
+
+/** What one row of a table is about. */
+export type Subject = DimensionItem | PeriodSubject;
 
 export interface Breakdown {
   subject: Subject;
   parentFilter: MatchFilter;
 }
 
-const itemIdSchema = v.string().nullable();
-const itemSchema = v.object({ dimension: createEnumSchema(DIMENSIONS), id: itemIdSchema });
-const daySchema = v.number().assert((day) => isValidTimestamp(day * DAY_MS));
+const timeSchema = v.number().assert((time) => Math.abs(time) <= 2 * MAX_TIMESTAMP);
 
-const breakdownSchema: v.Type<Breakdown> = v.object({
+export const breakdownSchema: v.Type<Breakdown> = v.object({
   subject: v.union(
-    itemSchema,
+    dimensionItemSchema,
     v.object({
       unit: createEnumSchema(CALENDAR_UNITS),
-      start: v.number().assert(isValidTimestamp),
+      range: v.object({ start: timeSchema, end: timeSchema }),
     }),
   ),
-  parentFilter: v.object({
-    ...createRecord(DIMENSIONS, () => v.array(itemIdSchema)),
-    requiredItems: v.array(itemSchema),
-    outcome: createEnumSchema([...OUTCOMES, null]),
-    noteQuery: v.string(),
-    period: v.union(
-      createEnumSchema(RELATIVE_PERIODS),
-      v.object({ firstDay: daySchema, lastDay: daySchema }),
-    ),
-  }),
+  parentFilter: filterSchema,
 });
 
-export interface TableEntry {
-  subject: Subject;
-  totals: Totals;
-}
-
 export const getSubjectKey = (subject: Subject) =>
-  String("dimension" in subject ? subject.id : subject.start);
+  String("dimension" in subject ? subject.id : subject.range.start);
 
-const formatPeriodStart = ({ unit, start }: Extract<Subject, { unit: string }>) => {
+export const formatPeriodSubject = ({ unit, range: { start, end } }: PeriodSubject): string => {
+  const wholeRange = getCalendarRange(start, unit);
+  if (unit === "day" || start > wholeRange.start || end < wholeRange.end)
+    return formatDateRange(start, end - 1);
   if (unit === "week") return translate("stats.weekOf", { date: formatDate(start, "date") });
-  if (unit === "season")
-    return [start, getCalendarRange(start, unit).end - 1]
-      .map((time) => formatDate(time, "yearAndMonth"))
-      .join(" – ");
-  return formatDate(start, unit === "month" ? "yearAndMonth" : "date");
+  return (unit === "month" ? [start] : [start, end - 1])
+    .map((time) => formatDate(time, "yearAndMonth"))
+    .join(" – ");
 };
 
 export const describeSubject = (catalogue: Catalogue, subject: Subject) => {
-  if ("unit" in subject) return { name: formatPeriodStart(subject), details: [], color: undefined };
+  if ("unit" in subject) return { name: formatPeriodSubject(subject), details: [] };
   const item = findDimensionItem(catalogue, subject.dimension, subject.id);
   return {
     name: item?.name ?? translate("common.notSet"),
     details: [item && formatGearSlot(item), item?.archived && translate("catalogue.archived")],
-    color: getRuleColor(catalogue, subject.id),
   };
 };
 
-export const openBreakdown = ({ filter }: FilteredMatches, subject: Subject) => {
-  const breakdown: Breakdown = { subject, parentFilter: filter };
+export const openBreakdown = (filter: MatchFilter, subject: Subject) => {
+  // A period's own range replaces the filter's, which may be relative and move on at midnight.
+  const breakdown: Breakdown = {
+    subject,
+    parentFilter: "unit" in subject ? { ...filter, period: "all" } : filter,
+  };
   router.push({ pathname: "/breakdown", params: { of: JSON.stringify(breakdown) } });
 };
 
-export const parseBreakdown = (parameter: string): Breakdown | undefined => {
-  const result = breakdownSchema.try(parseJson(parameter));
-  return result.ok ? result.value : undefined;
-};
-
-export const getBreakdownFilter = ({ subject, parentFilter }: Breakdown, today: number) => {
-  if ("dimension" in subject) return narrowFilter(parentFilter, subject);
-  const range = getCalendarRange(subject.start, subject.unit);
-  return { ...parentFilter, period: intersectPeriod(parentFilter.period, range, today) };
-};
+export const getBreakdownFilter = ({ subject, parentFilter }: Breakdown): MatchFilter =>
+  "dimension" in subject
+    ? narrowFilter(parentFilter, subject)
+    : { ...parentFilter, period: toCustomPeriod(subject.range) };

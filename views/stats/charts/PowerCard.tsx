@@ -1,8 +1,9 @@
 import { useMemo, useState } from "react";
 import { StyleSheet } from "react-native";
-import { AppText, SelectRow } from "../../../components";
-import { formatDate, translate } from "../../../i18n";
+import { AppText, ChevronDownIcon, Chip } from "../../../components";
+import { formatDate, formatLabelled, translate } from "../../../i18n";
 import { type PowerSeries, findPeakReading, listPowerSeries } from "../../../stats/power";
+import { MAX_CHART_POINTS } from "../../../stats/trend";
 import { formatPower } from "../../common/figures";
 import { SearchPicker } from "../../common/forms/SearchPicker";
 import { formatPowerSeries } from "../../common/matchText";
@@ -10,12 +11,11 @@ import type { FilteredMatches } from "../../filters/useFilteredMatches";
 import { StatsCard } from "../StatsCard";
 import { ReadableChart } from "./ReadableChart";
 
-const MAX_POINT_COUNT = 200;
 const AXIS_STEP = 50;
 
 const PowerChart = ({ series: { readings: allReadings } }: { series: PowerSeries }) => {
   const peak = findPeakReading(allReadings);
-  const step = Math.ceil(allReadings.length / MAX_POINT_COUNT);
+  const step = Math.ceil(allReadings.length / MAX_CHART_POINTS);
   const points = allReadings.flatMap((reading, position) =>
     reading === peak || (allReadings.length - 1 - position) % step === 0
       ? { position, value: reading.power }
@@ -64,10 +64,13 @@ export const PowerCard = ({ matches: { database, selection } }: { matches: Filte
         <AppText tone="secondary">{translate("stats.chartEmpty")}</AppText>
       ) : (
         <>
-          <SelectRow
-            label={translate("power.series")}
-            value={names[index]}
-            isOpen={isPicking}
+          <Chip
+            label={names[index]}
+            aria-label={formatLabelled(translate("power.series"), names[index])}
+            icon={ChevronDownIcon}
+            isOn={false}
+            isRaised
+            wrapsLabel
             onPress={() => setIsPicking(true)}
             style={styles.series}
           />
@@ -88,5 +91,5 @@ export const PowerCard = ({ matches: { database, selection } }: { matches: Filte
 };
 
 const styles = StyleSheet.create({
-  series: { paddingHorizontal: 0 },
+  series: { alignSelf: "flex-start", maxWidth: "100%" },
 });

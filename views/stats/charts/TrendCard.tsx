@@ -2,17 +2,21 @@ import { useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText, Card, Chip, SPACING } from "../../../components";
 import { formatDate, joinDetails, translate } from "../../../i18n";
-import { getPeriodRange } from "../../../stats/period";
+import { intersectRanges } from "../../../stats/period";
 import { type PeriodTotals, getTableAverage } from "../../../stats/totals";
 import { MAX_CHART_DAYS, TREND_MEASURES, type TrendMeasure, getTrend } from "../../../stats/trend";
-import { type CalendarUnit, DAY_MS } from "../../../utils/calendar";
+import {
+  type CalendarUnit,
+  DAY_MS,
+  type TimeRange,
+  getCalendarRange,
+} from "../../../utils/calendar";
 import { formatAverage, formatShortRecord, formatWinRate } from "../../common/figures";
-import type { FilteredMatches } from "../../filters/useFilteredMatches";
-import { describeSubject } from "../subjects";
+import { formatPeriodSubject } from "../subjects";
 import { ReadableChart } from "./ReadableChart";
 
 interface TrendCardProps {
-  matches: FilteredMatches;
+  filterRange: TimeRange;
   periods: PeriodTotals[];
   unit: CalendarUnit;
 }
@@ -20,15 +24,11 @@ interface TrendCardProps {
 // On a longer axis, a label needs its year.
 const MAX_SHORT_LABEL_SPAN_MS = 180 * DAY_MS;
 
-export const TrendCard = ({
-  matches: { database, filter, today },
-  periods,
-  unit,
-}: TrendCardProps) => {
+export const TrendCard = ({ filterRange, periods, unit }: TrendCardProps) => {
   const [measure, setMeasure] = useState<TrendMeasure>("winRate");
   const { domain, points, isTruncated } = useMemo(
-    () => getTrend(periods, getPeriodRange(filter.period, today), unit, measure),
-    [periods, filter.period, today, unit, measure],
+    () => getTrend(periods, filterRange, unit, measure),
+    [periods, filterRange, unit, measure],
   );
   const isWinRate = measure === "winRate";
   const dayStyle = domain[1] - domain[0] <= MAX_SHORT_LABEL_SPAN_MS ? "monthAndDay" : "date";
@@ -40,7 +40,10 @@ export const TrendCard = ({
   const describePoint = (index: number) => {
     const { position, totals } = points[index];
     return {
-      title: describeSubject(database, { unit, start: position }).name,
+      title: formatPeriodSubject({
+        unit,
+        range: intersectRanges(getCalendarRange(position, unit), filterRange),
+      }),
       detail: joinDetails([
         formatShortRecord(totals),
         isWinRate ? formatWinRate(totals) : formatAverage(getTableAverage(totals, measure)),
@@ -70,7 +73,7 @@ export const TrendCard = ({
           formatValue={(value) => (isWinRate ? `${value}%` : String(value))}
           getAxisLabel={(index) =>
             formatDate(
-              points[index].position,
+              Math.max(points[index].position, filterRange.start),
               unit === "day" || unit === "week" ? dayStyle : "yearAndMonth",
             )
           }

@@ -1,0 +1,1 @@
+export { StageRuleScreen as default } from "../views/stats/grid/StageRuleScreen";

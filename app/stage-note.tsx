@@ -1,0 +1,1 @@
+export { StageNoteScreen as default } from "../views/briefing/StageNoteScreen";
