@@ -6,6 +6,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { SafeAreaProvider, initialWindowMetrics } from "react-native-safe-area-context";
 import {
+  DisplayProvider,
   SheetHost,
   TapGuard,
   TapGuardArea,
@@ -28,7 +29,7 @@ const AppRouter = memo(function AppRouter() {
   return <ExpoRoot context={routes} />;
 });
 
-export const Root = ({ services }: { services: Services }) => {
+const AppShell = ({ services }: { services: Services }) => {
   const palette = usePalette();
   const languageTag = useLanguageTag();
   const [tapGuard] = useState(() => new TapGuard());
@@ -63,3 +64,9 @@ export const Root = ({ services }: { services: Services }) => {
     </ServicesContext>
   );
 };
+
+export const Root = ({ services }: { services: Services }) => (
+  <DisplayProvider>
+    <AppShell services={services} />
+  </DisplayProvider>
+);

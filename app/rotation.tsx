@@ -1,1 +1,1 @@
-export { RotationScreen as default } from "../views/RotationScreen";
+export { RotationScreen as default } from "../views/rotation/RotationScreen";

@@ -18,11 +18,16 @@ export const browserFiles: FileService = {
 
   isSharingAvailable: async () => true,
 
-  shareFile: async ({ name, mimeType, text }) => {
+  shareFile: async ({ name, mimeType, text, encoding }) => {
+    const content = encoding
+      ? Uint8Array.from(atob(text), (character) => character.charCodeAt(0))
+      : text;
     revokeDownloadUrl();
-    downloadUrl = URL.createObjectURL(new Blob([text], { type: mimeType }));
+    downloadUrl = URL.createObjectURL(new Blob([content], { type: mimeType }));
     Object.assign(document.createElement("a"), { href: downloadUrl, download: name }).click();
   },
+
+  shareText: (text) => browserFiles.shareFile({ name: "list.txt", mimeType: "text/plain", text }),
 
   deleteCachedFiles: revokeDownloadUrl,
 };

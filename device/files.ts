@@ -1,6 +1,7 @@
 import { type DocumentPickerAsset, getDocumentAsync } from "expo-document-picker";
 import { Directory, File, FileMode, Paths } from "expo-file-system";
 import { isAvailableAsync, shareAsync } from "expo-sharing";
+import { Share } from "react-native";
 import type { FileService, PickedFile } from "../models/services/services";
 
 const EXPORT_DIRECTORY_NAME = "exports";
@@ -63,7 +64,7 @@ export const deviceFiles: FileService = {
 
   isSharingAvailable: () => isAvailableAsync(),
 
-  shareFile: async ({ name, mimeType, text }) => {
+  shareFile: async ({ name, mimeType, text, encoding }) => {
     // On Android the receiving app may read the file after `shareAsync` resolves. So an export is
     // deleted by the next export or the next start, not here.
     const directory = new Directory(Paths.cache, EXPORT_DIRECTORY_NAME);
@@ -71,8 +72,12 @@ export const deviceFiles: FileService = {
     directory.create({ idempotent: true });
     const file = new File(directory, name);
     file.create({ overwrite: true });
-    file.write(text);
+    file.write(text, { encoding: encoding ?? "utf8" });
     await shareAsync(file.uri, { mimeType });
+  },
+
+  shareText: async (message) => {
+    await Share.share({ message });
   },
 
   deleteCachedFiles: () => {

@@ -125,6 +125,7 @@ export const en = {
     playerRemoval: "Removed %{name}",
     bulkChange: "Changed %{name}",
     restore: "Earlier data restored",
+    bulkDeletion: "Deleted %{name}",
   },
   setup: {
     title: "Player setup",
@@ -133,12 +134,14 @@ export const en = {
     required: "Your name",
     optional: "Optional",
     backupHint: "Moving from another phone?",
+    siblingsHint:
+      "Sharing this phone? Name up to two more players. Each keeps their own matches and stats.",
   },
   home: {
     nowPlaying: "Now playing",
     changeRotation: "Change rotation",
     noRule: "No rule",
-    noStage: "Set a stage, and a match takes two taps to log.",
+    noStage: "With a stage set, a match takes two taps to log.",
     whatToBring: "What to bring",
     loadout: "Loadout",
     changeLoadout: "Change loadout",
@@ -150,11 +153,18 @@ export const en = {
     lossStreak: "%{count} losses in a row",
     recentMatches: "Last 5 matches",
     addTag: "Add a tag",
+    chooseStage: "Choose a stage",
+    anyRule: "Any rule",
+    stillRight: "Still this rotation?",
+    confirmRotation: "Yes",
   },
   rotation: {
     title: "Rotation",
     hint: "These fill in new matches until you change them. With two stages, Home has a pair of buttons for each.",
     sameStage: "Choose two different stages",
+    sameAs: "Same as %{name}",
+    tapStages: "Tap one or two stages",
+    tapRule: "Tap a rule",
   },
   picker: {
     choose: "Choose",
@@ -165,6 +175,7 @@ export const en = {
     restore: "Restore",
     archivedHint: "“%{name}” is archived. Restore it to use it.",
     remove: "Remove %{name}",
+    didYouMean: "Did you mean",
   },
   match: {
     quickEntry: "Quick Entry",
@@ -192,6 +203,8 @@ export const en = {
     hourOf12: "Hour (1–12)",
     am: "AM",
     pm: "PM",
+    keepRotation: "Keep as my rotation",
+    keepRotationHint: "The next match starts with this stage and rule",
   },
   calendar: {
     previousYear: "Previous year",
@@ -212,6 +225,7 @@ export const en = {
     empty: "Save a weapon and gear set, and every new match starts with it.",
     deleteTitle: "Delete “%{name}”?",
     deleteMessage: "Past matches keep their weapon and gear.",
+    nameHint: "Named after its weapon",
   },
   filter: {
     period: "Period",
@@ -329,6 +343,8 @@ export const en = {
     mergeMessage:
       "%{matches}, %{presets} and %{rotations} will move from “%{name}”, for every player, and it will be archived. You can undo this afterwards.",
     restoreArchived: "Restore the archived names",
+    share: "Share this list",
+    similarNames: "You already have: %{names}",
   },
   settings: {
     players: "Players",
@@ -558,6 +574,7 @@ export const en = {
     tooManyStageNotes: "That would pass the limit of %{max} stage notes.",
     listTooLarge: "That would pass the limit of %{max} MB for one list.",
     backupTooLarge: "That would pass the limit of %{max} MB for a backup of all your data.",
+    tooManyTags: "That would pass the limit of %{max} tags on a match.",
   },
   restore: {
     title: "Restore points",
@@ -578,6 +595,7 @@ export const en = {
     restart: "Before starting again",
     restore: "Before restoring earlier data",
     newerReplica: "Before the phone went back to older data",
+    bulkDeletion: "Before deleting %{name}",
   },
   tracking: {
     title: "What I track",
@@ -680,5 +698,25 @@ export const en = {
     use: "Use",
     useNamed: "Use %{name}",
     fewMatches: "Few matches",
+  },
+  history: {
+    select: "Select matches",
+    selected: "%{count} selected",
+    selectAll: "Select all",
+    selectNone: "Select none",
+    deleteTitle: "Delete %{matches}?",
+    deleteMessage: "You can undo this afterwards, or from a restore point in Settings.",
+    onlyField: "Only %{field}",
+    key: "Key to the marks",
+    splatsAndAssists: "Splats (assists)",
+    jump: "Jump to a month",
+    showNewest: "Back to the newest matches",
+  },
+  recap: {
+    title: "Recap",
+    wholeDay: "Whole day",
+    bestMatch: "Best match",
+    share: "Share as an image",
+    empty: "No matches on this day yet.",
   },
 } as const;

@@ -121,6 +121,7 @@ export const ja: Translations = {
     playerRemoval: "%{name}を削除しました",
     bulkChange: "%{name}を変更しました",
     restore: "以前のデータに戻しました",
+    bulkDeletion: "%{name}を削除しました",
   },
   setup: {
     title: "プレイヤー登録",
@@ -129,6 +130,7 @@ export const ja: Translations = {
     required: "あなたの名前",
     optional: "任意",
     backupHint: "機種変更の方はこちら",
+    siblingsHint: "家族と使うなら、あと2人まで登録できます。試合と戦績は別々に記録されます。",
   },
   home: {
     nowPlaying: "プレイ中",
@@ -146,11 +148,18 @@ export const ja: Translations = {
     lossStreak: "%{count}連敗中",
     recentMatches: "最近の5試合",
     addTag: "タグを追加",
+    chooseStage: "ステージを選びましょう",
+    anyRule: "ルール指定なし",
+    stillRight: "このスケジュールのまま？",
+    confirmRotation: "はい",
   },
   rotation: {
     title: "スケジュール",
     hint: "変更するまで、新しい試合に自動で入力されます。ステージが2つのときは、ホームにそれぞれのボタンが並びます。",
     sameStage: "別々のステージを選んでください",
+    sameAs: "%{name}と同じにする",
+    tapStages: "ステージを1つか2つタップ",
+    tapRule: "ルールをタップ",
   },
   picker: {
     choose: "選択",
@@ -161,6 +170,7 @@ export const ja: Translations = {
     restore: "復元",
     archivedHint: "「%{name}」はアーカイブ済みです。復元すると使えます。",
     remove: "%{name}を外す",
+    didYouMean: "もしかして",
   },
   match: {
     quickEntry: "クイック入力",
@@ -188,6 +198,8 @@ export const ja: Translations = {
     hourOf12: "時（1〜12）",
     am: "午前",
     pm: "午後",
+    keepRotation: "スケジュールに保存して使う",
+    keepRotationHint: "次の試合にこのステージとルールが入ります",
   },
   calendar: {
     previousYear: "前の年",
@@ -208,6 +220,7 @@ export const ja: Translations = {
     empty: "ブキとギアの組み合わせを保存すると、新しい試合に自動で入力されます。",
     deleteTitle: "「%{name}」を削除しますか？",
     deleteMessage: "記録済みの試合のブキとギアは変わりません。",
+    nameHint: "ブキの名前になります",
   },
   filter: {
     period: "期間",
@@ -324,6 +337,8 @@ export const ja: Translations = {
     mergeMessage:
       "全プレイヤーの%{matches}、%{presets}、%{rotations}を移し、「%{name}」をアーカイブします。あとから元に戻せます。",
     restoreArchived: "アーカイブ済みの名前を復元する",
+    share: "このリストを共有",
+    similarNames: "似た名前があります：%{names}",
   },
   settings: {
     players: "プレイヤー",
@@ -547,6 +562,7 @@ export const ja: Translations = {
     tooManyStageNotes: "ステージメモが上限の%{max}件を超えてしまいます。",
     listTooLarge: "1つのリストが上限の%{max} MBを超えてしまいます。",
     backupTooLarge: "全データのバックアップが上限の%{max} MBを超えてしまいます。",
+    tooManyTags: "1試合のタグが上限の%{max}個を超えてしまいます。",
   },
   restore: {
     title: "復元ポイント",
@@ -566,6 +582,7 @@ export const ja: Translations = {
     restart: "最初からやり直す前",
     restore: "以前のデータに戻す前",
     newerReplica: "端末のデータが古い状態に戻る前",
+    bulkDeletion: "%{name}を削除する前",
   },
   tracking: {
     title: "記録する項目",
@@ -659,5 +676,25 @@ export const ja: Translations = {
     use: "使う",
     useNamed: "%{name}を使う",
     fewMatches: "試合数が少なめ",
+  },
+  history: {
+    select: "試合を選択",
+    selected: "%{count}件を選択中",
+    selectAll: "すべて選択",
+    selectNone: "選択を解除",
+    deleteTitle: "%{matches}を削除しますか？",
+    deleteMessage: "直後の「元に戻す」か、設定の復元ポイントから戻せます。",
+    onlyField: "%{field}だけ変更",
+    key: "マークの説明",
+    splatsAndAssists: "キル（アシスト）",
+    jump: "月を選んで移動",
+    showNewest: "最新の試合に戻る",
+  },
+  recap: {
+    title: "ふりかえり",
+    wholeDay: "1日全体",
+    bestMatch: "ベストの試合",
+    share: "画像で共有",
+    empty: "この日の試合はまだありません。",
   },
 };

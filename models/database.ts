@@ -94,8 +94,13 @@ export const getActivePlayer = (documents: Documents): Player => {
   return player;
 };
 
+export const findCurrentSetup = (
+  documents: Documents,
+  playerId: string,
+): CurrentSetup | undefined => documents.currentSetups.find((setup) => setup.playerId === playerId);
+
 export const getRotation = (documents: Documents, playerId: string): Rotation =>
-  documents.currentSetups.find((setup) => setup.playerId === playerId) ?? EMPTY_ROTATION;
+  findCurrentSetup(documents, playerId) ?? EMPTY_ROTATION;
 
 export const findLobbySetup = (
   documents: Documents,

@@ -6,7 +6,7 @@ import { MINUTE_MS, getCalendarRange, getDayStart } from "../utils/calendar";
 import { findPartitionIndex } from "../utils/collections";
 import { memoizeByReference } from "../utils/memoize";
 import { filterByItems } from "./filter";
-import { listNewestMatches, selectAllMatches, selectTimeRange } from "./selection";
+import { listNewestMatches, listWins, selectAllMatches, selectTimeRange } from "./selection";
 import { MAX_SESSION_GAP_MS, getCurrentSession } from "./sessions";
 import { addWinRecord, createWinRecord, getWinRecord } from "./winRecord";
 
@@ -55,12 +55,21 @@ export const getHomeSummary = (
   rotation: Rotation,
   now: number,
   today = getDayStart(now),
-) => ({
-  recentMatches: listRecentMatches(history, now),
-  today: getWinRecord(selectTimeRange(history, getCalendarRange(today, "day"))),
-  session: getCurrentSession(history, now),
-  stageRecords: getRotationRecords(history, rotation),
-});
+) => {
+  const todaysMatches = selectTimeRange(history, getCalendarRange(today, "day"));
+  const todaysWins = listWins(todaysMatches);
+  const session = getCurrentSession(history, now);
+  return {
+    recentMatches: listRecentMatches(history, now),
+    today: getWinRecord(todaysMatches),
+    session,
+    /** Today's results, or the session's if it began before midnight. */
+    stripWins: session && session.wins.length > todaysWins.length ? session.wins : todaysWins,
+    stageRecords: getRotationRecords(history, rotation),
+  };
+};
+
+export type HomeSummary = ReturnType<typeof getHomeSummary>;
 
 /** The one of `matches` that was saved last, unless that was longer ago than a play session's gap. */
 export const findJustLoggedMatch = (matches: Match[], now: number): Match | undefined =>

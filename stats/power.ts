@@ -46,6 +46,9 @@ export const listPowerSeries = (selection: MatchSelection): PowerSeries[] => {
   );
 };
 
+export const subtractPowers = (left: number, right: number): number =>
+  Math.round((left - right) * 10) / 10;
+
 export const findPeakReading = (readings: PowerReading[]): PowerReading =>
   readings.reduce((peak, reading) => (reading.power > peak.power ? reading : peak));
 
@@ -88,6 +91,6 @@ export const getCurrentPower = (
     powers = pagePowers.concat(powers);
   }
   const [power, previous] = powers.reverse();
-  const change = powers.length > 1 ? Math.round((power - previous) * 10) / 10 : undefined;
+  const change = powers.length > 1 ? subtractPowers(power, previous) : undefined;
   return matchId === undefined ? undefined : { matchId, power, change };
 };

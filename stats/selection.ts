@@ -1,5 +1,10 @@
 import type { Match } from "../models/entities/entities";
-import { type MatchPage, getRowSequence, readMatches } from "../models/history/matchPage";
+import {
+  type MatchPage,
+  getRowSequence,
+  listMatchIds,
+  readMatches,
+} from "../models/history/matchPage";
 import type { TimeRange } from "../utils/calendar";
 import { findPartitionIndex, sumValues } from "../utils/collections";
 
@@ -33,14 +38,7 @@ export const selectTimeRange = (
     findPartitionIndex(history, (page) => page.header.lastPlayedAt >= start),
     findPartitionIndex(history, (page) => page.header.firstPlayedAt >= end),
   );
-  return selectAllMatches(pages)
-    .map(({ page, rows }, index) => {
-      if (index > 0 && index < pages.length - 1) return { page, rows };
-      const startRow = findPartitionIndex(page.getColumn("playedAt"), (time) => time >= start);
-      const endRow = findPartitionIndex(page.getColumn("playedAt"), (time) => time >= end);
-      return { page, rows: rows.slice(startRow, endRow) };
-    })
-    .filter((slice) => slice.rows.length > 0);
+  return narrowToRange(selectAllMatches(pages), { start, end });
 };
 
 /** Up to `limit` matches of `selection`, newest first. */
@@ -118,3 +116,21 @@ export const partitionSelection = (
   }
   return groups;
 };
+
+export const listWins = (selection: MatchSelection): boolean[] =>
+  selection.flatMap(({ page, rows }) => rows.map((row) => page.getColumn("wins")[row] === 1));
+
+export const narrowToRange = (
+  selection: MatchSelection,
+  { start, end }: TimeRange,
+): MatchSelection =>
+  narrowSelection(selection, ({ page, rows }) => {
+    const { firstPlayedAt, lastPlayedAt } = page.header;
+    if (firstPlayedAt >= end || lastPlayedAt < start) return [];
+    if (firstPlayedAt >= start && lastPlayedAt < end) return rows;
+    const playedAt = page.getColumn("playedAt");
+    return rows.filter((row) => playedAt[row] >= start && playedAt[row] < end);
+  });
+
+export const listSelectionIds = (selection: MatchSelection): string[] =>
+  selection.flatMap(({ page, rows }) => listMatchIds(page, rows));

@@ -1,9 +1,10 @@
 import { type Database, getActivePlayer, getHistory } from "../models/database";
 import { type MatchDraft, createDefaultDraft } from "../models/drafts/matchDraft";
-import type { Match, MatchValues, Outcome, Preset } from "../models/entities/entities";
+import type { Match, MatchValues, Outcome } from "../models/entities/entities";
 import { listNewestMatches, selectTimeRange } from "../stats/selection";
 import { getCalendarRange } from "../utils/calendar";
 import { changes } from "./changes";
+import type { LogOptions } from "./changes/matches";
 import { commitChange, getPendingChanges } from "./commitChange";
 import type { AppThunk } from "./types";
 import { undoOffered } from "./undoSlice";
@@ -32,11 +33,11 @@ const placeInEntryOrder = (database: Database, match: Match): Match => {
 
 /** Adds `match`, and offers Undo once it is in storage. */
 export const logMatch =
-  (match: Match, preset?: Preset): AppThunk<Promise<void>> =>
+  (match: Match, options?: LogOptions): AppThunk<Promise<void>> =>
   async (dispatch) => {
     await dispatch(
       commitChange(async (database) =>
-        changes.matchAdded({ match: placeInEntryOrder(database, match), preset }),
+        changes.matchAdded({ match: placeInEntryOrder(database, match), ...options }),
       ),
     );
     dispatch(undoOffered({ kind: "match", match }));

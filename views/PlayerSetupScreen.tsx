@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { Fragment, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import {
   AppText,
@@ -77,15 +77,21 @@ export const PlayerSetupScreen = () => {
           {translate("setup.title")}
         </AppText>
         {PLAYER_SLOTS.map((slot) => (
-          <TextField
-            key={slot}
-            label={translate("setup.player", { slot })}
-            placeholder={translate(slot === 1 ? "setup.required" : "setup.optional")}
-            returnKeyType="done"
-            value={texts[slot]}
-            error={getFieldError(names[slot])}
-            onChangeText={(text) => setTexts((current) => ({ ...current, [slot]: text }))}
-          />
+          <Fragment key={slot}>
+            {slot === 2 && (
+              <AppText variant="detail" style={{ paddingTop: SPACING.small }}>
+                {translate("setup.siblingsHint")}
+              </AppText>
+            )}
+            <TextField
+              label={translate("setup.player", { slot })}
+              placeholder={translate(slot === 1 ? "setup.required" : "setup.optional")}
+              returnKeyType="done"
+              value={texts[slot]}
+              error={getFieldError(names[slot])}
+              onChangeText={(text) => setTexts((current) => ({ ...current, [slot]: text }))}
+            />{" "}
+          </Fragment>
         ))}
         <View style={styles.backup}>
           <AppText variant="detail" tone="secondary" style={layout.centredText}>

@@ -16,6 +16,7 @@ const PUSHED_ROUTES = [
   "patterns",
   "matches",
   "what-to-bring",
+  "recap",
 ];
 const MODAL_ROUTES = [
   "match/new",

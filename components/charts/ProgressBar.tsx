@@ -1,6 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import { AppText } from "../text/AppText";
-import { layout, usePalette } from "../theme/theme";
+import { usePalette } from "../theme/display";
+import { layout } from "../theme/theme";
 
 interface ProgressBarProps {
   label: string;

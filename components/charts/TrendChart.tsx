@@ -3,8 +3,9 @@ import { useId, useMemo, useState } from "react";
 import { type GestureResponderEvent, StyleSheet, View } from "react-native";
 import { Circle, Defs, LinearGradient, Path, Stop, Svg } from "react-native-svg";
 import { AppText } from "../text/AppText";
+import { usePalette } from "../theme/display";
 import { estimateTextWidth } from "../theme/estimateTextWidth";
-import { SPACING, typography, usePalette } from "../theme/theme";
+import { SPACING, typography } from "../theme/theme";
 
 export interface ChartPoint {
   /** A time or a match number. */

@@ -1,5 +1,5 @@
 import { Rect, Svg } from "react-native-svg";
-import { usePalette } from "../theme/theme";
+import { usePalette } from "../theme/display";
 
 interface WinRateBarProps {
   /** `rate` and `interval` are fractions from 0 to 1. */

@@ -2,8 +2,9 @@ import { StyleSheet } from "react-native";
 import type { IconComponent } from "../marks/icons";
 import { Touchable, type TouchableProps } from "../taps/Touchable";
 import { AppText } from "../text/AppText";
+import { usePalette } from "../theme/display";
 import type { Tone } from "../theme/palettes";
-import { RADIUS, SPACING, layout, usePalette } from "../theme/theme";
+import { RADIUS, SPACING, layout } from "../theme/theme";
 
 type ButtonVariant = "primary" | "secondary" | "danger" | "secondaryDanger" | "plain";
 

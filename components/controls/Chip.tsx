@@ -4,14 +4,19 @@ import { Dot } from "../marks/Dot";
 import type { IconComponent } from "../marks/icons";
 import { Touchable, type TouchableProps } from "../taps/Touchable";
 import { AppText } from "../text/AppText";
-import { MIN_TARGET_SIZE, layout, useIsLargeText, usePalette } from "../theme/theme";
+import { useIsLargeText, usePalette } from "../theme/display";
+import { MIN_TARGET_SIZE, layout } from "../theme/theme";
 
 interface ChipProps extends TouchableProps {
   label: string;
   isOn: boolean;
   wrapsLabel?: boolean;
+  /** Shows that the chip is on by an outline, where bold text would move its neighbours. */
+  keepsWidth?: boolean;
   /** For a chip that lies on a card. */
   isRaised?: boolean;
+  /** A bright ink that replaces the accent while the chip is on. */
+  onColor?: string;
   /** Each of these replaces the dot. */
   icon?: IconComponent;
   mark?: ReactNode;
@@ -21,7 +26,9 @@ export const Chip = ({
   label,
   isOn,
   wrapsLabel,
+  keepsWidth,
   isRaised,
+  onColor,
   icon: Icon,
   mark,
   role,
@@ -30,6 +37,7 @@ export const Chip = ({
 }: ChipProps) => {
   const palette = usePalette();
   const maxWidth = useIsLargeText() ? "100%" : 240;
+  const onTone = onColor ? "onInk" : "accent";
   const offColor = isRaised ? palette.raised : palette.card;
   return (
     <Touchable
@@ -37,7 +45,8 @@ export const Chip = ({
       aria-checked={role === "radio" || role === "checkbox" ? isOn : undefined}
       style={[
         styles.chip,
-        { maxWidth, backgroundColor: isOn ? palette.accentTint : offColor },
+        { maxWidth, backgroundColor: isOn ? (onColor ?? palette.accentTint) : offColor },
+        keepsWidth && { borderWidth: 2, borderColor: isOn ? palette.accent : offColor },
         style,
       ]}
       {...props}
@@ -48,8 +57,8 @@ export const Chip = ({
         (mark ?? <Dot color={isOn ? palette.accent : palette.muted} />)
       )}
       <AppText
-        variant={isOn ? "label" : "detail"}
-        tone={isOn ? "accent" : "text"}
+        variant={isOn && !keepsWidth ? "label" : "detail"}
+        tone={isOn ? onTone : "text"}
         maxLines={wrapsLabel ? undefined : 1}
         style={layout.shrink}
       >

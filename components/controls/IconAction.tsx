@@ -1,8 +1,9 @@
 import { StyleSheet } from "react-native";
 import type { IconComponent } from "../marks/icons";
 import { Touchable, type TouchableProps } from "../taps/Touchable";
+import { usePalette } from "../theme/display";
 import type { Tone } from "../theme/palettes";
-import { RADIUS, usePalette } from "../theme/theme";
+import { RADIUS } from "../theme/theme";
 
 interface IconActionProps extends TouchableProps {
   icon: IconComponent;

@@ -2,7 +2,7 @@ import { StyleSheet } from "react-native";
 import type { IconComponent } from "../marks/icons";
 import { Touchable, type TouchableProps } from "../taps/Touchable";
 import { AppText } from "../text/AppText";
-import { usePalette } from "../theme/theme";
+import { usePalette } from "../theme/display";
 
 /** An icon above a short label, for a header or a toolbar. */
 export const LabelledAction = ({

@@ -19,7 +19,8 @@ import {
 } from "../marks/icons";
 import { Touchable } from "../taps/Touchable";
 import { AppText } from "../text/AppText";
-import { LARGE_FONT_SCALE, RADIUS, SPACING, layout, usePalette } from "../theme/theme";
+import { usePalette } from "../theme/display";
+import { LARGE_FONT_SCALE, RADIUS, SPACING, layout } from "../theme/theme";
 import { IconAction } from "./IconAction";
 
 export interface MonthCalendarProps {

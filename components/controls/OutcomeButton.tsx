@@ -1,12 +1,16 @@
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { InkBlot } from "../marks/InkBlot";
 import { OutcomeMark } from "../marks/OutcomeMark";
 import { Touchable, type TouchableProps } from "../taps/Touchable";
 import { AppText } from "../text/AppText";
-import { RADIUS, SPACING, usePalette } from "../theme/theme";
+import { usePalette } from "../theme/display";
+import { PALETTES } from "../theme/palettes";
+import { RADIUS, SPACING, layout } from "../theme/theme";
 
 interface OutcomeButtonProps extends TouchableProps {
   label: string;
+  /** Shown below the label. */
+  stageName?: string;
   isWin: boolean;
   height: number;
   isFilled?: boolean;
@@ -15,15 +19,17 @@ interface OutcomeButtonProps extends TouchableProps {
 export const OutcomeButton = ({
   label,
   isWin,
+  stageName,
   height,
   isFilled = true,
   style,
   ...props
 }: OutcomeButtonProps) => {
   const palette = usePalette();
-  const outcomeColor = isWin ? palette.accent : palette.lose;
+  const outcomeColor = isWin ? palette.accent : palette.loseInk;
   const backgroundColor = isFilled ? outcomeColor : palette.card;
-  const tone = isFilled ? "onFill" : "secondary";
+  const filledTone = isWin ? "onFill" : "onInk";
+  const tone = isFilled ? filledTone : "secondary";
   // The blot overhangs the top left corner of Win and the bottom right corner of Lose.
   const overhang = -0.4 * height;
   const blotPosition = isWin
@@ -32,12 +38,29 @@ export const OutcomeButton = ({
   return (
     <Touchable style={[styles.button, { minHeight: height, backgroundColor }, style]} {...props}>
       {isFilled && (
-        <InkBlot size={1.3 * height} color={palette.onFill} style={[styles.blot, blotPosition]} />
+        <InkBlot
+          size={1.3 * height}
+          color={PALETTES.light.raised}
+          style={[styles.blot, blotPosition]}
+        />
       )}
-      <OutcomeMark isWin={isWin} size={26} color={palette[tone]} />
-      <AppText variant="title" tone={tone}>
-        {label}
-      </AppText>
+      <View style={layout.row}>
+        <OutcomeMark isWin={isWin} size={26} color={palette[tone]} />
+        <AppText variant="title" tone={tone}>
+          {label}
+        </AppText>
+      </View>
+      {stageName !== undefined && (
+        <AppText
+          variant="label"
+          tone={tone}
+          maxLines={1}
+          maxFontSizeMultiplier={1.1}
+          style={styles.stage}
+        >
+          {stageName}
+        </AppText>
+      )}
     </Touchable>
   );
 };
@@ -45,12 +68,19 @@ export const OutcomeButton = ({
 const styles = StyleSheet.create({
   button: {
     flex: 1,
-    flexDirection: "row",
+
     alignItems: "center",
     justifyContent: "center",
-    gap: SPACING.small,
+
     borderRadius: RADIUS,
     overflow: "hidden",
   },
-  blot: { position: "absolute", opacity: 0.16 },
+  blot: { position: "absolute", opacity: 0.2 },
+  stage: {
+    alignSelf: "stretch",
+    textAlign: "center",
+    marginTop: -2,
+    paddingHorizontal: SPACING.small,
+    paddingBottom: SPACING.tight,
+  },
 });

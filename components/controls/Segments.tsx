@@ -7,11 +7,11 @@ import {
   StyleSheet,
   View,
   type ViewStyle,
-  useWindowDimensions,
 } from "react-native";
 import { useTapGuard } from "../taps/useGuardedPress";
+import { usePalette, useWindowSize } from "../theme/display";
 import { estimateTextWidth } from "../theme/estimateTextWidth";
-import { LARGE_FONT_SCALE, MIN_TARGET_SIZE, RADIUS, SPACING, usePalette } from "../theme/theme";
+import { LARGE_FONT_SCALE, MIN_TARGET_SIZE, RADIUS, SPACING } from "../theme/theme";
 
 export interface SegmentsProps<Value> {
   values: readonly Value[];
@@ -40,7 +40,7 @@ export const Segments = <Value,>({
   style,
 }: SegmentsProps<Value>) => {
   const palette = usePalette();
-  const { fontScale } = useWindowDimensions();
+  const { fontScale } = useWindowSize();
   const guard = useTapGuard();
   const scrollRef = useRef<ScrollView>(null);
   const [visibleWidth, setVisibleWidth] = useState(Infinity);

@@ -11,7 +11,8 @@ import {
 import type { IconComponent } from "../marks/icons";
 import { AppText } from "../text/AppText";
 import { ErrorMessage } from "../text/ErrorMessage";
-import { MIN_TARGET_SIZE, RADIUS, SPACING, useIsLargeText, usePalette } from "../theme/theme";
+import { useIsLargeText, usePalette } from "../theme/display";
+import { MIN_TARGET_SIZE, RADIUS, SPACING } from "../theme/theme";
 
 interface TextFieldProps extends Omit<TextInputProps, "style"> {
   label: string;

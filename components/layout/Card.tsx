@@ -1,5 +1,6 @@
 import { StyleSheet, View, type ViewProps } from "react-native";
-import { RADIUS, SPACING, usePalette } from "../theme/theme";
+import { usePalette } from "../theme/display";
+import { RADIUS, SPACING } from "../theme/theme";
 
 export const Card = ({ style, ...props }: ViewProps) => {
   const palette = usePalette();

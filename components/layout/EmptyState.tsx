@@ -3,7 +3,8 @@ import { StyleSheet, View } from "react-native";
 import { InkBlot } from "../marks/InkBlot";
 import type { IconComponent } from "../marks/icons";
 import { AppText } from "../text/AppText";
-import { SPACING, usePalette } from "../theme/theme";
+import { usePalette } from "../theme/display";
+import { SPACING } from "../theme/theme";
 
 interface EmptyStateProps {
   icon: IconComponent;
@@ -37,7 +38,7 @@ const styles = StyleSheet.create({
   container: {
     alignItems: "center",
     gap: SPACING.row,
-    paddingVertical: SPACING.loose,
+    paddingVertical: SPACING.section,
     paddingHorizontal: SPACING.small,
   },
   text: { textAlign: "center", width: "100%", maxWidth: 320 },

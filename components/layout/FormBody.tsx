@@ -7,7 +7,8 @@ import {
 } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useChangeEffect } from "../hooks/useChangeEffect";
-import { SPACING, layout, useGutter, usePalette } from "../theme/theme";
+import { useGutter, usePalette } from "../theme/display";
+import { SPACING, layout } from "../theme/theme";
 
 interface FormBodyProps {
   /** Pinned below the fields and above the keyboard. */

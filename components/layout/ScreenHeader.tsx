@@ -1,7 +1,8 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "../text/AppText";
-import { LARGE_FONT_SCALE, SPACING, layout, useGutter } from "../theme/theme";
+import { useGutter } from "../theme/display";
+import { LARGE_FONT_SCALE, SPACING, layout } from "../theme/theme";
 
 export interface ScreenHeaderProps {
   title: string;

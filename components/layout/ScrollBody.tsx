@@ -1,5 +1,6 @@
 import { ScrollView, type ScrollViewProps } from "react-native";
-import { SPACING, layout, useGutter } from "../theme/theme";
+import { useGutter } from "../theme/display";
+import { SPACING, layout } from "../theme/theme";
 
 export const ScrollBody = ({ contentContainerStyle, ...props }: ScrollViewProps) => {
   const gutter = useGutter();

@@ -1,5 +1,5 @@
-import { usePalette } from "../theme/theme";
-import { CircleIcon, XIcon } from "./icons";
+import { StyleSheet, View } from "react-native";
+import { usePalette } from "../theme/display";
 
 interface OutcomeMarkProps {
   isWin: boolean;
@@ -7,12 +7,39 @@ interface OutcomeMarkProps {
   color?: string;
 }
 
-/** A ring for a win and a cross for a loss. */
+/** A ring for a win and a cross for a loss. Plain views, since lists draw many and SVG costs more. */
 export const OutcomeMark = ({ isWin, size, color }: OutcomeMarkProps) => {
   const palette = usePalette();
-  return isWin ? (
-    <CircleIcon size={size * 0.85} strokeWidth={3.5} color={color ?? palette.accent} />
-  ) : (
-    <XIcon size={size * 1.1} strokeWidth={3} color={color ?? palette.lose} />
+  const diameter = Math.round(0.8 * size);
+  const thickness = Math.round(0.14 * size);
+  const box = { width: diameter, height: diameter };
+  if (isWin)
+    return (
+      <View
+        style={[
+          box,
+          { borderRadius: diameter, borderWidth: thickness, borderColor: color ?? palette.accent },
+        ]}
+      />
+    );
+
+  const stroke = {
+    top: (diameter - thickness) / 2,
+    height: thickness,
+    borderRadius: thickness,
+    backgroundColor: color ?? palette.loseMark,
+  };
+  return (
+    <View style={box}>
+      <View style={[styles.rising, stroke]} />
+      <View style={[styles.falling, stroke]} />
+    </View>
   );
 };
+
+const STROKE = { position: "absolute", left: "-10%", width: "120%" } as const;
+
+const styles = StyleSheet.create({
+  rising: { ...STROKE, transform: [{ rotate: "-45deg" }] },
+  falling: { ...STROKE, transform: [{ rotate: "45deg" }] },
+});

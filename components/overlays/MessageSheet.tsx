@@ -3,7 +3,8 @@ import { StyleSheet, View } from "react-native";
 import { useAnnouncement } from "../hooks/useAnnouncement";
 import type { IconComponent } from "../marks/icons";
 import { AppText } from "../text/AppText";
-import { SPACING, layout, usePalette } from "../theme/theme";
+import { usePalette } from "../theme/display";
+import { SPACING, layout } from "../theme/theme";
 import { Sheet } from "./Sheet";
 
 export interface MessageSheetProps {

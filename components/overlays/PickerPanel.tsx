@@ -1,11 +1,12 @@
 import { type ReactElement, createContext, use, useEffect, useMemo, useRef } from "react";
-import { Modal, type ModalProps, StyleSheet, View, useWindowDimensions } from "react-native";
+import { Modal, type ModalProps, StyleSheet, View } from "react-native";
 import { Dropdown, type IDropdownRef } from "react-native-element-dropdown";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { TapGuardArea } from "../taps/TapGuardArea";
 import { useGuardedLayer, useTapGuard } from "../taps/useGuardedPress";
-import { SPACING, useGutter, usePalette } from "../theme/theme";
+import { useGutter, usePalette, useWindowSize } from "../theme/display";
+import { SPACING } from "../theme/theme";
 
 interface PickerPanelProps<Option> {
   label: string;
@@ -38,7 +39,7 @@ export const PickerPanel = <Option,>({
 }: PickerPanelProps<Option>) => {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
-  const width = useWindowDimensions().width - 2 * (useGutter() - SPACING.section);
+  const width = useWindowSize().width - 2 * (useGutter() - SPACING.section);
   const keyboardHeight = useKeyboardState((state) => state.height);
   const { shieldLastTouch } = useTapGuard();
   const dropdownRef = useRef<IDropdownRef>(null);

@@ -6,11 +6,12 @@ import {
   BottomSheetScrollView,
 } from "@gorhom/bottom-sheet";
 import { type ReactNode, useEffect, useRef } from "react";
-import { Keyboard, StyleSheet, View, useWindowDimensions } from "react-native";
+import { Keyboard, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useDismissRequest } from "../hooks/useDismissRequest";
 import { useGuardedLayer, useTapGuard } from "../taps/useGuardedPress";
-import { SPACING, layout, useGutter, usePalette } from "../theme/theme";
+import { useGutter, usePalette, useWindowSize } from "../theme/display";
+import { SPACING, layout } from "../theme/theme";
 import { useInertBackground } from "./SheetHost";
 
 interface SheetProps {
@@ -51,7 +52,7 @@ const Background = ({ style }: BottomSheetBackgroundProps) => {
 /** A bottom sheet that is open while it is mounted. */
 export const Sheet = ({ label, contentHeight, onClose, children }: SheetProps) => {
   const insets = useSafeAreaInsets();
-  const maxHeight = useWindowDimensions().height - insets.top - SPACING.loose;
+  const maxHeight = useWindowSize().height - insets.top - SPACING.loose;
   const sideMargin = useGutter() - SPACING.section;
   const modalRef = useRef<BottomSheetModal>(null);
   useInertBackground();

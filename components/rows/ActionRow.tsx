@@ -1,17 +1,17 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { Dot } from "../marks/Dot";
 import type { IconComponent } from "../marks/icons";
 import { Touchable, type TouchableProps } from "../taps/Touchable";
 import { AppText } from "../text/AppText";
+import { usePalette } from "../theme/display";
 import type { Tone } from "../theme/palettes";
-import { SPACING, layout, usePalette } from "../theme/theme";
+import { SPACING, layout } from "../theme/theme";
 
 export interface ActionRowProps extends TouchableProps {
   title: string;
   subtitle?: string;
   icon?: IconComponent;
-  dotColor?: string;
+  mark?: ReactNode;
   tone?: Tone;
   titleVariant?: "body" | "strong";
   subtitleVariant?: "caption" | "detail";
@@ -22,7 +22,7 @@ export const ActionRow = ({
   title,
   subtitle,
   icon: Icon,
-  dotColor,
+  mark,
   tone,
   trailing,
   titleVariant,
@@ -39,7 +39,7 @@ export const ActionRow = ({
       {...props}
     >
       {Icon && <Icon size={20} color={palette[tone ?? "secondary"]} />}
-      {dotColor && <Dot color={dotColor} />}
+      {mark}
       <View style={layout.fill}>
         <AppText variant={titleVariant} tone={tone}>
           {title}

@@ -1,5 +1,4 @@
-import { CircleCheckIcon, CircleIcon, SquareCheckIcon, SquareIcon } from "../marks/icons";
-import { usePalette } from "../theme/theme";
+import { CheckMark } from "../marks/CheckMark";
 import { ActionRow, type ActionRowProps } from "./ActionRow";
 
 interface ChoiceRowProps extends ActionRowProps {
@@ -7,16 +6,10 @@ interface ChoiceRowProps extends ActionRowProps {
   isChecked: boolean;
 }
 
-const ICONS = {
-  checkbox: { checked: SquareCheckIcon, unchecked: SquareIcon },
-  radio: { checked: CircleCheckIcon, unchecked: CircleIcon },
-};
-
-export const ChoiceRow = ({ isChecked, ...props }: ChoiceRowProps) => {
-  const palette = usePalette();
-  const Icon = ICONS[props.role][isChecked ? "checked" : "unchecked"];
-  const color = isChecked ? palette.accent : palette.muted;
-  return (
-    <ActionRow aria-checked={isChecked} trailing={<Icon size={22} color={color} />} {...props} />
-  );
-};
+export const ChoiceRow = ({ isChecked, ...props }: ChoiceRowProps) => (
+  <ActionRow
+    aria-checked={isChecked}
+    trailing={<CheckMark kind={props.role} isChecked={isChecked} />}
+    {...props}
+  />
+);

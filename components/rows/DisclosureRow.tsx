@@ -1,5 +1,5 @@
 import { ChevronDownIcon, ChevronUpIcon } from "../marks/icons";
-import { usePalette } from "../theme/theme";
+import { usePalette } from "../theme/display";
 import { ActionRow, type ActionRowProps } from "./ActionRow";
 
 /** A row that folds and unfolds what follows it. */

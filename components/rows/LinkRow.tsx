@@ -1,7 +1,8 @@
 import { StyleSheet, View } from "react-native";
 import { ChevronRightIcon } from "../marks/icons";
 import { AppText } from "../text/AppText";
-import { SPACING, usePalette } from "../theme/theme";
+import { usePalette } from "../theme/display";
+import { SPACING } from "../theme/theme";
 import { ActionRow, type ActionRowProps } from "./ActionRow";
 
 /** A row that leads somewhere or, without `onPress`, only informs. */

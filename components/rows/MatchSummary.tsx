@@ -1,18 +1,23 @@
+import { Fragment, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { Dot } from "../marks/Dot";
+import { type MarkedMetric, MetricMark } from "../marks/MetricMark";
 import { OutcomeMark } from "../marks/OutcomeMark";
 import { AppText } from "../text/AppText";
-import { SPACING, layout, useIsLargeText, usePalette } from "../theme/theme";
+import { useIsLargeText } from "../theme/display";
+import type { Ink } from "../theme/inks";
+import { SPACING, layout } from "../theme/theme";
 
 export interface MatchSummaryProps {
   isWin: boolean;
   stage: string;
   time: string;
-  /** Puts `time` on a line of its own. */
+  /** Puts `time` and the numbers on a line of their own. */
   hasLongTime?: boolean;
-  ruleAndWeapon: string;
-  ruleColor: string | undefined;
-  counts: { metric: "splats" | "deaths" | "specials"; text: string }[];
+  rule: string;
+  ruleInk: Ink | undefined;
+  weapon: string;
+  counts: { metric: MarkedMetric; text: string }[];
+  trailing?: ReactNode;
 }
 
 /** The content of a match row. */
@@ -21,59 +26,78 @@ export const MatchSummary = ({
   stage,
   time,
   hasLongTime,
-  ruleAndWeapon,
-  ruleColor,
+  rule,
+  ruleInk,
+  weapon,
   counts,
+  trailing,
 }: MatchSummaryProps) => {
-  const palette = usePalette();
-  const isTimeInline = !useIsLargeText() && !hasLongTime;
+  const isStacked = useIsLargeText() || hasLongTime;
+  const timeText = (
+    <AppText variant="caption" tone="secondary" style={layout.tabularFigures}>
+      {time}
+    </AppText>
+  );
+  const numbers = counts.map(({ metric, text }, index) => (
+    <Fragment key={metric}>
+      <MetricMark metric={metric} />
+      <AppText
+        variant="caption"
+        style={[layout.tabularFigures, index < counts.length - 1 && styles.spacedNumber]}
+      >
+        {text}
+      </AppText>
+    </Fragment>
+  ));
   return (
-    <View style={[layout.row, styles.row]}>
-      <View style={styles.outcome}>
-        <OutcomeMark isWin={isWin} size={28} />
-      </View>
+    <View style={styles.row}>
+      <OutcomeMark isWin={isWin} size={26} />
       <View style={styles.lines}>
-        <View style={isTimeInline && layout.row}>
-          <AppText variant="strong" maxLines={1} style={isTimeInline && layout.fill}>
+        <View style={styles.line}>
+          <AppText variant="strong" maxLines={1} style={layout.fill}>
             {stage}
           </AppText>
-          <AppText variant="caption" tone="secondary" style={layout.tabularFigures}>
-            {time}
-          </AppText>
+          {!isStacked && timeText}
         </View>
-        {ruleAndWeapon !== "" && (
-          <View style={styles.marked}>
-            {ruleColor && <Dot color={ruleColor} />}
-            <AppText variant="caption" tone="secondary" maxLines={1} style={layout.fill}>
-              {ruleAndWeapon}
-            </AppText>
-          </View>
-        )}
-        {counts.length > 0 && (
-          <View style={styles.counts}>
-            {counts.map(({ metric, text }) => (
-              <View key={metric} style={styles.marked}>
-                <View style={[styles[metric], { backgroundColor: palette[metric] }]} />
-                <AppText variant="caption" style={layout.tabularFigures}>
-                  {text}
-                </AppText>
-              </View>
-            ))}
+        <View style={styles.line}>
+          <AppText variant="caption" tone="secondary" maxLines={1} style={layout.fill}>
+            {rule !== "" && (
+              <AppText variant="caption" ink={ruleInk}>
+                {rule}
+              </AppText>
+            )}
+            {rule && weapon ? ` · ${weapon}` : weapon}
+          </AppText>
+          {!isStacked && numbers}
+        </View>
+        {isStacked && (
+          <View style={styles.lastLine}>
+            <View style={layout.shrink}>{timeText}</View>
+            <View style={styles.line}>{numbers}</View>
           </View>
         )}
       </View>
+      {trailing}
     </View>
   );
 };
 
 const styles = StyleSheet.create({
-  row: { minHeight: 64, paddingHorizontal: SPACING.row, paddingVertical: 6 },
-  outcome: { width: 32, alignItems: "center" },
-  lines: { flex: 1, gap: 1 },
-  marked: { flexDirection: "row", alignItems: "center", gap: SPACING.tight },
-  counts: { flexDirection: "row", flexWrap: "wrap", columnGap: SPACING.row },
-  // The marks differ in shape as well as colour.
-  splats: { width: 8, height: 8, borderRadius: 1 },
-  deaths: { width: 8, height: 3, borderRadius: 1 },
-  specials: { width: 7, height: 7, borderRadius: 1, transform: [{ rotate: "45deg" }] },
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.row,
+    minHeight: 60,
+    paddingHorizontal: SPACING.row,
+    paddingVertical: 6,
+  },
+  lines: { flex: 1, gap: 2 },
+  line: { flexDirection: "row", alignItems: "center", gap: 3 },
+  lastLine: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "space-between",
+    columnGap: SPACING.small,
+  },
+  spacedNumber: { marginRight: SPACING.tight },
 });

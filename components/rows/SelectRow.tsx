@@ -1,13 +1,17 @@
+import type { ReactNode } from "react";
 import { Platform, StyleSheet, View } from "react-native";
 import { ChevronDownIcon, ChevronUpIcon } from "../marks/icons";
 import { Touchable, type TouchableProps } from "../taps/Touchable";
 import { AppText } from "../text/AppText";
-import { SPACING, layout, useIsLargeText, usePalette } from "../theme/theme";
+import { useIsLargeText, usePalette } from "../theme/display";
+import { SPACING, layout } from "../theme/theme";
 
 interface SelectRowProps extends TouchableProps {
   label: string;
   value: string | undefined;
   placeholder?: string;
+  mark?: ReactNode;
+  maxLines?: number;
   isRequired?: boolean;
   isOpen: boolean;
 }
@@ -20,6 +24,8 @@ export const SelectRow = ({
   label,
   value,
   placeholder,
+  mark,
+  maxLines,
   isRequired,
   isOpen,
   role = PICKER_ROLE,
@@ -43,7 +49,9 @@ export const SelectRow = ({
         <AppText variant="detail" tone="secondary" style={!isLargeText && styles.label}>
           {label}
         </AppText>
+        {!isLargeText && mark}
         <AppText
+          maxLines={maxLines}
           variant={value === undefined ? "body" : "strong"}
           tone={value === undefined ? placeholderTone : "text"}
           style={!isLargeText && layout.fill}

@@ -4,7 +4,7 @@ import Swipeable, { type SwipeableMethods } from "react-native-gesture-handler/R
 import { IconAction } from "../controls/IconAction";
 import { TrashIcon } from "../marks/icons";
 import { GestureButton } from "../taps/GestureButton";
-import { usePalette } from "../theme/theme";
+import { usePalette } from "../theme/display";
 
 interface SwipeableRowProps {
   /** Identifies the content. A recycled row closes when it changes. */

@@ -1,7 +1,8 @@
 import { StyleSheet, View } from "react-native";
 import { Touchable } from "../taps/Touchable";
 import { AppText } from "../text/AppText";
-import { LARGE_FONT_SCALE, SPACING, layout, useIsLargeText, usePalette } from "../theme/theme";
+import { useIsLargeText, usePalette } from "../theme/display";
+import { LARGE_FONT_SCALE, SPACING, layout } from "../theme/theme";
 import { TABLE_COLUMN_WIDTHS } from "./tableLayout";
 
 export interface TableHeading {

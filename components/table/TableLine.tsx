@@ -1,8 +1,9 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "../text/AppText";
+import { useContentWidth, useIsLargeText } from "../theme/display";
 import { estimateTextWidth } from "../theme/estimateTextWidth";
-import { SPACING, layout, typography, useContentWidth, useIsLargeText } from "../theme/theme";
+import { SPACING, layout, typography } from "../theme/theme";
 import { TABLE_COLUMN_WIDTHS, TABLE_FIGURES_WIDTH } from "./tableLayout";
 
 interface TableLineProps {

@@ -1,7 +1,8 @@
 import { Text, type TextProps } from "react-native";
+import { useIsLargeText, usePalette } from "../theme/display";
 import type { Ink } from "../theme/inks";
 import { PALETTES, type Tone } from "../theme/palettes";
-import { typography, useIsLargeText, usePalette } from "../theme/theme";
+import { typography } from "../theme/theme";
 
 interface AppTextProps extends TextProps {
   variant?: keyof typeof typography;

@@ -1,7 +1,8 @@
 import { View } from "react-native";
 import { useAnnouncement } from "../hooks/useAnnouncement";
 import { TriangleAlertIcon } from "../marks/icons";
-import { layout, usePalette } from "../theme/theme";
+import { usePalette } from "../theme/display";
+import { layout } from "../theme/theme";
 import { AppText } from "./AppText";
 
 export const ErrorMessage = ({ message }: { message: string }) => {

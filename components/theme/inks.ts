@@ -16,7 +16,7 @@ export const INKS = [
   ["#db2777", "#be185d", "#f472b6"],
   ["#ca8a04", "#854d0e", "#facc15"],
   ["#9333ea", "#7e22ce", "#c084fc"],
-  ["#0d9488", "#0f766e", "#2dd4bf"],
+  ["#0d9488", "#115e59", "#2dd4bf"],
   ["#dc2626", "#b91c1c", "#f87171"],
   ["#84cc16", "#3f6212", "#a3e635"],
   ["#6366f1", "#4338ca", "#a5b4fc"],
@@ -29,7 +29,7 @@ export const INKS = [
 ].map(createInk);
 
 /** Bright fills for `onInk` text, by player slot. None is near the colour of Win or Lose. */
-export const PLAYER_COLORS = { 1: "#2ee6c5", 2: "#ff8ad1", 3: "#d4f032" };
+export const PLAYER_COLORS = { 1: "#2ee6c5", 2: "#ff8ad1", 3: "#b5e018" };
 
 /** Inks by rule id. The id picks the ink, so adding a rule changes no other rule's. */
 export const assignRuleInks = memoizeByReference((rules: { id: string }[]) => {

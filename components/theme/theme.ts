@@ -1,10 +1,9 @@
-import { StyleSheet, useColorScheme, useWindowDimensions } from "react-native";
-import { PALETTES, type Palette } from "./palettes";
+import { StyleSheet } from "react-native";
 
 export const SPACING = { tight: 4, small: 8, row: 12, section: 16, loose: 24 } as const;
 export const RADIUS = 8;
 export const MIN_TARGET_SIZE = 44;
-const MAX_CONTENT_WIDTH = 648;
+export const MAX_CONTENT_WIDTH = 648;
 export const DISPLAY_FONT_FAMILY = "MPLUSRounded1c_800ExtraBold";
 
 /** Above this font scale, rows stack and wrap, and labels that cannot wrap stop growing. */
@@ -36,13 +35,3 @@ export const layout = StyleSheet.create({
   centredText: { textAlign: "center" },
   tabularFigures: { fontVariant: ["tabular-nums"] },
 });
-
-export const usePalette = (): Palette => PALETTES[useColorScheme() === "dark" ? "dark" : "light"];
-
-export const useIsLargeText = (): boolean => useWindowDimensions().fontScale > LARGE_FONT_SCALE;
-
-/** The horizontal padding that centres the content column. */
-export const useGutter = (): number =>
-  SPACING.section + Math.max(useWindowDimensions().width - MAX_CONTENT_WIDTH, 0) / 2;
-
-export const useContentWidth = (): number => useWindowDimensions().width - 2 * useGutter();

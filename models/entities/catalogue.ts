@@ -51,7 +51,9 @@ export const findFieldItem = (catalogue: Catalogue, field: ReferenceField, id: s
 };
 
 export const getNameKey = memoizeByReference((item: CatalogueItem) => normalizeName(item.name));
-const getSearchKey = memoizeByReference((item: CatalogueItem) => normalizeSearchText(item.name));
+export const getSearchKey = memoizeByReference((item: CatalogueItem) =>
+  normalizeSearchText(item.name),
+);
 
 /** Returns `item` with `names` as its newest aliases. */
 export const addAliases = (item: CatalogueItem, names: readonly string[]): CatalogueItem => {

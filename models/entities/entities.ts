@@ -94,5 +94,7 @@ export interface AppState {
 export interface Preferences {
   /** The players who left the match form's "More" section open. */
   expandedFormPlayerIds: string[];
+  /** The players who have saved a match by holding a button, and so need no hint. */
+  holdUsedPlayerIds?: string[];
   lastBackupAt?: number;
 }

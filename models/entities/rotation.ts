@@ -1,5 +1,7 @@
+import { HOUR_MS } from "../../utils/calendar";
+import { toggleItem } from "../../utils/collections";
 import { type Catalogue, findItem } from "./catalogue";
-import type { CatalogueItem, Rotation } from "./entities";
+import type { CatalogueItem, CurrentSetup, Rotation } from "./entities";
 
 export const EMPTY_ROTATION: Rotation = {
   lobbyId: null,
@@ -20,3 +22,27 @@ export const normalizeRotation = (rotation: Rotation): Rotation => {
   const [stageId = null, secondStageId = null] = getRotationStageIds(rotation);
   return { lobbyId: rotation.lobbyId, ruleId: rotation.ruleId, stageId, secondStageId };
 };
+
+/** Adds or removes a stage. A third one replaces the first. */
+export const toggleRotationStage = (rotation: Rotation, id: string): Rotation => {
+  const [stageId = null, secondStageId = null] = toggleItem(
+    getRotationStageIds(rotation),
+    id,
+  ).slice(-2);
+  return { ...rotation, stageId, secondStageId };
+};
+
+const ROTATION_LENGTH_MS = 2 * HOUR_MS;
+
+/** The other players' setups that are recent enough to be the game's current rotation. */
+export const listRecentSetups = (
+  setups: CurrentSetup[],
+  playerId: string,
+  now: number,
+): CurrentSetup[] =>
+  setups.filter(
+    (setup) =>
+      setup.playerId !== playerId &&
+      setup.stageId !== null &&
+      now - setup.updatedAt < ROTATION_LENGTH_MS,
+  );

@@ -40,7 +40,9 @@ export const estimateBackupBytes = (database: Database): number =>
   sumValues(getAllPages(database).map((page) => page.header.backupBytes));
 
 /** The fraction of each limit that `database` uses. */
-const USAGE_MEASURES: Record<CapacityLimit, (database: Database) => number> = {
+type DatabaseLimit = Exclude<CapacityLimit, "tooManyTags">;
+
+const USAGE_MEASURES: Record<DatabaseLimit, (database: Database) => number> = {
   tooManyMatches: (database) => countAllMatches(database) / MAX_MATCHES,
   tooManyItems: (database) =>
     Math.max(...CATALOGUE_LISTS.map((list) => database[list].length)) / MAX_ITEMS_PER_LIST,
@@ -57,7 +59,7 @@ export const findExceededLimit = (
   database: Database,
   previous = EMPTY_DATABASE,
 ): CapacityLimit | undefined =>
-  (Object.keys(USAGE_MEASURES) as CapacityLimit[]).find((limit) => {
+  (Object.keys(USAGE_MEASURES) as DatabaseLimit[]).find((limit) => {
     const usage = USAGE_MEASURES[limit](database);
     return usage > 1 && usage > USAGE_MEASURES[limit](previous);
   });

@@ -1,3 +1,5 @@
+import { FIELD_SPECS } from "../entities/matchFields";
+
 /** In graphemes, after trimming. */
 export const MAX_TEXT_LENGTHS = {
   player: 20,
@@ -34,10 +36,11 @@ export const MAX_UNPACKED_BYTES = MAX_UNPACKED_MEGABYTES * 1024 * 1024;
 // Leaves room for rows that are left out, and bounds the memory that a wrong file can take.
 export const MAX_IMPORT_ROWS = 1.25 * MAX_MATCHES;
 
-/** The limits on the data as a whole, with the number that their message shows. */
+/** The limits that a change can run into, with the number that their message shows. */
 export const CAPACITY_LIMITS = {
   tooManyMatches: MAX_MATCHES,
   tooManyItems: MAX_ITEMS_PER_LIST,
+  tooManyTags: FIELD_SPECS.tagIds.maxCount,
   tooManyPresets: MAX_PRESETS,
   tooManyStageNotes: MAX_STAGE_NOTES,
   listTooLarge: MAX_STORED_VALUE_BYTES / 1e6,

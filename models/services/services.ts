@@ -1,3 +1,5 @@
+import type { View } from "react-native";
+
 export interface KeyValueStorage {
   getItem(key: string): Promise<string | null>;
   setItem(key: string, value: string): Promise<void>;
@@ -22,6 +24,8 @@ export interface ExportFile {
   name: string;
   mimeType: string;
   text: string;
+  /** Set if `text` encodes binary content. */
+  encoding?: "base64";
 }
 
 export interface FileService {
@@ -30,6 +34,7 @@ export interface FileService {
   isSharingAvailable(): Promise<boolean>;
   /** Resolves when the share sheet closes, whether or not the user sent the file. */
   shareFile(file: ExportFile): Promise<void>;
+  shareText(text: string): Promise<void>;
   deleteCachedFiles(): void;
 }
 
@@ -40,6 +45,8 @@ export interface Services {
   replicaStorage: KeyValueStorage;
   files: FileService;
 
+  /** Resolves to a PNG image of `view`, in Base64. */
+  captureImage(view: View): Promise<string>;
   playHapticTick(): void;
   /** Resolves to the SHA-256 digest of `text`, in hexadecimal. */
   hashText(text: string): Promise<string>;

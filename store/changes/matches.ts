@@ -1,11 +1,20 @@
 import { type PayloadAction, original } from "@reduxjs/toolkit";
 import { type Database, getHistory } from "../../models/database";
-import type { Match, Preset } from "../../models/entities/entities";
+import type { CurrentSetup, Match, Preset } from "../../models/entities/entities";
 import { type MatchHistory, insertMatch, removeMatch } from "../../models/history/matchHistory";
 import { findBrokenReference } from "../../models/rules/integrity";
+import { saveSetup } from "./players";
 import { saveActivePreset } from "./presets";
 
 export type MatchKey = Pick<Match, "id" | "playerId">;
+
+/** What is saved in the same commit as a new match. */
+export interface LogOptions {
+  /** Becomes the active preset. */
+  preset?: Preset;
+  setup?: CurrentSetup;
+  wasHeld?: boolean;
+}
 
 // Histories are read from `original(draft)`, so that Immer creates no proxies for their pages.
 
@@ -19,19 +28,22 @@ const setHistory = (draft: Database, playerId: string, history: MatchHistory) =>
   draft.histories[playerId] = history;
 };
 
-const assertValidReferences = (database: Database, match: Match) => {
+export const assertValidReferences = (database: Database, match: Match) => {
   const field = findBrokenReference(database, match);
   if (field) throw new Error(`Field ${field} of match ${match.id} is a broken reference`);
 };
 
 export const matchReducers = {
-  /** `preset`, if given, is saved and activated in the same commit. */
-  matchAdded(draft: Database, { payload }: PayloadAction<{ match: Match; preset?: Preset }>) {
-    const { match, preset } = payload;
+  matchAdded(draft: Database, { payload }: PayloadAction<{ match: Match } & LogOptions>) {
+    const { match, preset, setup, wasHeld } = payload;
     const database = original(draft);
     assertValidReferences(database, match);
     setHistory(draft, match.playerId, insertMatch(getHistory(database, match.playerId), match));
     if (preset) saveActivePreset(draft, preset);
+    if (setup) saveSetup(draft, setup);
+    const { holdUsedPlayerIds = [] } = database.preferences;
+    if (wasHeld && !holdUsedPlayerIds.includes(match.playerId))
+      draft.preferences.holdUsedPlayerIds = [...holdUsedPlayerIds, match.playerId];
   },
 
   matchEdited(

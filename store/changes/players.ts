@@ -17,6 +17,17 @@ const setFormExpanded = (draft: Database, playerId: string, isExpanded: boolean)
   draft.preferences.expandedFormPlayerIds = isExpanded ? [...otherIds, playerId] : otherIds;
 };
 
+export const saveSetup = (draft: Database, setup: CurrentSetup) => {
+  const { currentSetups, lobbySetups } = original(draft);
+  const isOwn = (other: CurrentSetup) => other.playerId === setup.playerId;
+  draft.currentSetups = [...currentSetups.filter((other) => !isOwn(other)), setup];
+  // The setup that is left is remembered too, because a backup need not list it under its lobby.
+  const newestSetups = [setup, ...currentSetups.filter(isOwn)].filter(
+    ({ lobbyId }) => lobbyId !== null,
+  );
+  draft.lobbySetups = dropDuplicateEntries("lobbySetups", [...newestSetups, ...lobbySetups]);
+};
+
 export const playerReducers = {
   playersAdded(draft: Database, { payload: players }: PayloadAction<Player[]>) {
     draft.players = sortPlayers([...draft.players, ...players]);
@@ -50,14 +61,7 @@ export const playerReducers = {
   },
 
   setupSaved(draft: Database, { payload: setup }: PayloadAction<CurrentSetup>) {
-    const { currentSetups, lobbySetups } = original(draft);
-    const isOwn = (other: CurrentSetup) => other.playerId === setup.playerId;
-    draft.currentSetups = [...currentSetups.filter((other) => !isOwn(other)), setup];
-    // The setup that is left is remembered too, because a backup need not list it under its lobby.
-    const newestSetups = [setup, ...currentSetups.filter(isOwn)].filter(
-      ({ lobbyId }) => lobbyId !== null,
-    );
-    draft.lobbySetups = dropDuplicateEntries("lobbySetups", [...newestSetups, ...lobbySetups]);
+    saveSetup(draft, setup);
   },
 
   /** An empty `text` removes the note. */

@@ -18,6 +18,7 @@ export interface RestoreCause {
     | "merge"
     | "playerRemoval"
     | "bulkChange"
+    | "bulkDeletion"
     | "keep"
     | "restart"
     | "restore"

@@ -46,7 +46,7 @@ export const buildFullBackup = ({ tracksEverything = false } = {}) => {
       playedAt: Date.now() - Math.floor(index / 12) * 1.3 * DAY_MS - (index % 12) * 6 * MINUTE_MS,
       outcome: random.pickItem(["win", "lose"]),
       stage: random.pickItem(STAGES),
-      rule: random.pickItem(RULES),
+      rule: RULES[Math.floor(index / 4) % RULES.length],
       weapon: random.pickItem(WEAPONS),
       ...GEAR,
       ...(tracksEverything && {

@@ -62,6 +62,7 @@ const SILENT_MODULES = [
   "ReanimatedModule",
   "RNGestureHandlerModule",
   "RNSModule",
+  "RNViewShot",
   "StatusBarManagerCompat",
   "WorkletsModule",
 ];

@@ -60,7 +60,9 @@ export const browsingScenarios = {
 
   "Clear filters in Stats keeps the period": async (app) => {
     await app.launch(
-      buildBackup({ matches: [{ playedAt: Date.now() - 10 * DAY_MS }, {}, { stage: "Pier 9" }] }),
+      buildBackup({
+        matches: [{ playedAt: Date.now() - 10 * DAY_MS }, ROTATION, { stage: "Pier 9" }],
+      }),
     );
     await app.openTab("Stats");
     await app.selectSegment("7 days");

@@ -1,6 +1,7 @@
 import { acceptanceScenarios } from "./acceptance";
 import { browsingScenarios } from "./browsing";
 import { catalogueScenarios } from "./catalogue";
+import { choreScenarios } from "./chores";
 import { importScenarios } from "./importing";
 import { loggingScenarios } from "./logging";
 import { matchFormScenarios } from "./matchForm";
@@ -18,6 +19,7 @@ export const SCENARIO_GROUPS = {
   "match form": matchFormScenarios,
   "past matches": pastMatchScenarios,
   tracking: trackingScenarios,
+  chores: choreScenarios,
   presets: presetScenarios,
   catalogue: catalogueScenarios,
   "history and stats": browsingScenarios,

@@ -24,6 +24,7 @@ export class NativeApp {
     storage: new TestStorage(),
     files: new TestFiles(),
     playHapticTick: jest.fn(),
+    captureImage: async () => "",
     createId: createTestId,
   };
 

@@ -33,6 +33,10 @@ export class TestFiles {
     return this.shareSheetClosed;
   }
 
+  shareText(text) {
+    return this.shareFile({ text });
+  }
+
   deleteCachedFiles() {
     this.cachedFiles = [];
   }

@@ -17,6 +17,7 @@ import { deviceFiles } from "../../device/files";
 import { replicaStorage } from "../../device/replicaStorage";
 import { readBackupFile } from "../../transfer/backup/readBackupFile";
 
+jest.mock("react-native", () => ({}));
 jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
 jest.mock("expo-file-system", () => jest.requireActual("../support/nodeFileSystem"));

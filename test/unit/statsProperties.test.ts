@@ -1,8 +1,9 @@
 import { DIMENSIONS } from "../../models/entities/matchFields";
+import { readMatch } from "../../models/history/matchPage";
 import { EMPTY_FILTER, applyFilter, narrowFilter } from "../../stats/filter";
+import { listHistoryEntries } from "../../stats/historyEntries";
 import { getHomeSummary } from "../../stats/homeSummary";
 import { createUsageCounter } from "../../stats/itemUsage";
-import { listMatchDays } from "../../stats/matchDays";
 import { METRICS, getMetricAverage, getSplatsPerDeath } from "../../stats/metrics";
 import { getPattern } from "../../stats/patterns/patterns";
 import { getLongestStreaks } from "../../stats/patterns/streaks";
@@ -12,7 +13,7 @@ import { getStageRuleGrid } from "../../stats/stageRuleGrid";
 import { getTotals, getTotalsByItem, getTotalsByPeriod } from "../../stats/totals";
 import { listRollingWindows } from "../../stats/trend";
 import { getWinRecord } from "../../stats/winRecord";
-import { HOUR_MS } from "../../utils/calendar";
+import { HOUR_MS, getDayStart } from "../../utils/calendar";
 import { groupItems } from "../../utils/collections";
 import { checkStatsProperty, countRecord, getDayNumber, listItemIds } from "../support/statsCases";
 
@@ -201,14 +202,29 @@ test("opening a row shows the same record as the row", () =>
     }
   }));
 
-test("History's day records equal By Period's, even for a partly listed day", () =>
+test("History lists whole days, newest first", () =>
   checkStatsProperty(({ selection, matches }) => {
-    const days = listMatchDays(selection, 25);
-    const periods = getTotalsByPeriod(selection, "day").reverse().slice(0, days.length);
-    expect(periods).toMatchObject(
-      days.map((day) => ({ range: { start: day.dayStart }, totals: day.record })),
+    const start = getDayStart(matches.slice(-25)[0]?.playedAt);
+    const entries = listHistoryEntries(selection, 25).filter((entry) => entry.type === "match");
+    expect(entries.map(({ page, row }) => readMatch(page, row))).toEqual(
+      matches.filter((match) => match.playedAt >= start).reverse(),
     );
-    expect(days.flatMap((day) => day.matches)).toEqual(matches.slice(-25).reverse());
+  }));
+
+test("a run's heading has the rule and the record of the rows below it", () =>
+  checkStatsProperty(({ selection }) => {
+    const entries = [...listHistoryEntries(selection, 25), { type: "day" }];
+    entries.forEach((entry, index) => {
+      if (entry.type !== "run") return;
+      const end = entries.findIndex(
+        (other, position) => position > index && other.type !== "match",
+      );
+      const matches = entries.slice(index + 1, end).map(({ page, row }) => readMatch(page, row));
+      expect([countRecord(matches), new Set(matches.map((match) => match.ruleId))]).toEqual([
+        entry.record,
+        new Set([entry.ruleId]),
+      ]);
+    });
   }));
 
 test("Home agrees with History and Stats", () =>

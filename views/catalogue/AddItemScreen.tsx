@@ -1,11 +1,17 @@
 import { useState } from "react";
-import { ArchiveRestoreIcon, Button, TextField } from "../../components";
-import { translate } from "../../i18n";
-import { createItem, findItemByName, parseNewItemName } from "../../models/entities/catalogue";
+import { AppText, ArchiveRestoreIcon, Button, TextField } from "../../components";
+import { joinList, translate } from "../../i18n";
+import {
+  createItem,
+  findItemByName,
+  getFieldItems,
+  parseNewItemName,
+} from "../../models/entities/catalogue";
+import { findSimilarItems } from "../../models/entities/similarNames";
 import { type Change, changes } from "../../store/changes";
 import { FormScreen } from "../common/forms/FormScreen";
 import { useFormRoute } from "../common/forms/useFormRoute";
-import { getFieldError } from "../common/labels";
+import { formatItemName, getFieldError } from "../common/labels";
 import { useServices } from "../common/services";
 import { useCommitChange, useInitialDatabase } from "../common/storeHooks";
 import { useTargetField } from "./useTargetField";
@@ -20,6 +26,7 @@ export const AddItemScreen = () => {
   const name = parseNewItemName(database, field, text);
   const namedItem = findItemByName(database, field, text);
 
+  const similarItems = namedItem ? [] : findSimilarItems(getFieldItems(database, field), text);
   const submitChange = (change: Change) => form.submitForm(() => commitChange(change));
   const addItem = name.ok
     ? () =>
@@ -44,6 +51,13 @@ export const AddItemScreen = () => {
         onChangeText={setText}
         onSubmitEditing={addItem}
       />
+      {similarItems.length > 0 && (
+        <AppText variant="detail" tone="secondary">
+          {translate("catalogue.similarNames", {
+            names: joinList(similarItems.map(formatItemName)),
+          })}
+        </AppText>
+      )}
       {namedItem?.archived && (
         <Button
           icon={ArchiveRestoreIcon}

@@ -25,9 +25,11 @@ import { listTrackedLists } from "../../models/entities/tracking";
 import { createUsageCounter } from "../../stats/itemUsage";
 import { Screen } from "../common/Screen";
 import { createCardRows, createHeadingRow } from "../common/cardRows";
-import { formatGearSlot, getRuleColor } from "../common/labels";
+import { formatGearSlot } from "../common/labels";
+import { renderItemMark } from "../common/renderItemMark";
 import { useDatabase } from "../common/storeHooks";
 import { ItemSheet } from "./ItemSheet";
+import { ShareListAction } from "./ShareListAction";
 
 export const CatalogueScreen = () => {
   const palette = usePalette();
@@ -47,7 +49,7 @@ export const CatalogueScreen = () => {
           title={item.name}
           subtitle={joinDetails([formatGearSlot(item), formatMatchCount(countUsage(item.id))])}
           tone={item.archived ? "secondary" : "text"}
-          dotColor={getRuleColor(database, item.id)}
+          mark={renderItemMark(database, item.id, 26)}
           trailing={<ChevronRightIcon size={18} color={palette.muted} />}
           onPress={() => setOpenItem(item)}
         />
@@ -116,7 +118,11 @@ export const CatalogueScreen = () => {
   );
 
   return (
-    <Screen kind="tab" title={translate("tabs.catalogue")}>
+    <Screen
+      kind="tab"
+      title={translate("tabs.catalogue")}
+      actions={<ShareListAction catalogue={database} list={list} />}
+    >
       <RowList header={header} rows={rows} />
       {openItem && (
         <ItemSheet

@@ -6,10 +6,12 @@ import { ChipGroup } from "../common/forms/ChipGroup";
 
 /** The kind of item to add: the route's `list` parameter and, for gear, a chosen slot. */
 export const useTargetField = () => {
-  const params = useLocalSearchParams<{ list?: string }>();
+  const params = useLocalSearchParams<{ list?: string; field?: string }>();
   const list = CATALOGUE_LISTS.find((candidate) => candidate === params.list) ?? "stages";
   const fields = FIELDS_BY_DIMENSION[list];
-  const [field, setField] = useState(fields[0]);
+  const [field, setField] = useState(
+    fields.find((candidate) => candidate === params.field) ?? fields[0],
+  );
 
   const slotChooser = fields.length > 1 && (
     <ChipGroup

@@ -1,6 +1,6 @@
 import { router } from "expo-router";
 import { memo } from "react";
-import { GestureButton, MatchSummary, SwipeableRow } from "../../components";
+import { CheckMark, GestureButton, MatchSummary, SwipeableRow, Touchable } from "../../components";
 import { translate } from "../../i18n";
 import type { Catalogue } from "../../models/entities/catalogue";
 import type { Match } from "../../models/entities/entities";
@@ -11,6 +11,10 @@ interface MatchRowProps {
   catalogue: Catalogue;
   match: Match;
   formatTime: (match: Match, today: number) => string;
+  /** True below a heading that names the rule. */
+  omitsRule?: boolean;
+  /** Makes the row a checkbox. */
+  checkbox?: { isChecked: boolean; onToggle: () => void };
   /** Enables swipe to delete. */
   onDelete?: (match: Match) => void;
 }
@@ -19,14 +23,35 @@ export const MatchRow = memo(function MatchRow({
   catalogue,
   match,
   formatTime,
+  omitsRule,
+  checkbox,
   onDelete,
 }: MatchRowProps) {
   useClockSettings();
   const time = formatTime(match, useToday());
   const label = describeMatch(catalogue, match);
-  const summary = <MatchSummary {...getMatchSummary(catalogue, match)} time={time} />;
+  const summary = (
+    <MatchSummary
+      {...getMatchSummary(catalogue, match)}
+      {...(omitsRule && { rule: "" })}
+      time={time}
+      trailing={checkbox && <CheckMark kind="checkbox" isChecked={checkbox.isChecked} />}
+    />
+  );
   const openMatch = () => router.navigate({ pathname: "/match/[id]", params: { id: match.id } });
 
+  if (checkbox) {
+    return (
+      <Touchable
+        role="checkbox"
+        aria-label={label}
+        aria-checked={checkbox.isChecked}
+        onPress={checkbox.onToggle}
+      >
+        {summary}
+      </Touchable>
+    );
+  }
   if (!onDelete) {
     return (
       <GestureButton accessibilityLabel={label} onPress={openMatch}>

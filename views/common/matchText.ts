@@ -5,7 +5,7 @@ import type { MatchValues } from "../../models/entities/entities";
 import { NUMBER_FIELDS, type SingleItemField } from "../../models/entities/matchFields";
 import type { PowerSeriesKey } from "../../stats/power";
 import { NO_VALUE } from "./figures";
-import { formatPlayedTime, getRuleColor } from "./labels";
+import { formatPlayedTime, getRuleInk } from "./labels";
 
 export const getReferenceName = (
   catalogue: Catalogue,
@@ -29,11 +29,9 @@ export const getMatchSummary = (
 ): Omit<MatchSummaryProps, "time"> => ({
   isWin: match.outcome === "win",
   stage: getReferenceName(catalogue, match, "stageId"),
-  ruleAndWeapon: joinDetails([
-    getReferenceName(catalogue, match, "ruleId"),
-    getReferenceName(catalogue, match, "weaponId"),
-  ]),
-  ruleColor: getRuleColor(catalogue, match.ruleId),
+  rule: getReferenceName(catalogue, match, "ruleId"),
+  ruleInk: getRuleInk(catalogue, match.ruleId),
+  weapon: getReferenceName(catalogue, match, "weaponId"),
   counts: listCounts(match),
 });
 

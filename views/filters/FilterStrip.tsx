@@ -1,4 +1,4 @@
-import { useRef, useState } from "react";
+import { type ReactNode, useRef, useState } from "react";
 import { type LayoutChangeEvent, ScrollView, StyleSheet } from "react-native";
 import { Chip, SPACING } from "../../components";
 import { formatLabelled, joinList, translate } from "../../i18n";
@@ -6,6 +6,7 @@ import { OUTCOMES } from "../../models/entities/entities";
 import { DIMENSIONS, type Dimension } from "../../models/entities/matchFields";
 import { listTrackedDimensions } from "../../models/entities/tracking";
 import type { MatchFilter } from "../../stats/filter";
+import { renderItemMark } from "../common/renderItemMark";
 import { ChoiceSheet } from "../common/sheets/ChoiceSheet";
 import { useActivePlayer } from "../common/storeHooks";
 import { ItemFilterSheet } from "./ItemFilterSheet";
@@ -32,7 +33,7 @@ export const FilterStrip = ({ filter, hasAllChips, onChange }: FilterStripProps)
   const scrollToChip = ({ nativeEvent }: LayoutChangeEvent) =>
     scrollRef.current?.scrollTo({ x: nativeEvent.layout.x - SPACING.section, animated: false });
 
-  const renderChip = (sheet: SheetName, title: string, values: string[]) => {
+  const renderChip = (sheet: SheetName, title: string, values: string[], mark?: ReactNode) => {
     const isOn = values.length > 0;
     const summary = values.length > 1 ? `${title} (${values.length})` : values[0];
     return (
@@ -42,6 +43,7 @@ export const FilterStrip = ({ filter, hasAllChips, onChange }: FilterStripProps)
         aria-label={isOn ? formatLabelled(title, joinList(values)) : title}
         aria-expanded={openSheet === sheet}
         isOn={isOn}
+        mark={mark}
         onLayout={isOn ? scrollToChip : undefined}
         onPress={() => setOpenSheet(sheet)}
       />
@@ -63,6 +65,7 @@ export const FilterStrip = ({ filter, hasAllChips, onChange }: FilterStripProps)
             dimension,
             translate(`dimension.${dimension}`),
             listItemNames(database, dimension, filter[dimension]),
+            renderItemMark(database, filter[dimension][0]),
           ),
         )}
         {filter.requiredItems.length > 0 && (

@@ -1,6 +1,5 @@
 import { useBottomSheetScrollableCreator } from "@gorhom/bottom-sheet";
 import { useMemo, useState } from "react";
-import { useWindowDimensions } from "react-native";
 import {
   AppText,
   Button,
@@ -9,6 +8,7 @@ import {
   SearchIcon,
   Sheet,
   TextField,
+  useWindowSize,
 } from "../../components";
 import { formatMatchCount, joinDetails, translate } from "../../i18n";
 import { searchItems } from "../../models/entities/catalogue";
@@ -17,7 +17,8 @@ import type { ItemIds } from "../../stats/filter";
 import { listFilterOptions } from "../../stats/filterOptions";
 import { toggleItem } from "../../utils/collections";
 import { createCardRows } from "../common/cardRows";
-import { formatGearSlot, formatItemName, getRuleColor } from "../common/labels";
+import { formatGearSlot, formatItemName } from "../common/labels";
+import { renderItemMark } from "../common/renderItemMark";
 import { PanelTitle } from "../common/sheets/PanelTitle";
 import { useActivePlayer } from "../common/storeHooks";
 
@@ -40,7 +41,7 @@ export const ItemFilterSheet = ({
   onClose,
 }: ItemFilterSheetProps) => {
   const { database, history } = useActivePlayer();
-  const { fontScale } = useWindowDimensions();
+  const { fontScale } = useWindowSize();
   const ScrollComponent = useBottomSheetScrollableCreator();
   const [query, setQuery] = useState("");
   // A ticked item stays listed while the sheet is open, even if no match has it any more.
@@ -66,7 +67,7 @@ export const ItemFilterSheet = ({
         role="checkbox"
         title={item ? formatItemName(item) : translate("common.notSet")}
         subtitle={joinDetails([item && formatGearSlot(item), formatMatchCount(matchCount)])}
-        dotColor={getRuleColor(database, id)}
+        mark={renderItemMark(database, id, 26)}
         isChecked={selectedIds.includes(id)}
         onPress={() => onChange(toggleItem(selectedIds, id))}
       />

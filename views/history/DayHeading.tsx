@@ -1,8 +1,21 @@
-import { AppText, SectionHeading, layout } from "../../components";
-import { formatDate, translate } from "../../i18n";
-import type { MatchDay } from "../../stats/matchDays";
+import { StyleSheet } from "react-native";
+import {
+  AppText,
+  CheckMark,
+  ChevronRightIcon,
+  SPACING,
+  Touchable,
+  layout,
+  usePalette,
+} from "../../components";
+import { formatDate, formatLabelled, translate } from "../../i18n";
+import type { DayEntry } from "../../stats/historyEntries";
+import { listSelectionIds } from "../../stats/selection";
+import { getWinRecord } from "../../stats/winRecord";
 import { addDays } from "../../utils/calendar";
-import { formatShortRecord } from "../common/figures";
+import { describeRecord, formatShortRecord } from "../common/figures";
+import { openRecap } from "../recap/recapLink";
+import type { CheckedMatches } from "./useCheckedMatches";
 
 const formatDay = (dayStart: number, today: number) => {
   if (dayStart === today) return translate("common.today");
@@ -10,13 +23,53 @@ const formatDay = (dayStart: number, today: number) => {
   return formatDate(dayStart, "dateAndWeekday");
 };
 
-export const DayHeading = ({ day, today }: { day: MatchDay; today: number }) => (
-  <SectionHeading
-    title={formatDay(day.dayStart, today)}
-    trailing={
-      <AppText variant="detail" tone="secondary" style={layout.tabularFigures}>
-        {formatShortRecord(day.record)}
+interface DayHeadingProps {
+  day: DayEntry;
+  today: number;
+  checked: CheckedMatches | undefined;
+}
+
+/** Opens the day's recap or, while matches are being selected, ticks all of the day's. */
+export const DayHeading = ({ day, today, checked }: DayHeadingProps) => {
+  const palette = usePalette();
+  const title = formatDay(day.dayStart, today);
+  const record = getWinRecord(day.selection);
+  const ids = checked ? listSelectionIds(day.selection) : [];
+  const isChecked = checked && ids.every((id) => checked.ids.has(id));
+  return (
+    <Touchable
+      role={checked ? "checkbox" : "button"}
+      aria-label={formatLabelled(title, describeRecord(record))}
+      aria-checked={isChecked}
+      accessibilityHint={checked ? undefined : translate("recap.title")}
+      onPress={() => (checked ? checked.toggleIds(ids) : openRecap(day.dayStart))}
+      style={styles.heading}
+    >
+      <AppText variant="heading" style={styles.title}>
+        {title}
       </AppText>
-    }
-  />
-);
+      <AppText variant="detail" tone="secondary" style={layout.tabularFigures}>
+        {formatShortRecord(record)}
+      </AppText>
+      {isChecked === undefined ? (
+        <ChevronRightIcon size={18} color={palette.secondary} />
+      ) : (
+        <CheckMark kind="checkbox" isChecked={isChecked} />
+      )}
+    </Touchable>
+  );
+};
+
+const styles = StyleSheet.create({
+  heading: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    alignContent: "center",
+    columnGap: SPACING.small,
+    marginTop: SPACING.tight,
+    paddingLeft: SPACING.tight,
+    paddingRight: SPACING.row,
+  },
+  title: { flexGrow: 1, flexShrink: 1, fontSize: 15 },
+});

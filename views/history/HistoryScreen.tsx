@@ -1,11 +1,12 @@
 import { router } from "expo-router";
-import { useMemo, useState } from "react";
+import { Fragment, useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import {
-  AppText,
   Button,
+  ChevronUpIcon,
   IconAction,
-  LARGE_FONT_SCALE,
+  LabelledAction,
+  ListChecksIcon,
   ListIcon,
   PlusIcon,
   SPACING,
@@ -13,37 +14,50 @@ import {
   SearchIcon,
   ShareIcon,
   TextField,
+  XIcon,
   layout,
   useGutter,
 } from "../../components";
-import { formatMatchCount, joinDetails, translate } from "../../i18n";
+import { translate } from "../../i18n";
 import { EMPTY_FILTER, type MatchFilter, isFilterActive } from "../../stats/filter";
-import { getWinRecord } from "../../stats/winRecord";
+import { countSelection, listSelectionIds, narrowToRange } from "../../stats/selection";
 import { browsingChanged } from "../../store/browsingSlice";
 import { writeCsv } from "../../transfer/formats/csv/writeCsv";
 import { NoMatches } from "../common/NoMatches";
 import { Screen } from "../common/Screen";
-import { formatShortRecord, formatWinRate } from "../common/figures";
 import { useAppDispatch, useFocusedSelector } from "../common/storeHooks";
 import { FilterStrip } from "../filters/FilterStrip";
 import { useFilteredMatches } from "../filters/useFilteredMatches";
 import { useFileExport } from "../transfer/useFileExport";
+import { BulkActionBar } from "./BulkActionBar";
+import { HistorySummary } from "./HistorySummary";
 import { MatchList } from "./MatchList";
+import { useCheckedMatches } from "./useCheckedMatches";
 
 export const HistoryScreen = () => {
   const gutter = useGutter();
   const dispatch = useAppDispatch();
   const filter = useFocusedSelector((state) => state.browsing.historyFilter);
   const { database, player, history, selection, today } = useFilteredMatches(filter);
-  const record = useMemo(() => getWinRecord(selection), [selection]);
   const { exportFile, exportSheet } = useFileExport();
-  const hasMatches = record.matchCount > 0;
+  const { checked, startChecking, stopChecking } = useCheckedMatches(selection);
+  const [isSearching, setIsSearching] = useState(false);
+  const hasMatches = selection.length > 0;
+
+  // After a jump to a month, the list starts at that month's end.
+  const scopeKey = JSON.stringify([player.id, filter]);
+  const [jump, setJump] = useState({ scopeKey, end: Infinity });
+  if (jump.scopeKey !== scopeKey) setJump({ scopeKey, end: Infinity });
+  const jumpTo = (end: number) => setJump({ scopeKey, end });
+  const listedSelection = useMemo(
+    () => narrowToRange(selection, { start: -Infinity, end: jump.end }),
+    [selection, jump.end],
+  );
+
   const setFilter = (historyFilter: MatchFilter) => dispatch(browsingChanged({ historyFilter }));
   const clearFilter = () => setFilter(EMPTY_FILTER);
-
-  const [isSearching, setIsSearching] = useState(false);
-  const toggleSearch = () => {
-    setIsSearching(!isSearching);
+  const closeSearch = () => {
+    setIsSearching(false);
     setFilter({ ...filter, noteQuery: "" });
   };
 
@@ -54,14 +68,30 @@ export const HistoryScreen = () => {
       return { ...file, name: file.name.replace(".csv", `-${scope}.csv`) };
     });
 
-  const actions = (
+  const areAllChecked =
+    checked !== undefined && checked.ids.size >= countSelection(listedSelection);
+  const actions = checked ? (
+    <Fragment key="checking">
+      <LabelledAction
+        icon={ListChecksIcon}
+        label={translate(areAllChecked ? "history.selectNone" : "history.selectAll")}
+        onPress={() => checked.setIds(areAllChecked ? [] : listSelectionIds(listedSelection))}
+      />
+      <LabelledAction icon={XIcon} label={translate("common.done")} onPress={stopChecking} />
+    </Fragment>
+  ) : (
     <>
       <IconAction
         icon={SearchIcon}
         label={translate("common.search")}
         tone={isSearching ? "accent" : "text"}
-        aria-expanded={isSearching}
-        onPress={toggleSearch}
+        onPress={() => setIsSearching(true)}
+      />
+      <IconAction
+        icon={ListChecksIcon}
+        label={translate("history.select")}
+        disabled={!hasMatches}
+        onPress={startChecking}
       />
       <IconAction
         icon={ShareIcon}
@@ -80,55 +110,57 @@ export const HistoryScreen = () => {
   return (
     <Screen
       kind="tab"
-      title={translate("tabs.history")}
+      title={
+        checked
+          ? translate("history.selected", { count: checked.ids.size })
+          : translate("tabs.history")
+      }
       subtitle={database.players.length > 1 ? player.name : undefined}
       actions={actions}
+      footer={checked && <BulkActionBar ids={checked.ids} onFinish={stopChecking} />}
     >
-      <View style={{ paddingHorizontal: gutter }}>
-        {isSearching && (
-          <TextField
-            icon={SearchIcon}
-            label={translate("filter.searchNotes")}
-            autoFocus
-            returnKeyType="search"
-            value={filter.noteQuery}
-            onChangeText={(noteQuery) => setFilter({ ...filter, noteQuery })}
-            style={styles.search}
-          />
-        )}
-        <FilterStrip filter={filter} hasAllChips onChange={setFilter} />
-        {hasMatches && (
-          <View style={styles.summary}>
-            <AppText
-              variant="label"
-              maxFontSizeMultiplier={LARGE_FONT_SCALE}
-              style={[layout.fill, layout.tabularFigures]}
-            >
-              {joinDetails([
-                formatMatchCount(record.matchCount),
-                formatShortRecord(record),
-                formatWinRate(record),
-              ])}
-            </AppText>
-            {isFilterActive(filter) && (
-              <Button
-                variant="plain"
-                label={translate("common.clear")}
-                aria-label={translate("filter.clear")}
-                onPress={clearFilter}
-                style={styles.clear}
+      {!checked && (
+        <View style={{ paddingHorizontal: gutter }}>
+          {isSearching && (
+            <View style={styles.search}>
+              <TextField
+                icon={SearchIcon}
+                label={translate("filter.searchNotes")}
+                autoFocus
+                returnKeyType="search"
+                value={filter.noteQuery}
+                onChangeText={(noteQuery) => setFilter({ ...filter, noteQuery })}
+                style={layout.fill}
               />
-            )}
-          </View>
-        )}
-      </View>
+              <IconAction icon={XIcon} label={translate("common.close")} onPress={closeSearch} />
+            </View>
+          )}
+          <FilterStrip filter={filter} hasAllChips onChange={setFilter} />
+          {hasMatches && (
+            <HistorySummary
+              selection={selection}
+              onClearFilter={isFilterActive(filter) ? clearFilter : undefined}
+              onJump={jumpTo}
+            />
+          )}
+        </View>
+      )}
       {hasMatches ? (
         <MatchList
           catalogue={database}
-          selection={selection}
-          matchCount={record.matchCount}
+          selection={listedSelection}
           today={today}
-          resetKey={JSON.stringify([player.id, filter])}
+          resetKey={scopeKey + jump.end}
+          checked={checked}
+          header={
+            jump.end < Infinity ? (
+              <Button
+                icon={ChevronUpIcon}
+                label={translate("history.showNewest")}
+                onPress={() => jumpTo(Infinity)}
+              />
+            ) : undefined
+          }
         />
       ) : (
         <ScrollBody>
@@ -141,12 +173,10 @@ export const HistoryScreen = () => {
 };
 
 const styles = StyleSheet.create({
-  summary: {
+  search: {
     flexDirection: "row",
-    alignItems: "center",
-    minHeight: 44,
-    paddingLeft: SPACING.tight,
+    alignItems: "flex-end",
+    paddingBottom: SPACING.small,
+    marginRight: -SPACING.small,
   },
-  search: { paddingBottom: SPACING.small },
-  clear: { marginRight: -SPACING.small },
 });

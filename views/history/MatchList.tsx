@@ -1,72 +1,103 @@
-import { useMemo, useState } from "react";
-import { type ListRow, RowList } from "../../components";
+import { type ComponentProps, type ReactElement, memo, useMemo, useState } from "react";
+import { CardSegment, VirtualList } from "../../components";
 import { formatDate } from "../../i18n";
 import type { Catalogue } from "../../models/entities/catalogue";
 import type { Match } from "../../models/entities/entities";
-import { listMatchDays } from "../../stats/matchDays";
-import type { MatchSelection } from "../../stats/selection";
+import { readMatch } from "../../models/history/matchPage";
+import {
+  type HistoryEntry,
+  type MatchEntry,
+  getEntryKey,
+  listHistoryEntries,
+} from "../../stats/historyEntries";
+import { type MatchSelection, countSelection } from "../../stats/selection";
 import { MatchRow } from "../common/MatchRow";
-import { createCardRows } from "../common/cardRows";
 import { DeleteMatchSheet } from "../match/DeleteMatchSheet";
 import { DayHeading } from "./DayHeading";
+import { RunHeading } from "./RunHeading";
+import type { CheckedMatches } from "./useCheckedMatches";
 
 interface MatchListProps {
   catalogue: Catalogue;
   selection: MatchSelection;
-  matchCount: number;
   today: number;
   /** The list starts again from its newest match when this changes. */
-  resetKey: string;
+  resetKey?: string;
+  checked?: CheckedMatches;
+  header?: ReactElement;
 }
 
 const INITIAL_LIMIT = 100;
+const MAX_LIMIT_INCREASE = 20_000;
 
 const formatTimeOfDay = (match: Match) =>
   match.playedOn !== null ? "" : formatDate(match.playedAt, "time");
 
-/** Lists the newest matches first, and doubles their number whenever the end comes near. */
+const EntryMatchRow = memo(function EntryMatchRow({
+  page,
+  row,
+  ...props
+}: Omit<MatchEntry, "type"> &
+  Pick<ComponentProps<typeof MatchRow>, "catalogue" | "checkbox" | "onDelete">) {
+  return (
+    <MatchRow match={readMatch(page, row)} formatTime={formatTimeOfDay} omitsRule {...props} />
+  );
+});
+
+/** Lists the newest matches first, and adds older ones whenever the end comes near. */
 export const MatchList = ({
   catalogue,
   selection,
-  matchCount,
   today,
   resetKey,
+  checked,
+  header,
 }: MatchListProps) => {
   const [extension, setExtension] = useState({ resetKey, limit: INITIAL_LIMIT });
   const [matchToDelete, setMatchToDelete] = useState<Match>();
   const limit = extension.resetKey === resetKey ? extension.limit : INITIAL_LIMIT;
+  const entries = useMemo(() => listHistoryEntries(selection, limit), [selection, limit]);
 
-  const rows = useMemo(
-    () =>
-      listMatchDays(selection, limit).flatMap((day): ListRow[] => [
-        {
-          key: `day:${day.dayStart}`,
-          type: "day",
-          render: () => <DayHeading day={day} today={today} />,
-        },
-        ...createCardRows(
-          "match",
-          day.matches,
-          (match) => match.id,
-          (match) => (
-            <MatchRow
-              catalogue={catalogue}
-              match={match}
-              formatTime={formatTimeOfDay}
-              onDelete={setMatchToDelete}
-            />
-          ),
-        ),
-      ]),
-    [catalogue, selection, limit, today],
-  );
+  const renderEntry = ({ item: entry, index }: { item: HistoryEntry; index: number }) => {
+    if (entry.type === "day") return <DayHeading day={entry} today={today} checked={checked} />;
+    const id = getEntryKey(entry);
+    const checkbox = checked && {
+      isChecked: checked.ids.has(id),
+      onToggle: () => checked.toggleIds([id]),
+    };
+    return (
+      <CardSegment
+        isFirst={entries[index - 1]?.type === "day"}
+        isLast={(entries[index + 1]?.type ?? "day") === "day"}
+        hasSeparator={entry.type === entries[index - 1]?.type}
+      >
+        {entry.type === "run" ? (
+          <RunHeading catalogue={catalogue} run={entry} />
+        ) : (
+          <EntryMatchRow
+            catalogue={catalogue}
+            page={entry.page}
+            row={entry.row}
+            checkbox={checkbox}
+            onDelete={setMatchToDelete}
+          />
+        )}
+      </CardSegment>
+    );
+  };
 
   return (
     <>
-      <RowList
-        rows={rows}
+      <VirtualList
+        data={entries}
+        keyExtractor={getEntryKey}
+        renderItem={renderEntry}
+        ListHeaderComponent={header}
         scrollResetKey={resetKey}
-        onEndReached={() => limit < matchCount && setExtension({ resetKey, limit: 2 * limit })}
+        onEndReached={() =>
+          limit < countSelection(selection) &&
+          setExtension({ resetKey, limit: limit + Math.min(limit, MAX_LIMIT_INCREASE) })
+        }
       />
       {matchToDelete && (
         <DeleteMatchSheet match={matchToDelete} onClose={() => setMatchToDelete(undefined)} />

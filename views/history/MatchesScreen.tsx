@@ -35,9 +35,8 @@ export const MatchesScreen = () => {
         <MatchList
           catalogue={database}
           selection={selection}
-          matchCount={record.matchCount}
+
           today={today}
-          resetKey=""
         />
       ) : (
         <EmptyState icon={SearchIcon} message={translate("filter.noResults")} />

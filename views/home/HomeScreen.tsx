@@ -1,14 +1,22 @@
 import { router } from "expo-router";
 import { useMemo } from "react";
-import { View } from "react-native";
-import { AppText, ScrollBody, layout, useIsLargeText } from "../../components";
+import { StyleSheet, View } from "react-native";
+import {
+  AppText,
+  InkWash,
+  PLAYER_COLORS,
+  ScrollBody,
+  layout,
+  useIsLargeText,
+} from "../../components";
 import { translate } from "../../i18n";
-import { findActivePreset } from "../../models/database";
+import { findActivePreset, findCurrentSetup } from "../../models/database";
 import { parseMatchDraft } from "../../models/drafts/matchDraft";
 import { type CatalogueItem, type Outcome, createMatch } from "../../models/entities/entities";
 import { getRotationStages } from "../../models/entities/rotation";
 import { getTrackedRotation, isFieldTracked } from "../../models/entities/tracking";
 import { findJustLoggedMatch, getHomeSummary } from "../../stats/homeSummary";
+import { isSetupStale } from "../../stats/sessions";
 import { changes } from "../../store/changes";
 import { getDefaultDraft, logMatch } from "../../store/matchThunks";
 import { Screen } from "../common/Screen";
@@ -24,6 +32,7 @@ import { OutcomePair } from "./OutcomePair";
 import { PlayerSwitcher } from "./PlayerSwitcher";
 import { PowerChip } from "./PowerChip";
 import { RecentActivity } from "./RecentActivity";
+import { StaleRotationPrompt } from "./StaleRotationPrompt";
 
 export const HomeScreen = () => {
   const { createId } = useServices();
@@ -34,7 +43,8 @@ export const HomeScreen = () => {
   const isLargeText = useIsLargeText();
   const now = useCurrentMinute();
   const today = useToday();
-  const rotation = getTrackedRotation(database, player);
+  const rotation = useMemo(() => getTrackedRotation(database, player), [database, player]);
+  const setup = findCurrentSetup(database, player.id);
   const stages = getRotationStages(database, rotation);
   const summary = useMemo(
     () => getHomeSummary(history, rotation, now, today),
@@ -46,7 +56,8 @@ export const HomeScreen = () => {
 
   const saveWithDefaults = async (outcome: Outcome, stageId: string | undefined) => {
     const { values } = parseMatchDraft(await dispatch(getDefaultDraft(outcome, stageId)));
-    if (values) trackSave(() => dispatch(logMatch(createMatch(createId(), values))));
+    if (values)
+      trackSave(() => dispatch(logMatch(createMatch(createId(), values), { wasHeld: true })));
     else openQuickEntry(outcome, stageId);
   };
 
@@ -70,12 +81,13 @@ export const HomeScreen = () => {
 
   return (
     <Screen kind="tab" footer={footer}>
+      <InkWash color={PLAYER_COLORS[player.slot]} top={46} />
       <PlayerSwitcher
         players={database.players}
         activePlayerId={player.id}
         onSelect={(playerId) => trackSave(() => commitChange(changes.playerActivated(playerId)))}
       />
-      <ScrollBody contentContainerStyle={layout.stack}>
+      <ScrollBody contentContainerStyle={styles.content}>
         <NowPlayingCard
           catalogue={database}
           ruleId={rotation.ruleId}
@@ -86,12 +98,23 @@ export const HomeScreen = () => {
             {isFieldTracked(player, "lobbyId") && <LobbyChip lobbyId={rotation.lobbyId} />}
             {isFieldTracked(player, "power") && <PowerChip history={history} rotation={rotation} />}
           </View>
+          {setup && isSetupStale(setup, summary.session, now) && (
+            <StaleRotationPrompt
+              onConfirm={() =>
+                trackSave(() =>
+                  commitChange(changes.setupSaved({ ...setup, updatedAt: Date.now() })),
+                )
+              }
+            />
+          )}
         </NowPlayingCard>
         <LoadoutCard catalogue={database} preset={findActivePreset(database, player)} />
         {!isLargeText && pairs}
-        <AppText variant="caption" tone="secondary" style={layout.centredText}>
-          {translate("home.holdHint")}
-        </AppText>
+        {stages.length > 0 && !database.preferences.holdUsedPlayerIds?.includes(player.id) && (
+          <AppText variant="caption" tone="secondary" style={layout.centredText}>
+            {translate("home.holdHint")}
+          </AppText>
+        )}
         <RecentActivity
           catalogue={database}
           summary={summary}
@@ -105,3 +128,5 @@ export const HomeScreen = () => {
     </Screen>
   );
 };
+
+const styles = StyleSheet.create({ content: { gap: 6 } });

@@ -12,19 +12,20 @@ interface LoadoutCardProps {
 }
 
 export const LoadoutCard = ({ catalogue, preset }: LoadoutCardProps) => {
-  const names = preset ? listLoadoutNames(catalogue, preset) : [];
-  // A preset without a weapon is titled by its own name.
-  const [title, ...gearNames] = preset?.weaponId ? names : [preset?.name, ...names];
+  // The title already shows a weapon that the preset is named after.
+  const names = preset
+    ? listLoadoutNames(catalogue, preset).filter((name) => name !== preset.name)
+    : [];
   return (
     <SetupCard
       caption={translate("home.loadout")}
-      title={title ?? translate("home.noPreset")}
+      title={preset?.name ?? translate("home.noPreset")}
       changeHint={translate("home.changeLoadout")}
       onChange={() => router.navigate("/presets")}
     >
-      {gearNames.length > 0 && (
-        <AppText variant="caption" tone="secondary" maxLines={1}>
-          {joinDetails(gearNames)}
+      {names.length > 0 && (
+        <AppText variant="caption" tone="secondary" style={{ paddingBottom: 2 }}>
+          {joinDetails(names)}
         </AppText>
       )}
     </SetupCard>

@@ -1,6 +1,6 @@
 import { router } from "expo-router";
 import { useState } from "react";
-import { ChevronDownIcon, Chip, layout, usePalette } from "../../components";
+import { ChevronDownIcon, Chip, layout } from "../../components";
 import { formatLabelled, translate } from "../../i18n";
 import { findLobbySetup } from "../../models/database";
 import { listValueIds } from "../../models/entities/matchFields";
@@ -13,7 +13,6 @@ import { useActivePlayer, useCommitChange } from "../common/storeHooks";
 
 /** Switches to another lobby with the rule and stages that it last had. */
 export const LobbyChip = ({ lobbyId }: { lobbyId: string | null }) => {
-  const palette = usePalette();
   const { database, player } = useActivePlayer();
   const commitChange = useCommitChange();
   const { runSave, failure } = useSaveAction();
@@ -36,7 +35,7 @@ export const LobbyChip = ({ lobbyId }: { lobbyId: string | null }) => {
         aria-label={formatLabelled(label, name ?? translate("common.notSet"))}
         isOn={false}
         isRaised
-        mark={<ChevronDownIcon size={14} color={palette.accent} />}
+        icon={ChevronDownIcon}
         onPress={() => setIsOpen(true)}
         style={layout.shrink}
       />

@@ -4,17 +4,18 @@ import { StyleSheet, View } from "react-native";
 import {
   AppText,
   ChevronRightIcon,
+  GeneratedBlot,
   Touchable,
   layout,
   useIsLargeText,
   usePalette,
 } from "../../components";
-import { formatLabelled, joinDetails, joinList, translate } from "../../i18n";
+import { formatLabelled, joinList, translate } from "../../i18n";
 import { type Catalogue, findItem } from "../../models/entities/catalogue";
 import type { CatalogueItem } from "../../models/entities/entities";
 import type { WinRecord } from "../../stats/winRecord";
-import { describeRecord, formatShortRecord, formatWinRate } from "../common/figures";
-import { formatItemName, getRuleColor } from "../common/labels";
+import { describeRecord, formatRecordAndRate } from "../common/figures";
+import { formatItemName, getRuleInk } from "../common/labels";
 import { SetupCard } from "./SetupCard";
 
 interface NowPlayingCardProps {
@@ -45,8 +46,12 @@ export const NowPlayingCard = ({
   return (
     <SetupCard
       caption={translate("home.nowPlaying")}
-      title={rule ? formatItemName(rule) : translate("home.noRule")}
-      dotColor={getRuleColor(catalogue, ruleId)}
+      title={
+        rule
+          ? formatItemName(rule)
+          : translate(stages.length > 0 ? "home.anyRule" : "home.chooseStage")
+      }
+      ink={getRuleInk(catalogue, ruleId)}
       changeHint={translate("home.changeRotation")}
       onChange={() => router.navigate("/rotation")}
     >
@@ -60,15 +65,13 @@ export const NowPlayingCard = ({
           onPress={() => router.navigate("/what-to-bring")}
         >
           {stages.map((stage, index) => (
-            <View key={stage.id} style={!isLargeText && layout.row}>
+            <View key={stage.id} style={!isLargeText && styles.stage}>
+              {!isLargeText && <GeneratedBlot id={stage.id} />}
               <AppText variant="detail" maxLines={1} style={!isLargeText && layout.fill}>
                 {formatItemName(stage)}
               </AppText>
               <AppText variant="caption" tone="secondary" style={layout.tabularFigures}>
-                {joinDetails([
-                  formatShortRecord(records[index]),
-                  records[index].matchCount > 0 && formatWinRate(records[index]),
-                ])}
+                {formatRecordAndRate(records[index])}
               </AppText>
             </View>
           ))}
@@ -86,6 +89,7 @@ export const NowPlayingCard = ({
 };
 
 const styles = StyleSheet.create({
+  stage: { flexDirection: "row", alignItems: "center", gap: 6 },
   hint: { paddingBottom: 4 },
   link: { flexDirection: "row", alignItems: "center", paddingVertical: 2 },
 });

@@ -1,12 +1,16 @@
-import { ScrollView, StyleSheet, View, useWindowDimensions } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 import {
   Chip,
+  InkBlot,
+  PALETTES,
+  PLAYER_COLORS,
   SPACING,
   estimateTextWidth,
   layout,
   typography,
   useGutter,
   useIsLargeText,
+  useWindowSize,
 } from "../../components";
 import { translate } from "../../i18n";
 import type { Player } from "../../models/entities/entities";
@@ -18,14 +22,14 @@ interface PlayerSwitcherProps {
   onSelect: (playerId: string) => void;
 }
 
-// A chip's padding and dot, and the gap after it.
-const CHIP_MARGIN_WIDTH = 42;
+// A chip's padding and blot, and the gap after it.
+const CHIP_MARGIN_WIDTH = 50;
 
 /** The active player's name is always whole. The others give up what they share with a neighbour. */
 export const PlayerSwitcher = ({ players, activePlayerId, onSelect }: PlayerSwitcherProps) => {
   const gutter = useGutter();
   const isLargeText = useIsLargeText();
-  const { width, fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowSize();
   const names = players.map((player) => player.name);
   const fullWidth =
     estimateTextWidth(names.join(""), typography.label.fontSize * fontScale) +
@@ -39,7 +43,7 @@ export const PlayerSwitcher = ({ players, activePlayerId, onSelect }: PlayerSwit
       aria-label={translate("field.player")}
       style={[layout.row, styles.chips, { paddingHorizontal: gutter }]}
     >
-      {players.map(({ id, name }, index) => {
+      {players.map(({ id, name, slot }, index) => {
         const isActive = id === activePlayerId;
         return (
           <Chip
@@ -48,6 +52,10 @@ export const PlayerSwitcher = ({ players, activePlayerId, onSelect }: PlayerSwit
             label={isActive ? name : labels[index]}
             aria-label={name}
             isOn={isActive}
+            onColor={PLAYER_COLORS[slot]}
+            mark={
+              <InkBlot size={16} color={isActive ? PALETTES.light.onInk : PLAYER_COLORS[slot]} />
+            }
             wrapsLabel={isActive}
             onPress={() => onSelect(id)}
             style={[

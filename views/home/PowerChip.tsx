@@ -1,6 +1,6 @@
 import { router } from "expo-router";
 import { useMemo } from "react";
-import { Chip, TrendingUpIcon, usePalette } from "../../components";
+import { Chip, TrendingUpIcon } from "../../components";
 import { formatLabelled, translate } from "../../i18n";
 import type { Rotation } from "../../models/entities/entities";
 import type { MatchHistory } from "../../models/history/matchHistory";
@@ -8,7 +8,6 @@ import { getCurrentPower } from "../../stats/power";
 import { formatPower } from "../common/figures";
 
 export const PowerChip = ({ history, rotation }: { history: MatchHistory; rotation: Rotation }) => {
-  const palette = usePalette();
   const current = useMemo(() => getCurrentPower(history, rotation), [history, rotation]);
   const label = translate("field.power");
   const value =
@@ -20,7 +19,7 @@ export const PowerChip = ({ history, rotation }: { history: MatchHistory; rotati
       accessibilityHint={translate("power.enter")}
       isOn={false}
       isRaised
-      mark={<TrendingUpIcon size={14} color={palette.accent} />}
+      icon={TrendingUpIcon}
       disabled={!current}
       onPress={() =>
         router.navigate({ pathname: "/match/power", params: { id: current?.matchId } })

@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
-import { Chip, PlusIcon, SPACING, usePalette } from "../../components";
+import { Chip, PlusIcon, SPACING } from "../../components";
 import { translate } from "../../i18n";
 import type { Match } from "../../models/entities/entities";
 import { FIELD_SPECS } from "../../models/entities/matchFields";
@@ -14,7 +14,6 @@ import { useActivePlayer, useCommitChange } from "../common/storeHooks";
 
 /** One-tap tags for the match that was just logged. */
 export const QuickTags = ({ match }: { match: Match }) => {
-  const palette = usePalette();
   const { database, history } = useActivePlayer();
   const commitChange = useCommitChange();
   const { trackSave, failure } = useSaveAction();
@@ -40,7 +39,7 @@ export const QuickTags = ({ match }: { match: Match }) => {
           aria-label={translate("home.addTag")}
           isOn={false}
           isRaised
-          mark={<PlusIcon size={14} color={palette.accent} />}
+          icon={PlusIcon}
           onPress={() => setPickedIds(match.tagIds)}
         />
         {listUsualTags(database, history, match).map(({ id, name }) => (

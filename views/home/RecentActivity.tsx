@@ -1,27 +1,21 @@
 import { Fragment } from "react";
-import { StyleSheet, View } from "react-native";
-import { EmptyState, ListIcon, RowGroup, SPACING, SectionHeading } from "../../components";
+import { View } from "react-native";
+import { EmptyState, ListIcon, RowGroup, SectionHeading } from "../../components";
 import { formatDate, translate } from "../../i18n";
 import type { Catalogue } from "../../models/entities/catalogue";
 import type { Match } from "../../models/entities/entities";
-import type { getHomeSummary } from "../../stats/homeSummary";
-import type { CurrentSession } from "../../stats/sessions";
+import type { HomeSummary } from "../../stats/homeSummary";
 import { getDayStart } from "../../utils/calendar";
 import { MatchRow } from "../common/MatchRow";
 import { QuickTags } from "./QuickTags";
-import { RecordCard } from "./RecordCard";
+import { TodayCard } from "./TodayCard";
 
 interface RecentActivityProps {
   catalogue: Catalogue;
   /** The match that offers one-tap tags, if any does. */
   taggableMatch: Match | undefined;
-  summary: ReturnType<typeof getHomeSummary>;
+  summary: HomeSummary;
 }
-
-const formatStreak = ({ outcome, length }: CurrentSession["streak"]) =>
-  length < 2
-    ? undefined
-    : translate(outcome === "win" ? "home.winStreak" : "home.lossStreak", { count: length });
 
 const formatRecentTime = ({ playedAt, playedOn }: Match, now: number) => {
   if (playedOn === null && getDayStart(playedAt) === getDayStart(now))
@@ -30,29 +24,16 @@ const formatRecentTime = ({ playedAt, playedOn }: Match, now: number) => {
   return formatDate(playedAt, isThisYear ? "monthAndDay" : "date");
 };
 
-export const RecentActivity = ({
-  catalogue,
-  taggableMatch,
-  summary: { today, session, recentMatches },
-}: RecentActivityProps) => (
+export const RecentActivity = ({ catalogue, taggableMatch, summary }: RecentActivityProps) => (
   <View>
-    <View style={styles.records}>
-      <RecordCard title={translate("common.today")} record={today} />
-      {session && (
-        <RecordCard
-          title={translate("home.session")}
-          record={session.record}
-          remark={formatStreak(session.streak)}
-        />
-      )}
-    </View>
-    {recentMatches.length === 0 ? (
+    <TodayCard summary={summary} />
+    {summary.recentMatches.length === 0 ? (
       <EmptyState icon={ListIcon} message={translate("common.noMatches")} />
     ) : (
       <SectionHeading title={translate("home.recentMatches")} />
     )}
     <RowGroup>
-      {recentMatches.map((match) => (
+      {summary.recentMatches.map((match) => (
         <Fragment key={match.id}>
           <MatchRow catalogue={catalogue} match={match} formatTime={formatRecentTime} />
           {match === taggableMatch && <QuickTags match={match} />}
@@ -61,7 +42,3 @@ export const RecentActivity = ({
     </RowGroup>
   </View>
 );
-
-const styles = StyleSheet.create({
-  records: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.small },
-});

@@ -1,12 +1,12 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { AppText, Button, Card, Dot, SPACING, layout, useIsLargeText } from "../../components";
+import { AppText, Button, Card, type Ink, SPACING, layout, useIsLargeText } from "../../components";
 import { translate } from "../../i18n";
 
 interface SetupCardProps {
   caption: string;
   title: string;
-  dotColor?: string;
+  ink?: Ink;
   changeHint: string;
   onChange: () => void;
   children?: ReactNode;
@@ -16,7 +16,7 @@ interface SetupCardProps {
 export const SetupCard = ({
   caption,
   title,
-  dotColor,
+  ink,
   changeHint,
   onChange,
   children,
@@ -29,12 +29,9 @@ export const SetupCard = ({
           <AppText role="heading" variant="caption" tone="secondary">
             {caption}
           </AppText>
-          <View style={layout.row}>
-            {dotColor && <Dot color={dotColor} />}
-            <AppText variant="strong" maxLines={1} style={layout.fill}>
-              {title}
-            </AppText>
-          </View>
+          <AppText variant="heading" ink={ink} maxLines={1}>
+            {title}
+          </AppText>
         </View>
         <Button
           variant="plain"

@@ -1,7 +1,7 @@
 import { AppText, RowGroup } from "../../components";
 import { translate } from "../../i18n";
 import type { MatchValues } from "../../models/entities/entities";
-import { type Decision, getDecision } from "../../transfer/import/decisions";
+import { getDecision } from "../../transfer/import/decisions";
 import type { PlannedRow } from "../../transfer/import/planImport";
 import { StaticMatchRow } from "../common/StaticMatchRow";
 import { ChoiceSheet } from "../common/sheets/ChoiceSheet";
@@ -32,14 +32,14 @@ export const DecisionSheet = ({ title, row, preview, onClose }: DecisionSheetPro
     </>
   );
   return (
-    <ChoiceSheet<Decision | undefined>
+    <ChoiceSheet
       title={title}
       options={listDecisionOptions(row.status === "duplicate" ? "known" : row.status).map(
         ({ value, label }) => ({ value, title: label }),
       )}
       selectedValue={getDecision(row, preview.decisions)}
       onSelect={(decision) => {
-        if (decision) preview.decideRow(row, decision);
+        preview.decideRow(row, decision);
         onClose();
       }}
       onClose={onClose}

@@ -39,16 +39,15 @@ export const MatchFields = ({ draft, isPastMatch = false, children }: MatchField
   );
 
   return (
-    <>
-      <View style={layout.stack}>
-        <OutcomeField draft={draft} />
+    <View style={layout.stack}>
+      <OutcomeField draft={draft} />
+      <MoreSection draft={draft}>
         {renderFields(SETUP_FIELDS)}
         {isPastMatch && <RotationStageChips draft={draft} />}
         <PlayedField matchDraft={draft} isInitiallyOpen={isPastMatch} />
         {renderFields(LOADOUT_FIELDS)}
         {children}
-      </View>
-      <MoreSection draft={draft} />
-    </>
+      </MoreSection>
+    </View>
   );
 };

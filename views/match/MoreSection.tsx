@@ -1,12 +1,11 @@
 import { router } from "expo-router";
-import { Fragment, useRef, useState } from "react";
+import { Fragment, type ReactNode, useRef, useState } from "react";
 import { StyleSheet, type TextInput, View, type ViewStyle } from "react-native";
 import {
   Button,
   ChevronDownIcon,
   ChevronUpIcon,
   RowGroup,
-  SPACING,
   SlidersHorizontalIcon,
   layout,
   useIsLargeText,
@@ -33,7 +32,8 @@ const DETAIL_FIELDS = [
   ...FREE_TEXT_FIELDS,
 ];
 
-export const MoreSection = ({ draft }: { draft: DraftStore }) => {
+/** The counts come before `children`, so that they are in view above the keyboard. The rest follows. */
+export const MoreSection = ({ draft, children }: { draft: DraftStore; children: ReactNode }) => {
   const isLargeText = useIsLargeText();
   const { database, player } = useActivePlayer();
   const commitChange = useCommitChange();
@@ -74,16 +74,7 @@ export const MoreSection = ({ draft }: { draft: DraftStore }) => {
   );
 
   return (
-    <View style={layout.stack}>
-      <Button
-        variant="plain"
-        icon={isExpanded ? ChevronUpIcon : ChevronDownIcon}
-        label={translate("match.more")}
-        aria-expanded={isExpanded}
-        onPress={toggleExpansion}
-        style={styles.toggle}
-      />
-      {failure && <SaveError error={failure.error} />}
+    <>
       {isExpanded && (
         <View style={layout.fieldRow}>
           {COUNT_FIELDS.map((field) =>
@@ -94,6 +85,15 @@ export const MoreSection = ({ draft }: { draft: DraftStore }) => {
       {COUNT_FIELDS.map((field) => (
         <DraftFieldError key={field} draft={draft} field={field} />
       ))}
+      {children}
+      <Button
+        variant="plain"
+        icon={isExpanded ? ChevronUpIcon : ChevronDownIcon}
+        label={translate("match.more")}
+        aria-expanded={isExpanded}
+        onPress={toggleExpansion}
+      />
+      {failure && <SaveError error={failure.error} />}
       {detailFields.map((field) => (
         <Fragment key={field}>
           {isExpanded && renderField(field)}
@@ -115,12 +115,11 @@ export const MoreSection = ({ draft }: { draft: DraftStore }) => {
           onPress={() => router.navigate("/tracking")}
         />
       )}
-    </View>
+    </>
   );
 };
 
 const styles = StyleSheet.create({
-  toggle: { marginVertical: -SPACING.small },
   quarterWidth: { flexGrow: 1, flexBasis: "20%" },
   halfWidth: { flexGrow: 1, flexBasis: "45%" },
 });

@@ -2,10 +2,18 @@ import { useLocalSearchParams } from "expo-router";
 import { useState } from "react";
 import { Button, ChoiceRow, RowGroup } from "../../components";
 import { is24HourClock, translate } from "../../i18n";
+import { getPlayerPresets, getRotation } from "../../models/database";
 import { createDefaultDraft, createNextDraft } from "../../models/drafts/matchDraft";
 import { createBlankPlayedDraft } from "../../models/drafts/playedDraft";
-import { type Match, OUTCOMES, type Preset, createMatch } from "../../models/entities/entities";
+import {
+  type CurrentSetup,
+  type Match,
+  OUTCOMES,
+  type Preset,
+  createMatch,
+} from "../../models/entities/entities";
 import { getLoadout, suggestPreset } from "../../models/entities/loadout";
+import { getRotationStageIds } from "../../models/entities/rotation";
 import { logMatch } from "../../store/matchThunks";
 import { Observable } from "../../utils/Observable";
 import { getDayNumber } from "../../utils/calendar";
@@ -36,7 +44,14 @@ export const QuickEntryScreen = () => {
     ),
   );
   const [draft] = useState(() => new Observable(initialDraft));
-  const [keepsPreset, setKeepsPreset] = useState(false);
+  // A past match says nothing about what is being played now.
+  const [offersRotation] = useState(
+    !isPastMatch && getRotationStageIds(getRotation(database, player.id)).length === 0,
+  );
+  const [keepsRotation, setKeepsRotation] = useState(offersRotation);
+  const [keepsPreset, setKeepsPreset] = useState(
+    !isPastMatch && getPlayerPresets(database, player.id).length === 0,
+  );
   const { isDirty, canSave, invalidFieldLabels } = useDraftStatus(draft, initialDraft);
   const form = useFormRoute(isDirty);
   const presetName = useDraftSelector(
@@ -56,9 +71,20 @@ export const QuickEntryScreen = () => {
     };
   };
 
+  const createSetup = ({
+    playerId,
+    lobbyId,
+    ruleId,
+    stageId,
+    createdAt,
+  }: Match): CurrentSetup | undefined =>
+    keepsRotation
+      ? { playerId, lobbyId, ruleId, stageId, secondStageId: null, updatedAt: createdAt }
+      : undefined;
+
   const writeMatch = async () => {
     const match = createMatch(createId(), readDraftValues(draft));
-    return dispatch(logMatch(match, createPreset(match)));
+    return dispatch(logMatch(match, { preset: createPreset(match), setup: createSetup(match) }));
   };
 
   const saveAndStartNext = async () => {
@@ -91,6 +117,17 @@ export const QuickEntryScreen = () => {
       }
     >
       <MatchFields draft={draft} isPastMatch={isPastMatch}>
+        {offersRotation && (
+          <RowGroup>
+            <ChoiceRow
+              role="checkbox"
+              title={translate("match.keepRotation")}
+              subtitle={translate("match.keepRotationHint")}
+              isChecked={keepsRotation}
+              onPress={() => setKeepsRotation(!keepsRotation)}
+            />
+          </RowGroup>
+        )}
         {presetName !== undefined && (
           <RowGroup>
             <ChoiceRow

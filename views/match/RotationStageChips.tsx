@@ -1,3 +1,4 @@
+import { GeneratedBlot } from "../../components";
 import { translate } from "../../i18n";
 import { getRotation } from "../../models/database";
 import { getRotationStages } from "../../models/entities/rotation";
@@ -17,7 +18,11 @@ export const RotationStageChips = ({ draft }: { draft: DraftStore }) => {
   return (
     <ChipGroup
       label={translate("match.rotationStages")}
-      options={stages.map((stage) => ({ value: stage.id, label: stage.name }))}
+      options={stages.map((stage) => ({
+        value: stage.id,
+        label: stage.name,
+        mark: <GeneratedBlot id={stage.id} />,
+      }))}
       selectedValue={stageId ?? undefined}
       onSelect={setStageId}
     />

@@ -62,7 +62,7 @@ export const PresetCard = ({ catalogue, preset, isActive, onActivate }: PresetCa
 };
 
 const styles = StyleSheet.create({
-  card: { gap: 2, paddingBottom: 0 },
+  card: { gap: 2, paddingBottom: 0, marginBottom: SPACING.small },
   actions: { marginHorizontal: -SPACING.row },
   activeMark: { minHeight: MIN_TARGET_SIZE, paddingHorizontal: SPACING.row },
 });

@@ -4,9 +4,7 @@ import { shallowEqual } from "react-redux";
 import { IconAction, TextField, TrashIcon } from "../../components";
 import { translate } from "../../i18n";
 import { getPlayerPresets } from "../../models/database";
-import { getLoadout } from "../../models/entities/loadout";
-import { MAX_TEXT_LENGTHS } from "../../models/rules/limits";
-import { parseName } from "../../models/rules/validation";
+import { getLoadout, parsePresetName, suggestPresetName } from "../../models/entities/loadout";
 import { changes } from "../../store/changes";
 import { FormScreen } from "../common/forms/FormScreen";
 import { LoadoutFields } from "../common/forms/LoadoutFields";
@@ -25,13 +23,22 @@ export const PresetEditScreen = () => {
   const [preset] = useState(() =>
     getPlayerPresets(database, player.id).find((other) => other.id === id),
   );
-  const [text, setText] = useState(preset?.name ?? "");
+  const [otherPresets] = useState(() =>
+    getPlayerPresets(database, player.id).filter((other) => other.id !== id),
+  );
+  // A name that came from the weapon is left blank, so that it follows a change of weapon.
+  const initialText =
+    preset && preset.name !== suggestPresetName(database, preset, otherPresets) ? preset.name : "";
+  const [text, setText] = useState(initialText);
   const [loadout, setLoadout] = useState(getLoadout(preset));
   const [isDeleting, setIsDeleting] = useState(false);
-  const form = useFormRoute(
-    text !== (preset?.name ?? "") || !shallowEqual(loadout, getLoadout(preset)),
+  const form = useFormRoute(text !== initialText || !shallowEqual(loadout, getLoadout(preset)));
+  const suggestedName = suggestPresetName(database, loadout, otherPresets);
+  // Presets that already share a name can still be saved under it.
+  const name = parsePresetName(
+    text.trim() || (suggestedName ?? ""),
+    text === preset?.name ? [] : otherPresets,
   );
-  const name = parseName(text, MAX_TEXT_LENGTHS.preset);
 
   const savePreset = (presetName: string) =>
     form.submitForm(() =>
@@ -63,15 +70,16 @@ export const PresetEditScreen = () => {
       }
       onSave={name.ok ? () => savePreset(name.value) : undefined}
     >
-      <TextField
-        label={translate("field.name")}
-        value={text}
-        error={getFieldError(name)}
-        onChangeText={setText}
-      />
       <LoadoutFields
         loadout={loadout}
         onChange={(field, itemId) => setLoadout((current) => ({ ...current, [field]: itemId }))}
+      />
+      <TextField
+        label={translate("field.name")}
+        placeholder={suggestedName ?? translate("presets.nameHint")}
+        value={text}
+        error={getFieldError(name)}
+        onChangeText={setText}
       />
       {preset && isDeleting && (
         <ConfirmationSheet

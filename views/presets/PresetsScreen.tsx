@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import { Button, EmptyState, LibraryIcon, PlusIcon, ScrollBody, layout } from "../../components";
+import { Button, EmptyState, LibraryIcon, PlusIcon, RowList } from "../../components";
 import { translate } from "../../i18n";
 import { getPlayerPresets } from "../../models/database";
 import type { Preset } from "../../models/entities/entities";
@@ -20,6 +20,19 @@ export const PresetsScreen = () => {
     if (await runSave(() => commitChange(changes.presetActivated(preset)))) router.dismissTo("/");
   };
 
+  const rows = presets.map((preset) => ({
+    key: preset.id,
+    type: "preset",
+    render: () => (
+      <PresetCard
+        catalogue={database}
+        preset={preset}
+        isActive={preset.id === player.activePresetId}
+        onActivate={() => activatePreset(preset)}
+      />
+    ),
+  }));
+
   return (
     <Screen
       kind="pushed"
@@ -37,20 +50,14 @@ export const PresetsScreen = () => {
         </>
       }
     >
-      <ScrollBody contentContainerStyle={layout.stack}>
-        {presets.length === 0 && (
-          <EmptyState icon={LibraryIcon} message={translate("presets.empty")} />
-        )}
-        {presets.map((preset) => (
-          <PresetCard
-            key={preset.id}
-            catalogue={database}
-            preset={preset}
-            isActive={preset.id === player.activePresetId}
-            onActivate={() => activatePreset(preset)}
-          />
-        ))}
-      </ScrollBody>
+      <RowList
+        header={
+          presets.length === 0 ? (
+            <EmptyState icon={LibraryIcon} message={translate("presets.empty")} />
+          ) : undefined
+        }
+        rows={rows}
+      />
     </Screen>
   );
 };

@@ -38,7 +38,11 @@ const SAVED_ANIMATION = {
 const describeTarget = (database: Database, target: UndoTarget): string => {
   if (target.kind === "restorePoint") {
     const { kind, name = "" } = target.point.cause;
-    const isNamed = kind === "merge" || kind === "playerRemoval" || kind === "bulkChange";
+    const isNamed =
+      kind === "merge" ||
+      kind === "playerRemoval" ||
+      kind === "bulkChange" ||
+      kind === "bulkDeletion";
     return isNamed ? translate(`toast.${kind}`, { name }) : translate("toast.restore");
   }
   const { match } = target;
@@ -94,7 +98,7 @@ export const UndoToast = () => {
       ) : (
         <>
           <Animated.View key={expiresAt} style={!isMotionReduced && SAVED_ANIMATION}>
-            <InkBlot size={34} color={isLoss ? palette.lose : palette.accent}>
+            <InkBlot size={34} color={isLoss ? palette.loseMark : palette.accent}>
               <CheckIcon size={14} strokeWidth={4} color={palette.onFill} />
             </InkBlot>
           </Animated.View>

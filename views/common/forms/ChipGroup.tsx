@@ -1,9 +1,10 @@
+import type { ReactNode } from "react";
 import { ScrollView, View } from "react-native";
 import { AppText, Chip, layout } from "../../../components";
 
 interface ChipGroupProps<Value> {
   label: string;
-  options: { value: Value; label: string }[];
+  options: { value: Value; label: string; mark?: ReactNode }[];
   selectedValue: Value | undefined;
   onSelect: (value: Value) => void;
   /** Keeps many options on one line. */
@@ -26,6 +27,7 @@ export const ChipGroup = <Value,>({
           role="radio"
           wrapsLabel
           label={option.label}
+          mark={option.mark}
           isOn={option.value === selectedValue}
           onPress={() => onSelect(option.value)}
         />

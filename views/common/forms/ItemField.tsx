@@ -4,6 +4,7 @@ import { translate } from "../../../i18n";
 import { findFieldItem, hasSelectableItems } from "../../../models/entities/catalogue";
 import { type ReferenceField, listValueIds } from "../../../models/entities/matchFields";
 import { formatItemName } from "../labels";
+import { renderItemMark } from "../renderItemMark";
 import { useDatabase } from "../storeHooks";
 import { ItemPicker } from "./ItemPicker";
 
@@ -13,6 +14,8 @@ interface ItemFieldProps {
   value: string | null;
   /** A required field cannot be cleared, and opens by itself if there is nothing to choose. */
   isRequired?: boolean;
+  /** Keeps the row's height, and so the place of what is below it. */
+  maxLines?: number;
   onChange: (id: string | null) => void;
 }
 
@@ -21,6 +24,7 @@ export const ItemField = ({
   label = translate(`field.${field}`),
   value,
   isRequired = false,
+  maxLines,
   onChange,
 }: ItemFieldProps) => {
   const database = useDatabase();
@@ -43,6 +47,8 @@ export const ItemField = ({
         value={item && formatItemName(item)}
         placeholder={isRequired ? requiredPlaceholder : translate("common.notSet")}
         isRequired={isRequired}
+        maxLines={maxLines}
+        mark={renderItemMark(database, value)}
         isOpen={isOpen}
         onPress={() => setIsOpen(true)}
       />

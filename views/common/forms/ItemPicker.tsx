@@ -1,3 +1,4 @@
+import { router } from "expo-router";
 import { type ReactNode, useMemo, useRef, useState } from "react";
 import type { TextInput } from "react-native";
 import {
@@ -5,8 +6,10 @@ import {
   ArchiveRestoreIcon,
   Button,
   ChoiceRow,
+  ClipboardListIcon,
   PickerPanel,
   PlusIcon,
+  RowGroup,
   SearchIcon,
   TextField,
 } from "../../../components";
@@ -17,10 +20,13 @@ import {
   parseNewItemName,
   searchItems,
 } from "../../../models/entities/catalogue";
-import type { ReferenceField } from "../../../models/entities/matchFields";
+import type { CatalogueItem } from "../../../models/entities/entities";
+import { FIELD_SPECS, type ReferenceField } from "../../../models/entities/matchFields";
+import { findSimilarItems } from "../../../models/entities/similarNames";
 import { listPickerOptions } from "../../../stats/pickerOptions";
 import { type Change, changes } from "../../../store/changes";
-import { getFieldError, getRuleColor } from "../labels";
+import { getFieldError } from "../labels";
+import { renderItemMark } from "../renderItemMark";
 import { SaveError } from "../saving/SaveError";
 import { useSaveAction } from "../saving/useSaveAction";
 import { useServices } from "../services";
@@ -65,6 +71,7 @@ export const ItemPicker = ({
   );
   const options = useMemo(() => searchItems(allOptions, query), [allOptions, query]);
   const namedItem = findItemByName(database, field, query);
+  const similarItems = options.length === 0 ? findSimilarItems(allOptions, query) : [];
   const newName = parseNewItemName(database, field, query);
   const isNameMissing = wasNameRequested && query.trim() === "";
   const nameError = isNameMissing ? translate("picker.typeNameFirst") : getFieldError(newName);
@@ -99,6 +106,22 @@ export const ItemPicker = ({
     }
   };
 
+  const openPasteForm = () => {
+    onClose();
+    router.navigate({ pathname: "/items/paste", params: { list: FIELD_SPECS[field].list, field } });
+  };
+
+  const renderOption = (item: CatalogueItem) => (
+    <ChoiceRow
+      key={item.id}
+      role={isMultiple ? "checkbox" : "radio"}
+      title={item.name}
+      mark={renderItemMark(database, item.id, 26)}
+      isChecked={selectedIds.includes(item.id)}
+      onPress={() => selectItem(item.id)}
+    />
+  );
+
   const emptyHint = allOptions.length === 0 && query === "" && translate("picker.emptyHint");
   const hint = namedItem?.archived
     ? translate("picker.archivedHint", { name: namedItem.name })
@@ -119,11 +142,21 @@ export const ItemPicker = ({
         error={namedItem ? undefined : nameError}
         onChangeText={setQuery}
         // While the text still matches other names, the return key only ends the search.
-        onSubmitEditing={() => (namedItem || options.length === 0) && addOrSelectName()}
+        onSubmitEditing={() =>
+          (namedItem || options.length + similarItems.length === 0) && addOrSelectName()
+        }
       />
       {failure && <SaveError error={failure.error} />}
+      {similarItems.length > 0 && (
+        <>
+          <AppText variant="detail" tone="secondary">
+            {translate("picker.didYouMean")}
+          </AppText>
+          <RowGroup>{similarItems.map(renderOption)}</RowGroup>
+        </>
+      )}
       <Button
-        variant={options.length === 0 ? "primary" : "secondary"}
+        variant={options.length + similarItems.length === 0 ? "primary" : "secondary"}
         icon={namedItem?.archived ? ArchiveRestoreIcon : PlusIcon}
         label={translate(namedItem?.archived ? "picker.restore" : "picker.addNew")}
         onPress={addOrSelectName}
@@ -132,6 +165,13 @@ export const ItemPicker = ({
         <AppText variant="detail" tone="secondary">
           {hint}
         </AppText>
+      )}
+      {emptyHint !== false && (
+        <Button
+          icon={ClipboardListIcon}
+          label={translate("catalogue.paste")}
+          onPress={openPasteForm}
+        />
       )}
     </>
   );
@@ -143,16 +183,7 @@ export const ItemPicker = ({
       // Inside a modal, Android's `autoFocus` comes before the window can show a keyboard.
       onShow={allOptions.length === 0 ? focusInput : undefined}
       options={options}
-      renderOption={(item) => (
-        <ChoiceRow
-          key={item.id}
-          role={isMultiple ? "checkbox" : "radio"}
-          title={item.name}
-          dotColor={getRuleColor(database, item.id)}
-          isChecked={selectedIds.includes(item.id)}
-          onPress={() => selectItem(item.id)}
-        />
-      )}
+      renderOption={renderOption}
       onClose={onClose}
     />
   );

@@ -6,7 +6,7 @@ import { PanelTitle } from "./PanelTitle";
 interface ChoiceSheetProps<Value> {
   title: string;
   options: PickerOption<Value>[];
-  selectedValue: Value;
+  selectedValue?: Value;
   onSelect: (value: Value) => void;
   onClose: () => void;
   /** Shown above the options. */

@@ -1,5 +1,5 @@
 import { useMemo, useState } from "react";
-import { StyleSheet, View, useWindowDimensions } from "react-native";
+import { StyleSheet, View } from "react-native";
 import {
   AppText,
   ChevronLeftIcon,
@@ -16,6 +16,7 @@ import {
   layout,
   useContentWidth,
   useGutter,
+  useWindowSize,
 } from "../../../components";
 import { joinList, translate } from "../../../i18n";
 import type { CatalogueItem } from "../../../models/entities/entities";
@@ -46,8 +47,7 @@ const getGrid = ({ database, selection }: FilteredMatches) => {
 export const StageRuleScreen = () => {
   const gutter = useGutter();
   const columnWidth =
-    MIN_GRID_COLUMN_WIDTH *
-    Math.min(Math.max(useWindowDimensions().fontScale, 1), LARGE_FONT_SCALE);
+    MIN_GRID_COLUMN_WIDTH * Math.min(Math.max(useWindowSize().fontScale, 1), LARGE_FONT_SCALE);
   const columnCount = Math.floor((useContentWidth() - GRID_LABEL_WIDTH) / columnWidth);
   const { matches, subtitle } = useStatsMatches();
   const { database, filter } = matches;

@@ -57,13 +57,13 @@ const describeClearGroups = (pattern: Pattern) =>
   );
 
 const describeBands = (pattern: Pattern, metric: "Deaths" | "Splats") => {
-  const steps = pattern.records
-    .slice(1)
-    .map((record, index) => compareWinRates(record, pattern.records[index]));
-  if (steps.every((step) => step >= 0)) return translate(`insightAnswer.more${metric}`);
-  return steps.every((step) => step <= 0)
-    ? translate(`insightAnswer.fewer${metric}`)
-    : describeClearGroups(pattern);
+  const { verdicts } = pattern;
+  const [lowest, highest] = [verdicts[0], verdicts[verdicts.length - 1]];
+  const isRising = lowest === "weaker" || highest === "stronger";
+  const isFalling = lowest === "stronger" || highest === "weaker";
+  return isRising === isFalling
+    ? describeClearGroups(pattern)
+    : translate(`insightAnswer.${isRising ? "more" : "fewer"}${metric}`);
 };
 
 /** Answers the pattern's own question, or says how many matches that takes. */
