@@ -6,6 +6,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { SafeAreaProvider, initialWindowMetrics } from "react-native-safe-area-context";
 import {
+  DisplayFontContext,
   DisplayProvider,
   SheetHost,
   TapGuard,
@@ -39,28 +40,31 @@ const AppShell = ({ services }: { services: Services }) => {
 
   return (
     <ServicesContext value={services}>
-      <GestureHandlerRootView style={[layout.fill, { backgroundColor: palette.page }]}>
-        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-          <StatusBar style="auto" />
-          <KeyboardProvider>
-            <TapGuardContext value={tapGuard}>
-              <TapGuardArea>
-                <ProgressHost>
-                  <CrashBoundary onError={services.reportError}>
-                    <SheetHost>
-                      <ClockProvider>
-                        <StoreLoader>
-                          <AppRouter key={languageTag} />
-                        </StoreLoader>
-                      </ClockProvider>
-                    </SheetHost>
-                  </CrashBoundary>
-                </ProgressHost>
-              </TapGuardArea>
-            </TapGuardContext>
-          </KeyboardProvider>
-        </SafeAreaProvider>
-      </GestureHandlerRootView>
+      {" "}
+      <DisplayFontContext value={!languageTag.startsWith("zh")}>
+        <GestureHandlerRootView style={[layout.fill, { backgroundColor: palette.page }]}>
+          <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+            <StatusBar style="auto" />
+            <KeyboardProvider>
+              <TapGuardContext value={tapGuard}>
+                <TapGuardArea>
+                  <ProgressHost>
+                    <CrashBoundary onError={services.reportError}>
+                      <SheetHost>
+                        <ClockProvider>
+                          <StoreLoader>
+                            <AppRouter key={languageTag} />
+                          </StoreLoader>
+                        </ClockProvider>
+                      </SheetHost>
+                    </CrashBoundary>
+                  </ProgressHost>
+                </TapGuardArea>
+              </TapGuardContext>
+            </KeyboardProvider>
+          </SafeAreaProvider>
+        </GestureHandlerRootView>
+      </DisplayFontContext>{" "}
     </ServicesContext>
   );
 };

@@ -8,6 +8,9 @@ const UNUSED_PERMISSIONS = [
   "android.permission.VIBRATE",
 ];
 
+const DISPLAY_FONT_PATH =
+  "./node_modules/@expo-google-fonts/m-plus-rounded-1c/800ExtraBold/MPLUSRounded1c_800ExtraBold.ttf";
+
 const RELEASE = {
   name: "Blotbook",
   id: "app.blotbook",
@@ -39,9 +42,10 @@ module.exports = {
   orientation: "portrait",
   userInterfaceStyle: "automatic",
   updates: { enabled: false },
+  experiments: { reactCompiler: true },
   ios: {
     bundleIdentifier: variant.id,
-    buildNumber: "1",
+    buildNumber: "2",
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
     // AsyncStorage excludes its data from the device's backup by default.
@@ -49,7 +53,7 @@ module.exports = {
   },
   android: {
     package: variant.id,
-    versionCode: 1,
+    versionCode: 2,
     allowBackup: true,
     blockedPermissions: variant.blockedPermissions,
     adaptiveIcon: {
@@ -63,7 +67,8 @@ module.exports = {
     // Without a scene manifest, an app that is built with Xcode 27 closes at launch on iOS 27.
     ["expo-build-properties", { ios: { enableSceneSupport: true } }],
     ["expo-dev-client", { addGeneratedScheme: variant === DEVELOPMENT }],
-    ["expo-localization", { supportedLocales: ["en", "ja"] }],
+    ["expo-font", { fonts: [DISPLAY_FONT_PATH] }],
+    ["expo-localization", { supportedLocales: ["en", "ja", "zh-Hans", "zh-Hant"] }],
     [
       "expo-splash-screen",
       {

@@ -27,7 +27,7 @@ const createPlatformProject = (platform) => ({
     "\\.[jt]sx?$": [
       "babel-jest",
       {
-        caller: { name: "metro", bundler: "metro", platform },
+        caller: { name: "metro", bundler: "metro", platform, supportsReactCompiler: true },
         plugins: [require.resolve("./test/screens/requireContextPlugin")],
       },
     ],

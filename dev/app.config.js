@@ -1,4 +1,4 @@
-const { name, slug, version, scheme, userInterfaceStyle } = require("../app.config");
+const { name, slug, version, scheme, userInterfaceStyle, experiments } = require("../app.config");
 
 // This project root is only served and exported. Native builds use the parent's configuration.
 module.exports = {
@@ -7,6 +7,7 @@ module.exports = {
   version,
   scheme,
   userInterfaceStyle,
+  experiments,
   platforms: ["ios", "android", "web"],
   web: { output: "single", favicon: require.resolve("../assets/favicon.png") },
   plugins: [["expo-router", { sitemap: false }]],

@@ -1,7 +1,10 @@
+import { MPLUSRounded1c_800ExtraBold } from "@expo-google-fonts/m-plus-rounded-1c/800ExtraBold";
 import "@expo/metro-runtime";
 import { registerRootComponent } from "expo";
+import { loadAsync } from "expo-font";
 import { Platform } from "react-native";
 import { Root } from "../Root";
+import { DISPLAY_FONT_FAMILY } from "../components/theme/theme";
 import { deviceServices } from "../device/services";
 import { ExpectedError } from "../models/errors";
 import type { Services } from "../models/services/services";
@@ -41,6 +44,8 @@ if (Platform.OS === "web") {
   services.reportError = (error) =>
     error instanceof ExpectedError ? console.warn(error) : window.reportError(error);
   services.playHapticTick = () => undefined;
+  // A phone build has the font embedded.
+  loadAsync(DISPLAY_FONT_FAMILY, MPLUSRounded1c_800ExtraBold);
   addBrowserStyles();
   addBrowserAccessibility();
   emulateBackButton();

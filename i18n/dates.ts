@@ -1,4 +1,4 @@
-import { getLanguageTag } from "./translate";
+import { getLanguageTag } from "./locale";
 
 const DATE_OPTIONS = { year: "numeric", month: "short", day: "numeric" } as const;
 const TIME_OPTIONS = { hour: "numeric", minute: "2-digit" } as const;

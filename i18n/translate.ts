@@ -1,34 +1,33 @@
 import { I18n } from "i18n-js";
+import { memoizeByValue } from "../utils/memoize";
 import { en } from "./en";
 import { ja } from "./ja";
+import { type Language, getLanguage } from "./locale";
+import { formatCount } from "./numbers";
 import type { TranslationArguments, TranslationKey, Translations } from "./types";
+import { zhHans } from "./zhHans";
+import { zhHant } from "./zhHant";
 
-const TRANSLATIONS = { en, ja } satisfies Record<string, Translations>;
-export type Language = keyof typeof TRANSLATIONS;
+export const TRANSLATIONS: Record<Language, Translations> = { en, ja, zhHans, zhHant };
 
 const i18n = new I18n(TRANSLATIONS);
 // The default replaces placeholders one by one, and so also those inside a name it has inserted.
 i18n.interpolate = (_i18n, message, values) =>
-  message.replace(/%\{(\w+)\}/g, (_placeholder, name: string) => String(values[name]));
+  message.replace(/%\{(\w+)\}/g, (_placeholder, name: string) =>
+    typeof values[name] === "number" ? formatCount(values[name]) : values[name],
+  );
 
-let languageTag = "en";
-
-/** Uses the first of the device's `locales` that has a translation, or English. */
-export const selectLocale = (locales: { languageCode: string | null; languageTag: string }[]) => {
-  const locale = locales.find(({ languageCode }) => languageCode && languageCode in TRANSLATIONS);
-  i18n.locale = locale?.languageCode ?? "en";
-  languageTag = locale?.languageTag ?? "en";
-  return languageTag;
-};
-
-export const getLanguage = () => i18n.locale as Language;
-
-export const getLanguageTag = (): string => languageTag;
+const getPlainTranslator = memoizeByValue((locale: Language) =>
+  memoizeByValue((key: string): string => i18n.t(key, { locale })),
+);
 
 export const translate = <Key extends TranslationKey>(
   key: Key,
   ...[values]: TranslationArguments<Key>
-): string => i18n.t(key, values);
+): string =>
+  values
+    ? i18n.t(key, { ...values, locale: getLanguage() })
+    : getPlainTranslator(getLanguage())(key);
 
 type OptionalText = string | false | null | undefined;
 

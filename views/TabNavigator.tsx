@@ -1,10 +1,12 @@
 import { Tabs } from "expo-router/js-tabs";
-import { StyleSheet } from "react-native";
+import { memo } from "react";
+import { type ColorValue, StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import {
   AppText,
   ChartColumnIcon,
   HouseIcon,
+  type IconComponent,
   LibraryIcon,
   ListIcon,
   SPACING,
@@ -23,6 +25,35 @@ const TABS = [
 ] as const;
 
 const TAB_BAR_HEIGHT = 54;
+
+interface TabPartProps {
+  color: ColorValue;
+  focused: boolean;
+}
+
+// The bar renders each icon twice, several times for every change of tab.
+const TabIcon = memo(function TabIcon({
+  Icon,
+  color,
+  focused,
+}: TabPartProps & { Icon: IconComponent }) {
+  return <Icon size={22} color={color} strokeWidth={focused ? 2.5 : 1.75} />;
+});
+
+const TabLabel = memo(function TabLabel({
+  color,
+  focused,
+  children,
+}: TabPartProps & { children: string }) {
+  return (
+    <AppText
+      maxFontSizeMultiplier={1.15}
+      style={[styles.label, focused && styles.focusedLabel, { color }]}
+    >
+      {children}
+    </AppText>
+  );
+});
 
 export const TabNavigator = () => {
   const palette = usePalette();
@@ -48,17 +79,8 @@ export const TabNavigator = () => {
           options={{
             title: translate(`tabs.${name}`),
             tabBarAccessibilityLabel: translate(`tabs.${name}`),
-            tabBarIcon: ({ color, focused }) => (
-              <Icon size={22} color={color} strokeWidth={focused ? 2.5 : 1.75} />
-            ),
-            tabBarLabel: ({ color, focused, children }) => (
-              <AppText
-                maxFontSizeMultiplier={1.15}
-                style={[styles.label, focused && styles.focusedLabel, { color }]}
-              >
-                {children}
-              </AppText>
-            ),
+            tabBarIcon: (props) => <TabIcon Icon={Icon} {...props} />,
+            tabBarLabel: (props) => <TabLabel {...props} />,
           }}
         />
       ))}

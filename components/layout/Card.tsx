@@ -1,10 +1,10 @@
 import { StyleSheet, View, type ViewProps } from "react-native";
-import { usePalette } from "../theme/display";
+import { useToneStyles } from "../theme/display";
 import { RADIUS, SPACING } from "../theme/theme";
 
 export const Card = ({ style, ...props }: ViewProps) => {
-  const palette = usePalette();
-  return <View style={[styles.card, { backgroundColor: palette.card }, style]} {...props} />;
+  const { background } = useToneStyles();
+  return <View style={[styles.card, background.card, style]} {...props} />;
 };
 
 const styles = StyleSheet.create({

@@ -1,5 +1,5 @@
 import { StyleSheet, View, type ViewProps } from "react-native";
-import { usePalette } from "../theme/display";
+import { useToneStyles } from "../theme/display";
 import { RADIUS, SPACING } from "../theme/theme";
 
 interface CardSegmentProps extends ViewProps {
@@ -17,20 +17,20 @@ export const CardSegment = ({
   children,
   ...props
 }: CardSegmentProps) => {
-  const palette = usePalette();
+  const { background } = useToneStyles();
   return (
     <View
       style={[
         styles.segment,
         isFirst && styles.first,
         isLast && styles.last,
-        { backgroundColor: palette.card },
+        background.card,
         style,
       ]}
       {...props}
     >
       {children}
-      {hasSeparator && <View style={[styles.separator, { backgroundColor: palette.separator }]} />}
+      {hasSeparator && <View style={[styles.separator, background.separator]} />}
     </View>
   );
 };

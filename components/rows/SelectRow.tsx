@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
 import { Platform, StyleSheet, View } from "react-native";
-import { ChevronDownIcon, ChevronUpIcon } from "../marks/icons";
+import { Chevron } from "../marks/Chevron";
 import { Touchable, type TouchableProps } from "../taps/Touchable";
 import { AppText } from "../text/AppText";
-import { useIsLargeText, usePalette } from "../theme/display";
+import { useIsLargeText } from "../theme/display";
 import { SPACING, layout } from "../theme/theme";
 
 interface SelectRowProps extends TouchableProps {
@@ -32,10 +32,25 @@ export const SelectRow = ({
   style,
   ...props
 }: SelectRowProps) => {
-  const palette = usePalette();
   const isLargeText = useIsLargeText();
-  const Chevron = isOpen ? ChevronUpIcon : ChevronDownIcon;
+
   const placeholderTone = isRequired ? "accent" : "secondary";
+  const texts = (
+    <>
+      <AppText variant="detail" tone="secondary" style={!isLargeText && styles.label}>
+        {label}
+      </AppText>
+      {!isLargeText && mark}
+      <AppText
+        maxLines={maxLines}
+        variant={value === undefined ? "body" : "strong"}
+        tone={value === undefined ? placeholderTone : "text"}
+        style={!isLargeText && layout.fill}
+      >
+        {value ?? placeholder}
+      </AppText>
+    </>
+  );
   return (
     <Touchable
       role={role}
@@ -45,21 +60,8 @@ export const SelectRow = ({
       style={[layout.row, styles.row, style]}
       {...props}
     >
-      <View style={[layout.fill, !isLargeText && layout.row]}>
-        <AppText variant="detail" tone="secondary" style={!isLargeText && styles.label}>
-          {label}
-        </AppText>
-        {!isLargeText && mark}
-        <AppText
-          maxLines={maxLines}
-          variant={value === undefined ? "body" : "strong"}
-          tone={value === undefined ? placeholderTone : "text"}
-          style={!isLargeText && layout.fill}
-        >
-          {value ?? placeholder}
-        </AppText>
-      </View>
-      <Chevron size={18} color={palette.secondary} />
+      {isLargeText ? <View style={layout.fill}>{texts}</View> : texts}
+      <Chevron direction={isOpen ? "up" : "down"} />
     </Touchable>
   );
 };

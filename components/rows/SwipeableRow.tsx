@@ -1,13 +1,14 @@
-import { type ReactNode, useEffect, useRef, useState } from "react";
+import { type ReactNode, use } from "react";
 import { StyleSheet, View } from "react-native";
-import Swipeable, { type SwipeableMethods } from "react-native-gesture-handler/ReanimatedSwipeable";
+import Animated from "react-native-reanimated";
 import { IconAction } from "../controls/IconAction";
 import { TrashIcon } from "../marks/icons";
 import { GestureButton } from "../taps/GestureButton";
-import { usePalette } from "../theme/display";
+import { useToneStyles } from "../theme/display";
+import { SWIPE_ACTION_WIDTH, SwipeContext } from "./SwipeArea";
 
 interface SwipeableRowProps {
-  /** Identifies the content. A recycled row closes when it changes. */
+  /** Identifies the content, so that a recycled row is not shown open. */
   contentId: string;
   label: string;
   deleteLabel: string;
@@ -16,6 +17,7 @@ interface SwipeableRowProps {
   children: ReactNode;
 }
 
+/** Must be inside a `SwipeArea`. */
 export const SwipeableRow = ({
   contentId,
   label,
@@ -24,56 +26,65 @@ export const SwipeableRow = ({
   onDelete,
   children,
 }: SwipeableRowProps) => {
-  const palette = usePalette();
-  const swipeableRef = useRef<SwipeableMethods>(null);
-  const [swipedContentId, setSwipedContentId] = useState<string>();
-  if (swipedContentId !== undefined && swipedContentId !== contentId) setSwipedContentId(undefined);
-  const isSwiped = swipedContentId === contentId;
-  useEffect(() => swipeableRef.current?.reset(), [contentId]);
+  const { background } = useToneStyles();
+  const { openRowId, openRowStyle, reportTouch, closeRow } = use(SwipeContext);
+  const isOpen = openRowId === contentId;
 
+  const handleTouchStart = () => {
+    reportTouch?.(contentId);
+    return false;
+  };
   const requestDelete = () => {
-    swipeableRef.current?.close();
+    closeRow?.();
     onDelete();
   };
 
-  // The action exists only during a swipe, to keep it out of the accessibility tree.
-  const renderActions = () => (
-    <View style={styles.actions}>
-      {isSwiped && (
-        <IconAction
-          icon={TrashIcon}
-          label={deleteLabel}
-          tone="onFill"
-          fill="danger"
-          onPress={requestDelete}
-          style={styles.action}
-        />
+  const button = (
+    <GestureButton
+      accessibilityLabel={label}
+      accessibilityActions={[{ name: "delete", label: deleteLabel }]}
+      onAccessibilityAction={(event) => event.nativeEvent.actionName === "delete" && onDelete()}
+      enabled={!isOpen}
+      onPress={onPress}
+    >
+      {children}
+    </GestureButton>
+  );
+  return (
+    <View collapsable={false} onStartShouldSetResponderCapture={handleTouchStart}>
+      {button}
+      {/* A copy slides above the button: Reanimated leaves its last values on a view that it has moved. */}
+      {isOpen && (
+        <View style={StyleSheet.absoluteFill}>
+          <IconAction
+            icon={TrashIcon}
+            label={deleteLabel}
+            tone="onFill"
+            fill="danger"
+            onPress={requestDelete}
+            style={styles.action}
+          />
+          <Animated.View
+            aria-hidden
+            onStartShouldSetResponder={() => true}
+            onResponderRelease={closeRow}
+            style={[background.card, openRowStyle]}
+          >
+            {children}
+          </Animated.View>
+        </View>
       )}
     </View>
-  );
-
-  return (
-    <Swipeable
-      ref={swipeableRef}
-      overshootRight={false}
-      renderRightActions={renderActions}
-      onSwipeableOpenStartDrag={() => setSwipedContentId(contentId)}
-      onSwipeableClose={() => setSwipedContentId(undefined)}
-    >
-      <GestureButton
-        accessibilityLabel={label}
-        accessibilityActions={[{ name: "delete", label: deleteLabel }]}
-        onAccessibilityAction={(event) => event.nativeEvent.actionName === "delete" && onDelete()}
-        onPress={() => !isSwiped && onPress()}
-        style={{ backgroundColor: palette.card }}
-      >
-        {children}
-      </GestureButton>
-    </Swipeable>
   );
 };
 
 const styles = StyleSheet.create({
-  actions: { width: 80 },
-  action: { flex: 1, borderRadius: 0 },
+  action: {
+    position: "absolute",
+    top: 0,
+    right: 0,
+    bottom: 0,
+    width: SWIPE_ACTION_WIDTH,
+    borderRadius: 0,
+  },
 });

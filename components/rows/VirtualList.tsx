@@ -12,6 +12,9 @@ export interface VirtualListProps<Item> extends FlashListProps<Item> {
   scrollResetKey?: unknown;
 }
 
+// About two rows. The list draws twice this much ahead while it is at its top.
+const DRAW_DISTANCE = 120;
+
 const getItemType = (item: { type: string }) => item.type;
 
 // The default would keep a newly added first row scrolled out of view.
@@ -33,6 +36,7 @@ export const VirtualList = <Item extends { type: string }>({
       getItemType={getItemType}
       maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
       onEndReachedThreshold={2}
+      drawDistance={DRAW_DISTANCE}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{
         paddingHorizontal: hasGutter ? gutter : 0,

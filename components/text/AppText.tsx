@@ -1,8 +1,9 @@
-import { Text, type TextProps } from "react-native";
-import { useIsLargeText, usePalette } from "../theme/display";
+import { createContext, use } from "react";
+import { StyleSheet, Text, type TextProps } from "react-native";
+import { useIsLargeText, usePalette, useToneStyles } from "../theme/display";
 import type { Ink } from "../theme/inks";
 import { PALETTES, type Tone } from "../theme/palettes";
-import { typography } from "../theme/theme";
+import { DISPLAY_FONT_FAMILY, typography } from "../theme/theme";
 
 interface AppTextProps extends TextProps {
   variant?: keyof typeof typography;
@@ -20,6 +21,9 @@ const MAX_FONT_SCALES: Partial<Record<keyof typeof typography, number>> = {
   heading: 1.7,
 };
 
+/** False for a language whose characters the display font lacks. */
+export const DisplayFontContext = createContext(true);
+
 export const AppText = ({
   variant = "body",
   tone = "text",
@@ -30,16 +34,24 @@ export const AppText = ({
 }: AppTextProps) => {
   const palette = usePalette();
   const isLargeText = useIsLargeText();
+  const toneStyle = useToneStyles().text[tone];
+  const displayStyle = use(DisplayFontContext) ? styles.displayFont : styles.systemDisplayFont;
   return (
     <Text
       numberOfLines={isLargeText ? undefined : maxLines}
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       style={[
         typography[variant],
-        { color: ink?.[palette === PALETTES.dark ? "dark" : "light"] ?? palette[tone] },
+        variant in MAX_FONT_SCALES && displayStyle,
+        ink ? { color: ink[palette === PALETTES.dark ? "dark" : "light"] } : toneStyle,
         style,
       ]}
       {...props}
     />
   );
 };
+
+const styles = StyleSheet.create({
+  displayFont: { fontFamily: DISPLAY_FONT_FAMILY },
+  systemDisplayFont: { fontWeight: "800" },
+});

@@ -1,6 +1,8 @@
 import { type ReactNode, createContext, use } from "react";
-import { Dimensions, useColorScheme, useWindowDimensions } from "react-native";
-import { PALETTES, type Palette } from "./palettes";
+import { Dimensions, StyleSheet, useColorScheme, useWindowDimensions } from "react-native";
+import { createRecord } from "../../utils/collections";
+import { memoizeByReference } from "../../utils/memoize";
+import { PALETTES, type Palette, type Tone } from "./palettes";
 import { LARGE_FONT_SCALE, MAX_CONTENT_WIDTH, SPACING } from "./theme";
 
 /** Provide another palette to draw a part in a fixed scheme. */
@@ -26,3 +28,16 @@ export const useGutter = (): number =>
   SPACING.section + Math.max(useWindowSize().width - MAX_CONTENT_WIDTH, 0) / 2;
 
 export const useContentWidth = (): number => useWindowSize().width - 2 * useGutter();
+
+const getToneStyles = memoizeByReference((palette: Palette) => {
+  const tones = Object.keys(palette) as Tone[];
+  return {
+    text: StyleSheet.create(createRecord(tones, (tone) => ({ color: palette[tone] }))),
+    background: StyleSheet.create(
+      createRecord(tones, (tone) => ({ backgroundColor: palette[tone] })),
+    ),
+  };
+});
+
+/** Ready-made colour styles, for the parts that a screen has many of. */
+export const useToneStyles = () => getToneStyles(usePalette());

@@ -1,18 +1,20 @@
-import { StyleSheet } from "react-native";
+import { Platform, StyleSheet } from "react-native";
 
 export const SPACING = { tight: 4, small: 8, row: 12, section: 16, loose: 24 } as const;
 export const RADIUS = 8;
 export const MIN_TARGET_SIZE = 44;
 export const MAX_CONTENT_WIDTH = 648;
-export const DISPLAY_FONT_FAMILY = "MPLUSRounded1c_800ExtraBold";
+/** iOS knows an embedded font by its PostScript name, and Android by its file name. */
+export const DISPLAY_FONT_FAMILY =
+  Platform.OS === "ios" ? "RoundedMplus1c-ExtraBold" : "MPLUSRounded1c_800ExtraBold";
 
 /** Above this font scale, rows stack and wrap, and labels that cannot wrap stop growing. */
 export const LARGE_FONT_SCALE = 1.3;
 
 export const typography = StyleSheet.create({
-  figure: { fontFamily: DISPLAY_FONT_FAMILY, fontSize: 32, lineHeight: 40 },
-  title: { fontFamily: DISPLAY_FONT_FAMILY, fontSize: 24, lineHeight: 32 },
-  heading: { fontFamily: DISPLAY_FONT_FAMILY, fontSize: 17, lineHeight: 24 },
+  figure: { fontSize: 32, lineHeight: 40 },
+  title: { fontSize: 24, lineHeight: 32 },
+  heading: { fontSize: 17, lineHeight: 24 },
   strong: { fontSize: 16, lineHeight: 21, fontWeight: "600" },
   body: { fontSize: 16, lineHeight: 22 },
   label: { fontSize: 14, lineHeight: 19, fontWeight: "600" },

@@ -53,7 +53,7 @@ for (const { fontScale, ...options } of CONFIGURATIONS) {
 
     for (const [tourName, runTour] of Object.entries(TOURS)) {
       test(`${tourName} are accessible`, async ({ app, page }) => {
-        selectLocale([{ languageCode: options.locale.slice(0, 2), languageTag: options.locale }]);
+        selectLocale([{ languageTag: options.locale }]);
         const problems = [];
         const inspectScene = async (sceneName) => {
           await waitForStablePage(page);

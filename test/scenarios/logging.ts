@@ -89,16 +89,15 @@ export const loggingScenarios = {
 
   "Home shows the play session's streak": async (app) => {
     await app.launch(buildBackup({ matches: describeMatches("LWWW") }));
-    await app.expectText("This session");
     await app.expectText("3 wins in a row");
   },
 
   "the play session ends after a gap of over 60 minutes": async (app) => {
     await app.setClock(Date.now());
-    await app.launch(buildBackup({ matches: describeMatches("W") }));
-    await app.expectText("This session");
+    await app.launch(buildBackup({ matches: describeMatches("WW") }));
+    await app.expectText("2 wins in a row");
     await app.advanceClock(62 * MINUTE_MS);
-    await app.expectNoText("This session");
+    await app.expectNoText("2 wins in a row");
   },
 
   "today's record starts again on the next day": async (app) => {

@@ -1,9 +1,11 @@
-import { applyClockSettings, formatDate, selectLocale, translate } from "../../i18n";
+import { openSync } from "fontkit";
+import appConfig from "../../app.config";
+import { TRANSLATIONS, applyClockSettings, formatDate, selectLocale, translate } from "../../i18n";
 import { en } from "../../i18n/en";
-import { ja } from "../../i18n/ja";
 import { refreshTimeZone } from "../../utils/timeZone";
+import { formatFullRecord } from "../../views/common/figures";
 
-const createLocale = (languageTag) => ({ languageCode: languageTag.slice(0, 2), languageTag });
+const createLocale = (languageTag) => ({ languageTag });
 
 const listPlaceholders = (translations) =>
   Object.entries(translations)
@@ -14,13 +16,52 @@ const listPlaceholders = (translations) =>
     )
     .sort();
 
-test("Japanese interpolates the same values as English", () => {
-  expect(listPlaceholders(ja)).toEqual(listPlaceholders(en));
+test.each(Object.keys(TRANSLATIONS))(
+  "%s has the same keys and interpolates the same values as English",
+  (language) => {
+    expect(listPlaceholders(TRANSLATIONS[language])).toEqual(listPlaceholders(en));
+  },
+);
+
+describe("the embedded display font", () => {
+  const font = openSync(appConfig.plugins.find(([name]) => name === "expo-font")[1].fonts[0]);
+
+  test.each([
+    ["en", true],
+    ["ja", true],
+    ["zhHans", false],
+    ["zhHant", false],
+  ])("has every character of %s: %s", (language, expected) => {
+    const characters = Array.from(JSON.stringify(TRANSLATIONS[language]));
+    expect(
+      characters.every((character) => font.hasGlyphForCodePoint(character.codePointAt(0))),
+    ).toBe(expected);
+  });
+
+  test("has the PostScript name that iOS is given", () => {
+    expect(font.postscriptName).toBe("RoundedMplus1c-ExtraBold");
+  });
+});
+
+test.each([
+  ["en-US", "1,800 matches · 1,000W–800L · 55.6%"],
+  ["en-DE", "1.800 matches · 1.000W–800L · 55,6%"],
+  ["ja-JP", "1,800試合 · 1,000勝800敗 · 55.6%"],
+  ["zh-CN", "1,800场 · 1,000胜800负 · 55.6%"],
+  ["zh-TW", "1,800場 · 1,000勝800敗 · 55.6%"],
+])("a record in %s is %s", (languageTag, expected) => {
+  selectLocale([createLocale(languageTag)]);
+  expect(formatFullRecord({ matchCount: 1800, winCount: 1000 })).toBe(expected);
 });
 
 test.each([
   [["fr-FR", "ja-JP", "en-US"], "勝率"],
   [["fr-FR"], "Win rate"],
+  [["zh"], "胜率"],
+  [["zh-SG"], "胜率"],
+  [["zh-Hans-HK"], "胜率"],
+  [["zh-HK"], "勝率"],
+  [["zh-Hant-CN"], "勝率"],
 ])("the device languages %j give %s", (languageTags, expected) => {
   selectLocale(languageTags.map(createLocale));
   expect(translate("stats.winRate")).toBe(expected);

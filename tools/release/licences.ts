@@ -5,9 +5,12 @@ import type { Bundle } from "./bundles";
 
 export const LICENCES_PATH = "assets/licences.json";
 
+// Embedded in the native app, and so in no bundle.
+const FONT_PACKAGE = "@expo-google-fonts/m-plus-rounded-1c";
+
 /** The directory of each package that has code in one of `bundles`, by package name. */
 export const findBundledPackages = (bundles: Bundle[]): Map<string, string> => {
-  const directoriesByName = new Map<string, string>();
+  const directoriesByName = new Map([[FONT_PACKAGE, `node_modules/${FONT_PACKAGE}`]]);
   for (const sourcePath of bundles.flatMap((bundle) => bundle.sourcePaths)) {
     const parts = /^(.*node_modules\/((?:@[^/]+\/)?[^/]+))\//.exec(sourcePath);
     if (parts) directoriesByName.set(parts[2], parts[1]);

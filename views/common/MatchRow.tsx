@@ -27,6 +27,8 @@ export const MatchRow = memo(function MatchRow({
   checkbox,
   onDelete,
 }: MatchRowProps) {
+  // The formatted time depends on the clock's settings, which the compiler cannot see.
+  "use no memo";
   useClockSettings();
   const time = formatTime(match, useToday());
   const label = describeMatch(catalogue, match);

@@ -1,11 +1,14 @@
-import { formatMatchCount, joinDetails, joinList, translate } from "../../i18n";
+import { formatDecimal, formatMatchCount, joinDetails, joinList, translate } from "../../i18n";
 import type { Average } from "../../stats/totals";
 import { type WinRecord, getLossCount, getWilsonInterval, getWinRate } from "../../stats/winRecord";
 
 export const NO_VALUE = "—";
 
+export const formatOptionalDecimal = (value: number | null, decimalPlaces?: number): string =>
+  value === null ? NO_VALUE : formatDecimal(value, decimalPlaces);
+
 export const formatPercentage = (percentage: number | null): string =>
-  percentage === null ? NO_VALUE : `${percentage.toFixed(1)}%`;
+  percentage === null ? NO_VALUE : `${formatDecimal(percentage)}%`;
 
 export const formatWinRate = (record: WinRecord): string => formatPercentage(getWinRate(record));
 
@@ -33,18 +36,18 @@ export const describeRecord = (record: WinRecord): string =>
 export const formatAverage = ({ value, sampleSize }: Average): string =>
   value === null
     ? NO_VALUE
-    : translate("stats.average", { value: value.toFixed(1), count: sampleSize });
+    : translate("stats.average", { value: formatDecimal(value), count: sampleSize });
 
 /** "43.9–100%" */
 export const formatWilsonRange = (record: WinRecord): string => {
   const { lower, upper } = getWilsonInterval(record);
-  const formatBound = (bound: number) => (bound * 100).toFixed(1).replace(/^(0|100)\.0$/, "$1");
+  const formatBound = (bound: number) => formatDecimal(bound * 100).replace(/^(0|100)\D0$/, "$1");
   return `${formatBound(lower)}–${formatBound(upper)}%`;
 };
 
 /** "2143.5 ▲25.0" */
 export const formatPower = (power: number, change?: number): string =>
-  [power.toFixed(1), change && (change > 0 ? "▲" : "▼") + Math.abs(change).toFixed(1)]
+  [formatDecimal(power), change && (change > 0 ? "▲" : "▼") + formatDecimal(Math.abs(change))]
     .filter(Boolean)
     .join(" ");
 

@@ -1,5 +1,5 @@
 import { assignRuleInks } from "../../components";
-import { formatDate, translate } from "../../i18n";
+import { formatDate, formatDecimal, translate } from "../../i18n";
 import { type Catalogue, findFieldItem } from "../../models/entities/catalogue";
 import type { CatalogueItem, Loadout, PlayedTime } from "../../models/entities/entities";
 import { LOADOUT_FIELDS, type ReferenceField } from "../../models/entities/matchFields";
@@ -41,9 +41,15 @@ export const getRuleColor = (catalogue: Catalogue, id: string | null | undefined
 export const formatPlayedTime = ({ playedAt, playedOn }: PlayedTime): string =>
   formatDate(playedAt, playedOn === null ? "dateAndTime" : "date");
 
+// A bound is shown as it would be typed.
+const formatBound = (bound: number) => formatDecimal(bound, Number.isInteger(bound) ? 0 : 1);
+
 export const describeInputError = (error: InputError): string =>
   "max" in error
-    ? translate(`inputError.${error.code}`, { min: 0, ...error })
+    ? translate(`inputError.${error.code}`, {
+        min: formatBound("min" in error ? error.min : 0),
+        max: formatBound(error.max),
+      })
     : translate(`inputError.${error.code}`);
 
 /** The message to show beside a field. An empty required field has none: it only disables Save. */

@@ -1,5 +1,6 @@
-import { useIsFocused } from "expo-router";
-import { useState } from "react";
+import type { Store } from "@reduxjs/toolkit";
+import { NavigationContext } from "expo-router/react-navigation";
+import { type ContextType, use, useMemo, useState, useSyncExternalStore } from "react";
 import { useDispatch, useSelector, useStore } from "react-redux";
 import { type Database, getActivePlayer, getHistory } from "../../models/database";
 import { commitChange } from "../../store/commitChange";
@@ -8,10 +9,30 @@ import type { AppDispatch, RootState } from "../../store/types";
 export const useAppDispatch = useDispatch.withTypes<AppDispatch>();
 export const useAppSelector = useSelector.withTypes<RootState>();
 
+const createFocusedStore = (
+  store: Store<RootState>,
+  navigation: ContextType<typeof NavigationContext>,
+) => {
+  let state = store.getState();
+  return {
+    getState: () => {
+      if (navigation?.isFocused() ?? true) state = store.getState();
+      return state;
+    },
+    subscribe: (listener: () => void) => {
+      const subscriptions = [store.subscribe(listener), navigation?.addListener("focus", listener)];
+      return () => subscriptions.forEach((unsubscribe) => unsubscribe?.());
+    },
+  };
+};
+
 /** Like `useAppSelector`, but a screen that is out of sight keeps its last value and does no work. */
 export const useFocusedSelector = <Value>(selector: (state: RootState) => Value): Value => {
-  const isFocused = useIsFocused();
-  return useAppSelector(selector, (previous, next) => !isFocused || previous === next);
+  const store = useStore<RootState>();
+  const navigation = use(NavigationContext);
+  // `useIsFocused` would render the whole screen again as it is covered.
+  const focusedStore = useMemo(() => createFocusedStore(store, navigation), [store, navigation]);
+  return useSyncExternalStore(focusedStore.subscribe, () => selector(focusedStore.getState()));
 };
 
 export const useDatabase = (): Database => useFocusedSelector((state) => state.database);

@@ -1,5 +1,5 @@
 import { type ComponentProps, type ReactElement, memo, useMemo, useState } from "react";
-import { CardSegment, VirtualList } from "../../components";
+import { CardSegment, SwipeArea, VirtualList } from "../../components";
 import { formatDate } from "../../i18n";
 import type { Catalogue } from "../../models/entities/catalogue";
 import type { Match } from "../../models/entities/entities";
@@ -88,17 +88,20 @@ export const MatchList = ({
 
   return (
     <>
-      <VirtualList
-        data={entries}
-        keyExtractor={getEntryKey}
-        renderItem={renderEntry}
-        ListHeaderComponent={header}
-        scrollResetKey={resetKey}
-        onEndReached={() =>
-          limit < countSelection(selection) &&
-          setExtension({ resetKey, limit: limit + Math.min(limit, MAX_LIMIT_INCREASE) })
-        }
-      />
+      <SwipeArea>
+        {" "}
+        <VirtualList
+          data={entries}
+          keyExtractor={getEntryKey}
+          renderItem={renderEntry}
+          ListHeaderComponent={header}
+          scrollResetKey={resetKey}
+          onEndReached={() =>
+            limit < countSelection(selection) &&
+            setExtension({ resetKey, limit: limit + Math.min(limit, MAX_LIMIT_INCREASE) })
+          }
+        />
+      </SwipeArea>{" "}
       {matchToDelete && (
         <DeleteMatchSheet match={matchToDelete} onClose={() => setMatchToDelete(undefined)} />
       )}

@@ -1,9 +1,7 @@
-import { MPLUSRounded1c_800ExtraBold } from "@expo-google-fonts/m-plus-rounded-1c/800ExtraBold";
-import { useFonts } from "expo-font";
 import { hide as hideSplashScreen, preventAutoHideAsync } from "expo-splash-screen";
 import { type ReactNode, useEffect, useState } from "react";
 import { Provider } from "react-redux";
-import { DISPLAY_FONT_FAMILY, RotateCcwIcon, useChangeEffect } from "../../components";
+import { RotateCcwIcon, useChangeEffect } from "../../components";
 import { translate } from "../../i18n";
 import { alignToTimeZone } from "../../store/changeBuilders";
 import { commitChange } from "../../store/commitChange";
@@ -18,15 +16,11 @@ import { RecoveryScreen } from "./recovery/RecoveryScreen";
 
 preventAutoHideAsync();
 
-/** Keeps the splash screen up until the data and the font are loaded, however long that takes. */
+/** Keeps the splash screen up until the data is loaded, however long that takes. */
 export const StoreLoader = ({ children }: { children: ReactNode }) => {
   const services = useServices();
   const [result, setResult] = useState<Awaited<ReturnType<typeof openStore>>>();
-  const [isFontLoaded, fontError] = useFonts({
-    [DISPLAY_FONT_FAMILY]: MPLUSRounded1c_800ExtraBold,
-  });
-  // If the font fails to load, the system font takes its place.
-  const isReady = result !== undefined && (isFontLoaded || fontError !== null);
+  const isReady = result !== undefined;
 
   useEffect(() => {
     if (result === undefined) openStore(services).then(setResult);

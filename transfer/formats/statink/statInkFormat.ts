@@ -39,7 +39,12 @@ const RESULTS: Record<string, Battle["outcome"]> = {
   exempted_lose: "exemptedLoss",
 };
 
-const NAME_LOCALES: Record<Language, string> = { en: "en_US", ja: "ja_JP" };
+const NAME_LOCALES: Record<Language, string> = {
+  en: "en_US",
+  ja: "ja_JP",
+  zhHans: "zh_CN",
+  zhHant: "zh_TW",
+};
 
 const getLocalName = (item: v.Infer<typeof ITEM_SCHEMA> | null | undefined) =>
   item && (item.name[NAME_LOCALES[getLanguage()]] ?? item.name.en_US ?? item.key);

@@ -4,7 +4,7 @@ import { AppText, Card, SPACING, SectionHeading, useIsLargeText } from "../../..
 import { formatLabelled, formatMatchCount, joinList, translate } from "../../../i18n";
 import { METRICS, getMetricAverage, getSplatsPerDeath } from "../../../stats/metrics";
 import type { MatchSelection } from "../../../stats/selection";
-import { NO_VALUE } from "../../common/figures";
+import { formatOptionalDecimal } from "../../common/figures";
 
 const listTiles = (selection: MatchSelection) => {
   const { ratio, sampleSize } = getSplatsPerDeath(selection);
@@ -13,11 +13,11 @@ const listTiles = (selection: MatchSelection) => {
       const average = getMetricAverage(selection, metric);
       return {
         label: translate(`field.${metric}`),
-        text: average.value?.toFixed(1) ?? NO_VALUE,
+        text: formatOptionalDecimal(average.value),
         sampleSize: average.sampleSize,
       };
     }),
-    { label: translate("stats.splatsPerDeath"), text: ratio?.toFixed(2) ?? NO_VALUE, sampleSize },
+    { label: translate("stats.splatsPerDeath"), text: formatOptionalDecimal(ratio, 2), sampleSize },
   ].filter((tile) => tile.sampleSize > 0);
 };
 

@@ -3,14 +3,17 @@ import { AppText, DisclosureRow, LinkRow, RowGroup, SPACING, Touchable } from ".
 import { formatLabelled, translate } from "../../../i18n";
 import type { MatchFilter } from "../../../stats/filter";
 import type { Pattern } from "../../../stats/patterns/patterns";
-import type { Average } from "../../../stats/totals";
 import { RecordLine } from "../../common/RecordLine";
-import { NO_VALUE, describeRecord } from "../../common/figures";
+import { useClockSettings } from "../../common/clock";
+import { describeRecord, formatOptionalDecimal } from "../../common/figures";
 import { openMatches } from "../../history/matchesLink";
 import { answerPattern, hasClearGroup, listGroupLabels } from "./patternText";
 
 /** A question and its answer. The figures are folded away unless they have something to say. */
 export const PatternCard = ({ pattern, filter }: { pattern: Pattern; filter: MatchFilter }) => {
+  // The hours in the labels depend on the clock's settings, which the compiler cannot see.
+  "use no memo";
+  useClockSettings();
   const { name, records, verdicts, averages } = pattern;
   const [isExpanded, setIsExpanded] = useState(averages !== undefined || hasClearGroup(pattern));
   const texts = { title: translate(`insights.${name}`), subtitle: answerPattern(pattern) };
@@ -31,7 +34,6 @@ export const PatternCard = ({ pattern, filter }: { pattern: Pattern; filter: Mat
         <RecordLine name={title} record={records[index]} verdict={verdicts[index]} />
       </Touchable>
     );
-  const formatValue = ({ value }: Average) => value?.toFixed(1) ?? NO_VALUE;
 
   return (
     <RowGroup>
@@ -45,8 +47,8 @@ export const PatternCard = ({ pattern, filter }: { pattern: Pattern; filter: Mat
       {isExpanded && averages && (
         <AppText variant="detail" style={{ padding: SPACING.row }}>
           {translate("insights.outcomeAverages", {
-            wins: formatValue(averages.win),
-            losses: formatValue(averages.lose),
+            wins: formatOptionalDecimal(averages.win.value),
+            losses: formatOptionalDecimal(averages.lose.value),
           })}
         </AppText>
       )}

@@ -1,6 +1,6 @@
 import { StyleSheet } from "react-native";
 import { AppText, SPACING, TableLine, Touchable } from "../../../components";
-import { formatLabelled, joinDetails, joinList, translate } from "../../../i18n";
+import { formatCount, formatLabelled, joinDetails, joinList, translate } from "../../../i18n";
 import type { Catalogue } from "../../../models/entities/catalogue";
 import type { MatchFilter } from "../../../stats/filter";
 import { TABLE_METRICS, type Totals, getTableAverage } from "../../../stats/totals";
@@ -50,7 +50,7 @@ export const StatsRow = ({
         mark={renderItemMark(catalogue, item?.id)}
         headings={FIGURE_COLUMNS.map((column) => translate(`stats.${column}`))}
         values={[
-          ...[totals.matchCount, totals.winCount, getLossCount(totals)].map(String),
+          ...[totals.matchCount, totals.winCount, getLossCount(totals)].map(formatCount),
           formatWinRate(totals),
         ]}
       />
