@@ -12,7 +12,7 @@ const ALLOWED_IMPORTS = {
   stats: ["models", "utils"],
   transfer: ["i18n", "models", "utils"],
   device: ["models"],
-  i18n: [],
+  i18n: ["utils"],
   models: ["utils"],
   utils: [],
 };

@@ -4,7 +4,7 @@ import licences from "../assets/licences.json";
 import { exportBundles } from "./release/bundles";
 import { LICENCES_PATH, findBundledPackages } from "./release/licences";
 import { generateManifests, listPermissions, readLibraryManifests } from "./release/manifests";
-import { runProductionBundle } from "./release/productionRun";
+import { compileProductionBundle, runProductionBundle } from "./release/productionRun";
 import { checkReadersOnHermes } from "./release/readersRun";
 
 const formatMegabytes = (byteCount: number) => `${(byteCount / 1e6).toFixed(2)} MB`;
@@ -43,6 +43,10 @@ const checkReleaseManifests = (libraryManifests: string[]) => {
   assert.match(androidManifest, /android:configChanges="[^"]*uiMode[^"]*fontScale/);
   assert.match(infoPlist, /<key>RCTAsyncStorageExcludeFromBackup<\/key>\s*<false\/>/);
   assert.match(infoPlist, /<key>UIApplicationSceneManifest<\/key>/);
+  assert.match(
+    infoPlist,
+    /<key>UIAppFonts<\/key>\s*<array>\s*<string>MPLUSRounded1c_800ExtraBold\.ttf/,
+  );
   // expo-dev-client adds this one key, and a build phase that strips it from release builds.
   assert.deepEqual(infoPlist.match(/\w+UsageDescription/g), ["NSLocalNetworkUsageDescription"]);
   assert.match(xcodeProject, /Delete :NSLocalNetworkUsageDescription/);
@@ -65,6 +69,6 @@ const libraryManifests = readLibraryManifests();
 checkReleaseManifests(libraryManifests);
 checkDevelopmentManifests(libraryManifests);
 checkBundles();
-console.log(`Hermes: ${runProductionBundle()}`);
+console.log(`Hermes: ${runProductionBundle(compileProductionBundle())}`);
 
 checkReadersOnHermes();

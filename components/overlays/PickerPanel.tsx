@@ -97,8 +97,8 @@ export const PickerPanel = <Option,>({
         flatListProps={{
           accessibilityLabel: undefined,
           CellRendererComponent: OptionCell,
-          initialNumToRender: 14,
-          windowSize: 2,
+          initialNumToRender: 15,
+          windowSize: 1.4,
           contentContainerStyle: {
             paddingHorizontal: SPACING.tight,
             paddingBottom: insets.bottom + keyboardHeight + SPACING.section,

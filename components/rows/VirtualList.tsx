@@ -15,6 +15,9 @@ export interface VirtualListProps<Item> extends FlashListProps<Item> {
 // About two rows. The list draws twice this much ahead while it is at its top.
 const DRAW_DISTANCE = 120;
 
+// The list lays itself out again after each batch of its first rows.
+const FIRST_DRAW_OPTIONS = { initialDrawBatchSize: 7 };
+
 const getItemType = (item: { type: string }) => item.type;
 
 // The default would keep a newly added first row scrolled out of view.
@@ -36,6 +39,7 @@ export const VirtualList = <Item extends { type: string }>({
       getItemType={getItemType}
       maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
       onEndReachedThreshold={2}
+      overrideProps={FIRST_DRAW_OPTIONS}
       drawDistance={DRAW_DISTANCE}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{

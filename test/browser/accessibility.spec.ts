@@ -1,6 +1,6 @@
 import { AxeBuilder } from "@axe-core/playwright";
 import { expect } from "@playwright/test";
-import { selectLocale } from "../../i18n";
+import { selectLocale, translate } from "../../i18n";
 import { test } from "./fixtures";
 import { TOURS } from "./scenes";
 import { waitForStablePage } from "./waitForStablePage";
@@ -67,5 +67,20 @@ for (const { fontScale, ...options } of CONFIGURATIONS) {
         expect(problems).toEqual([]);
       });
     }
+  });
+}
+
+for (const locale of ["zh-CN", "zh-TW"]) {
+  test.describe(locale, () => {
+    test.use({ locale });
+
+    test("titles use the system font", async ({ app }) => {
+      selectLocale([{ languageTag: locale }]);
+      await app.launch();
+      await expect(app.locate("heading", translate("setup.title"))).not.toHaveCSS(
+        "font-family",
+        /MPLUS/,
+      );
+    });
   });
 }

@@ -26,8 +26,11 @@ const runScenario = async (launchTime) => {
     initialProps: {},
     fabric: true,
   });
+  if (globalThis.STORED_VALUES) {
+    await waitForText("Last 5 matches");
+    return `passed from launch to Home in ${Date.now() - launchTime} ms`;
+  }
   await type("Player 1", "Aoi");
-  const launchMs = Date.now() - launchTime;
   await tap("Save");
   await tap("Win");
   await type("Search or type a new name", "Harbor Deck");
@@ -41,7 +44,7 @@ const runScenario = async (launchTime) => {
   await waitForText("Win rate");
   // An unhandled rejection is reported only after two seconds.
   await runTimers(3000);
-  return `passed from launch to Stats. The first screen took ${launchMs} ms`;
+  return "passed from a first launch to Stats";
 };
 
 const launchTime = Date.now();

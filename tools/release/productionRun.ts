@@ -3,8 +3,8 @@ import { readFileSync } from "node:fs";
 import { bundleScript, lowerToEs5, runOnHermes } from "../hermes";
 import { runExpo } from "./expoCli";
 
-/** Runs the Android production bundle on Hermes with test/hermes/, and returns its report. */
-export const runProductionBundle = (): string => {
+/** The Android production bundle, after the stand-ins of test/hermes/. */
+export const compileProductionBundle = (): string => {
   const bundlePath = "dist/android.js";
   runExpo([
     "export:embed",
@@ -20,9 +20,15 @@ export const runProductionBundle = (): string => {
     bundlePath,
   ]);
   const standIns = bundleScript("test/hermes/index.js");
-  const output = runOnHermes(
-    lowerToEs5(`(function () { ${standIns} })(); ${readFileSync(bundlePath, "utf8")}`),
-  );
+  return lowerToEs5(`(function () { ${standIns} })(); ${readFileSync(bundlePath, "utf8")}`);
+};
+
+/** Runs `code` on Hermes and returns its report. With `storedValues`, it only launches to Home. */
+export const runProductionBundle = (
+  code: string,
+  storedValues?: Record<string, string>,
+): string => {
+  const output = runOnHermes(`var STORED_VALUES = ${JSON.stringify(storedValues)}; ${code}`);
   assert.match(output, /^passed[^\n]*$/, `The production bundle failed on Hermes:\n${output}`);
   return output;
 };

@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import { useMemo, useState } from "react";
+import { useState } from "react";
 import { View } from "react-native";
 import {
   Button,
@@ -41,14 +41,10 @@ export const BriefingScreen = () => {
   const rotation = getRotation(database, player.id);
   const { ruleId } = rotation;
   const activeWeaponId = findActivePreset(database, player)?.weaponId;
-  const briefings = useMemo(
-    () =>
-      getRotationStages(database, rotation).map((stage) => ({
-        stage,
-        ...getStageBriefing(database, history, rotation.ruleId, stage.id),
-      })),
-    [database, history, rotation],
-  );
+  const briefings = getRotationStages(database, rotation).map((stage) => ({
+    stage,
+    ...getStageBriefing(database, history, ruleId, stage.id),
+  }));
 
   const renderWeapon = (weapon: ItemTotals) => (
     <WeaponRow

@@ -1,4 +1,4 @@
-import * as v from "@badrap/valita";
+import type * as v from "@badrap/valita";
 import { useLocalSearchParams } from "expo-router";
 import { useMemo } from "react";
 import { parseJson } from "../../utils/text";

@@ -1,4 +1,4 @@
-import * as v from "@badrap/valita";
+import type * as v from "@badrap/valita";
 import { useMemo, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import {
