@@ -6,7 +6,13 @@ import type { TimeRange } from "../utils/calendar";
 import { filterByItems } from "./filter";
 import { type PowerSeriesKey, listPowerSeries, subtractPowers } from "./power";
 import { rankItems, sortMostPlayedFirst } from "./ranking";
-import { type MatchSelection, listNewestMatches, listWins, selectTimeRange } from "./selection";
+import {
+  type MatchSelection,
+  listNewestMatches,
+  listWins,
+  narrowSelection,
+  selectTimeRange,
+} from "./selection";
 import { getWinRecord } from "./winRecord";
 
 export interface PowerChange extends PowerSeriesKey {
@@ -52,8 +58,19 @@ const listPowerChanges = (
     };
   });
 
-export const getRecap = (catalogue: Catalogue, history: MatchHistory, range: TimeRange) => {
-  const selection = selectTimeRange(history, range);
+const selectTimedMatches = (selection: MatchSelection) =>
+  narrowSelection(selection, ({ page, rows }) =>
+    rows.filter((row) => page.getColumn("playedOn")[row] === null),
+  );
+
+export const getRecap = (
+  catalogue: Catalogue,
+  history: MatchHistory,
+  range: TimeRange,
+  kind: "day" | "session",
+) => {
+  const matchesInRange = selectTimeRange(history, range);
+  const selection = kind === "day" ? matchesInRange : selectTimedMatches(matchesInRange);
   const listItems = (dimension: Dimension) =>
     sortMostPlayedFirst(rankItems(selection, catalogue, dimension).items);
   return {

@@ -30,7 +30,7 @@ export const TextField = ({
   label,
   icon: Icon,
   error,
-  isInvalid = error !== undefined,
+  isInvalid,
   style,
   ...props
 }: TextFieldProps) => {
@@ -39,7 +39,7 @@ export const TextField = ({
   // A placeholder cannot wrap, so with large text the label moves above the field.
   const hasInnerLabel = !useIsLargeText() && Icon !== undefined;
   const validBorderColor = isFocused ? palette.accent : palette.card;
-  const borderColor = isInvalid ? palette.danger : validBorderColor;
+  const borderColor = isInvalid || error !== undefined ? palette.danger : validBorderColor;
   return (
     <View style={[styles.field, style]}>
       {!hasInnerLabel && (

@@ -3,11 +3,13 @@ import { getAllPages } from "../../models/database";
 import { getStageBriefing } from "../../stats/briefing";
 import { chooseBands } from "../../stats/patterns/metricBands";
 import { listPickerOptions } from "../../stats/pickerOptions";
+import { getRecap } from "../../stats/recap";
 import { selectAllMatches } from "../../stats/selection";
+import { listSessionRanges } from "../../stats/sessions";
 import { createAverage, getTotalsByPeriod } from "../../stats/totals";
 import { getTrend } from "../../stats/trend";
 import { getWilsonInterval } from "../../stats/winRecord";
-import { addDays } from "../../utils/calendar";
+import { MINUTE_MS, addDays, getCalendarRange } from "../../utils/calendar";
 import { formatAverage, formatWilsonRange, formatWinRate } from "../../views/common/figures";
 import { formatPeriodSubject } from "../../views/stats/subjects";
 import { getNextSort, sortEntries } from "../../views/stats/table/tableSort";
@@ -143,4 +145,19 @@ test("a picker lists recently used items first, then the rest by name", async ()
   expect(
     listPickerOptions(database, getAllPages(database), "stageId").map((item) => item.name),
   ).toEqual(["Z", "Y", "A", "b"]);
+});
+
+test("a session's recap crosses midnight, and leaves out a match without a time", async () => {
+  const midnight = new Date(2026, 2, 15).getTime();
+  const database = await buildDatabase({
+    matches: [-90, -20, 5, 20].map((minutes) => ({
+      playedAt: midnight + minutes * MINUTE_MS,
+      ...(minutes === 5 && { dateOnly: true, playedOn: "2026-03-15" }),
+    })),
+  });
+  const history = getAllPages(database);
+  const ranges = listSessionRanges(history, getCalendarRange(midnight, "day"));
+  expect(
+    ranges.map((range) => getRecap(database, history, range, "session").record.matchCount),
+  ).toEqual([2]);
 });

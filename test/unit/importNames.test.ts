@@ -1,8 +1,9 @@
 import { mergeItem } from "../../store/changeBuilders";
 import { changes } from "../../store/changes";
+import { findImportLimitError } from "../../transfer/import/decisions";
 import { removeLobbySuffix } from "../../transfer/import/ruleSuffix";
 import { buildDatabase, listNamedMatches } from "../support/databases";
-import { applyChange, importFile } from "../support/importHarness";
+import { applyChange, importFile, planFile } from "../support/importHarness";
 
 const createCsv = (...stages) =>
   [
@@ -73,4 +74,13 @@ test("players' names come before their slots", async () => {
     { player: "Ren", stage: "B" },
     { player: "Aoi", stage: "A" },
   ]);
+});
+
+test("more names than a list can hold are refused in the preview", async () => {
+  const database = await buildDatabase();
+  const plan = await planFile(
+    database,
+    createCsv(...Array.from({ length: 3001 }, (_, index) => `Stage ${index}`)),
+  );
+  expect(findImportLimitError(database, plan, plan.rows)).toEqual({ code: "tooManyItems" });
 });

@@ -1,7 +1,12 @@
 import { useCallback, useMemo, useState } from "react";
 import { addNames } from "../../transfer/import/applyPlan";
 import { suggestPlayers } from "../../transfer/import/assignPlayers";
-import { DEFAULT_DECISIONS, type Decision, summarizePlan } from "../../transfer/import/decisions";
+import {
+  DEFAULT_DECISIONS,
+  type Decision,
+  findImportLimitError,
+  summarizePlan,
+} from "../../transfer/import/decisions";
 import type { OpenedFiles } from "../../transfer/import/openFiles";
 import {
   type ImportPlan,
@@ -94,7 +99,10 @@ export const useImportPreview = (opened: OpenedFiles) => {
     hasUnassignedPlayer,
     hasOpenQuestion:
       hasUnassignedPlayer || !summary.isDecided || readings.some((reading) => !reading.rows),
-    error: sheets.task.error ?? planTask.error,
+    error:
+      sheets.task.error ??
+      planTask.error ??
+      findImportLimitError(database, plan, summary.addedRows),
     isRunning: sheets.task.isRunning || planTask.isRunning,
     progress: sheets.task.isRunning ? 0.7 * sheets.task.fraction : 0.7 + 0.3 * planTask.fraction,
     assignPlayer,

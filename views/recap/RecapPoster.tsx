@@ -15,6 +15,7 @@ import {
 import { formatMatchCount, joinDetails, translate } from "../../i18n";
 import type { Catalogue } from "../../models/entities/catalogue";
 import type { Player } from "../../models/entities/entities";
+import { isFieldTracked } from "../../models/entities/tracking";
 import type { ItemTotals } from "../../stats/ranking";
 import type { Recap } from "../../stats/recap";
 import { formatPower, formatShortRecord, formatWinRate } from "../common/figures";
@@ -37,6 +38,7 @@ export const RecapPoster = ({ catalogue, player, period, recap, ref }: RecapPost
   const stripWidth = useContentWidth() - 2 * PADDING;
   const playerColor = PLAYER_COLORS[player.slot];
   const { record, bestMatch } = recap;
+  const powerChanges = isFieldTracked(player, "power") ? recap.powerChanges : [];
   const listLines = (items: ItemTotals[]) =>
     items.map(({ item, totals }) => ({
       name: item.name,
@@ -69,7 +71,7 @@ export const RecapPoster = ({ catalogue, player, period, recap, ref }: RecapPost
         <OutcomeStrip wins={recap.wins} width={stripWidth} maxLineCount={6} />
         <RecapSection
           title={translate("field.power")}
-          lines={recap.powerChanges.map((series) => ({
+          lines={powerChanges.map((series) => ({
             name: formatPowerSeries(catalogue, series),
             figure: formatPower(series.power, series.change),
           }))}

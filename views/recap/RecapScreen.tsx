@@ -45,7 +45,10 @@ const RecapContent = ({ time, showsSession }: v.Infer<typeof recapLinkSchema>) =
     showsSession ? sessions.findIndex(({ end }) => time < end) : -1,
   );
   const range = sessions[sessionIndex] ?? day;
-  const recap = useMemo(() => getRecap(database, history, range), [database, history, range]);
+  const recap = useMemo(
+    () => getRecap(database, history, range, range === day ? "day" : "session"),
+    [database, history, range, day],
+  );
   const hasMatches = recap.record.matchCount > 0;
   const hasDistinctSessions =
     sessions.length > 1 || sessions.some(({ start, end }) => start < day.start || end > day.end);

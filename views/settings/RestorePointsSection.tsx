@@ -12,7 +12,7 @@ import type { MatchDifference } from "../../stats/matchDifference";
 import { isExpired } from "../../store/persistence/Replica";
 import type { RestorePoint } from "../../store/persistence/manifest";
 import { getRestorePoints, previewRestore } from "../../store/restoreThunks";
-import { useCurrentMinute } from "../common/clock";
+import { useClockSettings, useCurrentMinute } from "../common/clock";
 import { formatRelativeDay } from "../common/labels";
 import { useProgressRunner } from "../common/saving/ProgressHost";
 import { useRestore } from "../common/saving/useMajorChange";
@@ -31,6 +31,9 @@ const describeDifference = (difference: MatchDifference) =>
   ]);
 
 export const RestorePointsSection = () => {
+  // The formatted times depend on the clock's settings, which the compiler cannot see.
+  "use no memo";
+  useClockSettings();
   const dispatch = useAppDispatch();
   const runWithProgress = useProgressRunner();
   const restorePoint = useRestore();

@@ -21,13 +21,14 @@ interface ItemFieldProps {
 
 export const ItemField = ({
   field,
-  label = translate(`field.${field}`),
+  label: customLabel,
   value,
   isRequired = false,
   maxLines,
   onChange,
 }: ItemFieldProps) => {
   const database = useDatabase();
+  const label = customLabel ?? translate(`field.${field}`);
   const item = findFieldItem(database, field, value);
   const needsFirstItem = isRequired && !item && !hasSelectableItems(database, field);
   const [isOpen, setIsOpen] = useState(needsFirstItem);

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-export const GRID_LABEL_WIDTH = 84;
+export const GRID_LABEL_WIDTH = 88;
 export const MIN_GRID_COLUMN_WIDTH = 50;
 
 /** One line of the grid, so that the headings and the cells share their columns. */
