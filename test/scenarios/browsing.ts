@@ -197,6 +197,15 @@ export const browsingScenarios = {
     await app.expectText("The daily chart shows the last 366 days of this range.");
   },
 
+  "a week that the range cuts is labelled by its days": async (app) => {
+    await app.setClock(Date.UTC(2026, 5, 16, 12));
+    await app.launch(buildBackup({ matches: [{ playedAt: Date.UTC(2026, 5, 12, 12) }] }));
+    await openStatsTab(app, "By Period");
+    await app.selectSegment("7 days");
+    await app.selectSegment("Week");
+    await app.expectControl(/^Jun 10, 2026 – Jun 14, 2026: 1 match/);
+  },
+
   "By Period groups by month": async (app) => {
     await app.launch(
       buildBackup({ matches: [3, 20].map((day) => ({ playedAt: Date.UTC(2026, 2, day) })) }),

@@ -1,4 +1,5 @@
-import { openSync } from "fontkit";
+import { readFileSync } from "node:fs";
+import { parse as parseFont } from "opentype.js";
 import appConfig from "../../app.config";
 import { TRANSLATIONS, applyClockSettings, formatDate, selectLocale, translate } from "../../i18n";
 import { en } from "../../i18n/en";
@@ -24,7 +25,8 @@ test.each(Object.keys(TRANSLATIONS))(
 );
 
 describe("the embedded display font", () => {
-  const font = openSync(appConfig.plugins.find(([name]) => name === "expo-font")[1].fonts[0]);
+  const [fontPath] = appConfig.plugins.find(([name]) => name === "expo-font")[1].fonts;
+  const font = parseFont(new Uint8Array(readFileSync(fontPath)).buffer);
 
   test.each([
     ["en", true],
@@ -33,13 +35,11 @@ describe("the embedded display font", () => {
     ["zhHant", false],
   ])("has every character of %s: %s", (language, expected) => {
     const characters = Array.from(JSON.stringify(TRANSLATIONS[language]));
-    expect(
-      characters.every((character) => font.hasGlyphForCodePoint(character.codePointAt(0))),
-    ).toBe(expected);
+    expect(characters.every((character) => font.charToGlyphIndex(character) > 0)).toBe(expected);
   });
 
   test("has the PostScript name that iOS is given", () => {
-    expect(font.postscriptName).toBe("RoundedMplus1c-ExtraBold");
+    expect(font.getEnglishName("postScriptName")).toBe("RoundedMplus1c-ExtraBold");
   });
 });
 

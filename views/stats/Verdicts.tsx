@@ -18,7 +18,7 @@ import { formatGearSlot } from "../common/labels";
 import { renderItemMark } from "../common/renderItemMark";
 import { formatDimensionItem } from "../filters/filterLabels";
 import type { FilteredMatches } from "../filters/useFilteredMatches";
-import { openBreakdown } from "./subjects";
+import { openBreakdown } from "./breakdown/openBreakdown";
 
 interface VerdictsProps {
   matches: FilteredMatches;

@@ -1,5 +1,4 @@
 import * as v from "@badrap/valita";
-import { router } from "expo-router";
 import { formatDate, formatDateRange, translate } from "../../i18n";
 import { type Catalogue, findDimensionItem } from "../../models/entities/catalogue";
 import { MAX_TIMESTAMP } from "../../models/rules/limits";
@@ -62,15 +61,6 @@ export const describeSubject = (catalogue: Catalogue, subject: Subject) => {
     name: item?.name ?? translate("common.notSet"),
     details: [item && formatGearSlot(item), item?.archived && translate("catalogue.archived")],
   };
-};
-
-export const openBreakdown = (filter: MatchFilter, subject: Subject) => {
-  // A period's own range replaces the filter's, which may be relative and move on at midnight.
-  const breakdown: Breakdown = {
-    subject,
-    parentFilter: "unit" in subject ? { ...filter, period: "all" } : filter,
-  };
-  router.push({ pathname: "/breakdown", params: { of: JSON.stringify(breakdown) } });
 };
 
 export const getBreakdownFilter = ({ subject, parentFilter }: Breakdown): MatchFilter =>

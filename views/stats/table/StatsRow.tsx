@@ -9,7 +9,8 @@ import { RecordBar } from "../../common/RecordBar";
 import { VerdictLabel } from "../../common/VerdictLabel";
 import { describeRecord, formatAverage, formatWinRate } from "../../common/figures";
 import { renderItemMark } from "../../common/renderItemMark";
-import { describeSubject, openBreakdown } from "../subjects";
+import { openBreakdown } from "../breakdown/openBreakdown";
+import { describeSubject } from "../subjects";
 import { FIGURE_COLUMNS, type TableEntry } from "./tableSort";
 
 interface StatsRowProps {
