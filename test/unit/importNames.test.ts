@@ -1,6 +1,6 @@
 import { mergeItem } from "../../store/changeBuilders";
 import { changes } from "../../store/changes";
-import { findImportLimitError } from "../../transfer/import/decisions";
+import { findImportLimitError } from "../../transfer/import/importLimits";
 import { removeLobbySuffix } from "../../transfer/import/ruleSuffix";
 import { buildDatabase, listNamedMatches } from "../support/databases";
 import { applyChange, importFile, planFile } from "../support/importHarness";

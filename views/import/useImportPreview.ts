@@ -1,12 +1,8 @@
 import { useCallback, useMemo, useState } from "react";
 import { addNames } from "../../transfer/import/applyPlan";
 import { suggestPlayers } from "../../transfer/import/assignPlayers";
-import {
-  DEFAULT_DECISIONS,
-  type Decision,
-  findImportLimitError,
-  summarizePlan,
-} from "../../transfer/import/decisions";
+import { DEFAULT_DECISIONS, type Decision, summarizePlan } from "../../transfer/import/decisions";
+import { findImportLimitError } from "../../transfer/import/importLimits";
 import type { OpenedFiles } from "../../transfer/import/openFiles";
 import {
   type ImportPlan,
