@@ -40,7 +40,6 @@ const AppShell = ({ services }: { services: Services }) => {
 
   return (
     <ServicesContext value={services}>
-      {" "}
       <DisplayFontContext value={!languageTag.startsWith("zh")}>
         <GestureHandlerRootView style={[layout.fill, { backgroundColor: palette.page }]}>
           <SafeAreaProvider initialMetrics={initialWindowMetrics}>
@@ -64,7 +63,7 @@ const AppShell = ({ services }: { services: Services }) => {
             </KeyboardProvider>
           </SafeAreaProvider>
         </GestureHandlerRootView>
-      </DisplayFontContext>{" "}
+      </DisplayFontContext>
     </ServicesContext>
   );
 };

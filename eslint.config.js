@@ -77,6 +77,13 @@ const BROWSER_SYNTAX = [
   "Property[key.name=/^(web|inert|base64|cursor|userSelect|outline[A-Z].*)$/]",
 ].map((selector) => ({ selector, message: BROWSER_MESSAGE }));
 
+// A browser ignores such a space, so no test in Chromium would show it.
+const SPACE_OUTSIDE_TEXT = {
+  selector:
+    ":matches(JSXFragment, JSXElement[openingElement.name.name!=/Text$/]) > JSXExpressionContainer > Literal[value=' ']",
+  message: "React Native rejects a string outside a text component.",
+};
+
 module.exports = defineConfig([
   { ignores: ["**/dist/", "**/.expo/", "android/", "ios/", "test-results/"] },
   expoConfig,
@@ -95,7 +102,7 @@ module.exports = defineConfig([
       "no-restricted-properties": ["error", ...MISSING_IN_HERMES],
       "no-restricted-imports": ["error", { paths: UNGUARDED_CONTROLS }],
       "no-restricted-globals": ["error", ...BROWSER_GLOBALS],
-      "no-restricted-syntax": ["error", ...BROWSER_SYNTAX],
+      "no-restricted-syntax": ["error", ...BROWSER_SYNTAX, SPACE_OUTSIDE_TEXT],
     },
   },
   {

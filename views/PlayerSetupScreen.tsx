@@ -90,7 +90,7 @@ export const PlayerSetupScreen = () => {
               value={texts[slot]}
               error={getFieldError(names[slot])}
               onChangeText={(text) => setTexts((current) => ({ ...current, [slot]: text }))}
-            />{" "}
+            />
           </Fragment>
         ))}
         <View style={styles.backup}>

@@ -89,7 +89,6 @@ export const MatchList = ({
   return (
     <>
       <SwipeArea>
-        {" "}
         <VirtualList
           data={entries}
           keyExtractor={getEntryKey}
@@ -101,7 +100,7 @@ export const MatchList = ({
             setExtension({ resetKey, limit: limit + Math.min(limit, MAX_LIMIT_INCREASE) })
           }
         />
-      </SwipeArea>{" "}
+      </SwipeArea>
       {matchToDelete && (
         <DeleteMatchSheet match={matchToDelete} onClose={() => setMatchToDelete(undefined)} />
       )}
