@@ -5,6 +5,7 @@ import type { Match } from "../entities/entities";
 import { type CatalogueList, listFieldsOfList } from "../entities/matchFields";
 import {
   type MatchPage,
+  appendToPage,
   createPage,
   findMatchRow,
   listMatchIds,
@@ -103,12 +104,25 @@ export const insertMatches = async (
 export const countMatches = (pages: MatchPage[]): number =>
   pages.reduce((count, page) => count + page.header.rowCount, 0);
 
+const hasRoomForRow = (page: MatchPage) =>
+  page.header.rowCount < MAX_PAGE_ROWS &&
+  page.getColumn("note").join("").length <= MAX_PAGE_NOTE_CODE_UNITS;
+
 export const insertMatch = (history: MatchHistory, match: Match): MatchHistory => {
   if (history.length === 0) return [createPage([match])];
   const isAfterMatch = (other: Match) => compareMatches(other, match) > 0;
-  const nextPageIndex = findPartitionIndex(history, (page) => isAfterMatch(readMatch(page, 0)));
+  // Reading a row decodes its whole page, so only a tie does that.
+  const nextPageIndex = findPartitionIndex(history, (page) =>
+    page.header.firstPlayedAt === match.playedAt
+      ? isAfterMatch(readMatch(page, 0))
+      : page.header.firstPlayedAt > match.playedAt,
+  );
   const pageIndex = Math.max(nextPageIndex - 1, 0);
-  const matches = readMatches(history[pageIndex]);
+  const page = history[pageIndex];
+  if (match.playedAt > page.header.lastPlayedAt && hasRoomForRow(page))
+    return history.map((other) => (other === page ? appendToPage(page, match) : other));
+
+  const matches = readMatches(page);
   const row = findPartitionIndex(matches, isAfterMatch);
   const isAppended = pageIndex === history.length - 1 && row === matches.length;
   matches.splice(row, 0, match);

@@ -15,6 +15,7 @@ import {
   type ColumnName,
   ID_LENGTH,
   type PageColumns,
+  joinColumns,
   readItems,
 } from "./pageColumns";
 
@@ -49,21 +50,31 @@ export const createLazyPage = (header: PageHeader, loadColumn: ColumnLoader): Ma
   return freezePage({ header, getColumn: (name) => (columns[name] ??= loadColumn(name)) });
 };
 
-/** `matches` must be non-empty, sorted, and belong to one player. */
-export const createPage = (matches: readonly Match[]): MatchPage => {
-  const columns = createRecord(COLUMN_NAMES, (name) =>
-    COLUMN_BUILDERS[name](matches),
-  ) as PageColumns;
+const createPageOfColumns = (
+  playerId: string,
+  buildColumn: (name: ColumnName) => unknown,
+): MatchPage => {
+  const columns = createRecord(COLUMN_NAMES, buildColumn) as PageColumns;
   const header = {
-    playerId: matches[0].playerId,
-    rowCount: matches.length,
-    firstPlayedAt: matches[0].playedAt,
-    lastPlayedAt: matches[matches.length - 1].playedAt,
+    playerId,
+    rowCount: columns.playedAt.length,
+    firstPlayedAt: columns.playedAt[0],
+    lastPlayedAt: columns.playedAt[columns.playedAt.length - 1],
     hasDateOnlyRows: columns.playedOn.some((day) => day !== null),
     backupBytes: estimateColumnsBackupBytes(columns),
   };
   return freezePage({ header, getColumn: (name) => columns[name] });
 };
+
+/** `matches` must be non-empty, sorted, and belong to one player. */
+export const createPage = (matches: readonly Match[]): MatchPage =>
+  createPageOfColumns(matches[0].playerId, (name) => COLUMN_BUILDERS[name](matches));
+
+/** Equal to rebuilding `page` with `match` as its last row, without reading the other rows. */
+export const appendToPage = (page: MatchPage, match: Match): MatchPage =>
+  createPageOfColumns(match.playerId, (name) =>
+    joinColumns(page.getColumn(name), COLUMN_BUILDERS[name]([match])),
+  );
 
 export const getRowSequence = memoizeByValue((length: number): readonly number[] =>
   Array.from({ length }, (_, row) => row),

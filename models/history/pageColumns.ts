@@ -78,6 +78,24 @@ export const COLUMN_NAMES = Object.keys(COLUMN_BUILDERS) as ColumnName[];
 
 export const isItemsColumn = (column: ItemColumn): column is ItemsColumn => "starts" in column;
 
+const joinItemColumns = (first: ItemColumn, second: ItemColumn): ItemColumn | ItemsColumn => {
+  const ids = first.ids.concat(second.ids.filter((id) => !first.ids.includes(id)));
+  const indexes = first.indexes.concat(
+    second.indexes.map((index) => ids.indexOf(second.ids[index])),
+  );
+  if (!isItemsColumn(first) || !isItemsColumn(second)) return { ids, indexes };
+  const laterStarts = second.starts.slice(1).map((start) => first.indexes.length + start);
+  return { ids, indexes, starts: first.starts.concat(laterStarts) };
+};
+
+/** The rows of `first` followed by those of `second`, which must be a column of the same name. */
+export const joinColumns = (first: PageColumns[ColumnName], second: PageColumns[ColumnName]) => {
+  if (typeof first === "string") return first + second;
+  return Array.isArray(first)
+    ? (first as unknown[]).concat(second)
+    : joinItemColumns(first, second as ItemColumn);
+};
+
 export const readItems = ({ ids, indexes, starts }: ItemsColumn, row: number): readonly string[] =>
   starts[row] === starts[row + 1]
     ? NO_ITEMS
