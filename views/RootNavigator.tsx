@@ -1,11 +1,11 @@
 import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from "expo-router";
 import { type ReactElement, useMemo } from "react";
 import { PALETTES, usePalette, useTapGuard } from "../components";
-import { ToastContext } from "./common/Screen";
 import { useAppSelector } from "./common/storeHooks";
-import { PendingChangesGate } from "./shell/PendingChangesGate";
+import { FormGate } from "./shell/FormGate";
+import { PreloadBoundary } from "./shell/PreloadBoundary";
 import { SaveFeedback } from "./shell/SaveFeedback";
-import { UndoToast } from "./shell/UndoToast";
+import { ToastHost } from "./shell/ToastHost";
 
 const PUSHED_ROUTES = [
   "presets/index",
@@ -20,6 +20,7 @@ const PUSHED_ROUTES = [
 ];
 const MODAL_ROUTES = [
   "match/new",
+  "match/past",
   "match/[id]",
   "match/power",
   "rotation",
@@ -34,13 +35,11 @@ const MODAL_ROUTES = [
 
 // Modal routes slide up within the stack. As native iOS modals they would cover the sheets and the
 // progress overlay, and a picker could not open while one was still being presented.
+// Set no gesture options: iOS applies those of a preloaded route to whichever screen is shown.
 const MODAL_OPTIONS = {
   animation: "slide_from_bottom",
   animationDuration: 200,
-  animationMatchesGesture: true,
 } as const;
-
-const TOAST = <UndoToast />;
 
 const renderScreenLayout = ({
   route,
@@ -50,7 +49,9 @@ const renderScreenLayout = ({
   children: ReactElement;
 }) =>
   MODAL_ROUTES.includes(route.name) ? (
-    <PendingChangesGate>{children}</PendingChangesGate>
+    <PreloadBoundary>
+      <FormGate>{children}</FormGate>
+    </PreloadBoundary>
   ) : (
     children
   );
@@ -68,10 +69,10 @@ export const RootNavigator = () => {
 
   return (
     <ThemeProvider value={theme}>
-      <ToastContext value={TOAST}>
+      <ToastHost>
         <Stack
           screenOptions={{ headerShown: false }}
-          screenListeners={{ state: stopForwarding }}
+          screenListeners={{ focus: stopForwarding }}
           screenLayout={renderScreenLayout}
         >
           <Stack.Protected guard={hasPlayers}>
@@ -87,7 +88,7 @@ export const RootNavigator = () => {
             <Stack.Screen name="setup" />
           </Stack.Protected>
         </Stack>
-      </ToastContext>
+      </ToastHost>
       <SaveFeedback />
     </ThemeProvider>
   );

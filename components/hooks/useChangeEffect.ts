@@ -1,10 +1,10 @@
-import { useEffect, useEffectEvent, useRef } from "react";
+import { useEffectEvent, useLayoutEffect, useRef } from "react";
 
-/** Calls `onChange` whenever `value` changes, but not on mount. */
+/** Calls `onChange` before a changed `value` is drawn, but not on mount. */
 export const useChangeEffect = (value: unknown, onChange: () => void) => {
   const handleChange = useEffectEvent(onChange);
   const previousValueRef = useRef(value);
-  useEffect(() => {
+  useLayoutEffect(() => {
     if (previousValueRef.current !== value) handleChange();
     previousValueRef.current = value;
   }, [value]);

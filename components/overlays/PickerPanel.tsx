@@ -1,8 +1,18 @@
-import { type ReactElement, createContext, memo, use, useEffect, useMemo, useRef } from "react";
+import {
+  type ReactElement,
+  createContext,
+  memo,
+  use,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+} from "react";
 import { type CellRendererProps, Modal, type ModalProps, StyleSheet, View } from "react-native";
 import { Dropdown, type IDropdownRef } from "react-native-element-dropdown";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { MIN_ROW_HEIGHT } from "../rows/ActionRow";
 import { TapGuardArea } from "../taps/TapGuardArea";
 import { useGuardedLayer, useTapGuard } from "../taps/useGuardedPress";
 import { useGutter, usePalette, useWindowSize } from "../theme/display";
@@ -18,6 +28,11 @@ interface PickerPanelProps<Option> {
   onShow?: () => void;
   onClose: () => void;
 }
+
+// The title and the search field.
+const MIN_HEADER_HEIGHT = 170;
+// In heights of the list. Most choices are made without scrolling, so at first only what is in view is rendered.
+const WINDOW_SIZES = { initial: 1, scrolled: 3 };
 
 const ModalPropsContext = createContext<ModalProps>({});
 
@@ -55,7 +70,9 @@ export const PickerPanel = <Option,>({
 }: PickerPanelProps<Option>) => {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
-  const width = useWindowSize().width - 2 * (useGutter() - SPACING.section);
+  const windowSize = useWindowSize();
+  const [hasScrolled, setHasScrolled] = useState(false);
+  const width = windowSize.width - 2 * (useGutter() - SPACING.section);
   const keyboardHeight = useKeyboardState((state) => state.height);
   const { shieldLastTouch } = useTapGuard();
   const dropdownRef = useRef<IDropdownRef>(null);
@@ -97,8 +114,9 @@ export const PickerPanel = <Option,>({
         flatListProps={{
           accessibilityLabel: undefined,
           CellRendererComponent: OptionCell,
-          initialNumToRender: 15,
-          windowSize: 1.4,
+          initialNumToRender: Math.ceil((windowSize.height - MIN_HEADER_HEIGHT) / MIN_ROW_HEIGHT),
+          windowSize: hasScrolled ? WINDOW_SIZES.scrolled : WINDOW_SIZES.initial,
+          onScroll: () => setHasScrolled(true),
           contentContainerStyle: {
             paddingHorizontal: SPACING.tight,
             paddingBottom: insets.bottom + keyboardHeight + SPACING.section,

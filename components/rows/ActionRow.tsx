@@ -18,6 +18,8 @@ export interface ActionRowProps extends TouchableProps {
   trailing?: ReactNode;
 }
 
+export const MIN_ROW_HEIGHT = 52;
+
 export const ActionRow = ({
   title,
   subtitle,
@@ -31,6 +33,11 @@ export const ActionRow = ({
   ...props
 }: ActionRowProps) => {
   const palette = usePalette();
+  const titleText = (
+    <AppText variant={titleVariant} tone={tone} style={!subtitle && layout.fill}>
+      {title}
+    </AppText>
+  );
   return (
     <Touchable
       aria-label={title}
@@ -40,16 +47,16 @@ export const ActionRow = ({
     >
       {Icon && <Icon size={20} color={palette[tone ?? "secondary"]} />}
       {mark}
-      <View style={layout.fill}>
-        <AppText variant={titleVariant} tone={tone}>
-          {title}
-        </AppText>
-        {subtitle ? (
+      {subtitle ? (
+        <View style={layout.fill}>
+          {titleText}
           <AppText variant={subtitleVariant} tone="secondary">
             {subtitle}
           </AppText>
-        ) : null}
-      </View>
+        </View>
+      ) : (
+        titleText
+      )}
       {trailing}
     </Touchable>
   );
@@ -60,7 +67,7 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     gap: SPACING.row,
-    minHeight: 52,
+    minHeight: MIN_ROW_HEIGHT,
     paddingHorizontal: SPACING.row,
     paddingVertical: SPACING.small,
   },

@@ -3,6 +3,7 @@ import { Platform, StyleSheet } from "react-native";
 export const SPACING = { tight: 4, small: 8, row: 12, section: 16, loose: 24 } as const;
 export const RADIUS = 8;
 export const MIN_TARGET_SIZE = 44;
+export const TAB_BAR_HEIGHT = 54;
 export const MAX_CONTENT_WIDTH = 648;
 /** iOS knows an embedded font by its PostScript name, and Android by its file name. */
 export const DISPLAY_FONT_FAMILY =

@@ -1,5 +1,6 @@
 import { router } from "expo-router";
 import { memo } from "react";
+import { shallowEqual } from "react-redux";
 import { CheckMark, GestureButton, MatchSummary, SwipeableRow, Touchable } from "../../components";
 import { translate } from "../../i18n";
 import type { Catalogue } from "../../models/entities/catalogue";
@@ -18,6 +19,11 @@ interface MatchRowProps {
   /** Enables swipe to delete. */
   onDelete?: (match: Match) => void;
 }
+
+// A save rebuilds the newest page, and with it the objects of matches that did not change.
+const arePropsEqual = (previous: MatchRowProps, next: MatchRowProps) =>
+  shallowEqual(previous.match, next.match) &&
+  shallowEqual({ ...previous, match: next.match }, next);
 
 export const MatchRow = memo(function MatchRow({
   catalogue,
@@ -72,4 +78,4 @@ export const MatchRow = memo(function MatchRow({
       {summary}
     </SwipeableRow>
   );
-});
+}, arePropsEqual);

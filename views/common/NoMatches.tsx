@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import { Button, EmptyState, FilesIcon, type IconComponent, SearchIcon } from "../../components";
 import { translate } from "../../i18n";
+import { useIsPreloaded } from "./preloading";
 
 interface NoMatchesProps {
   icon: IconComponent;
@@ -9,8 +10,10 @@ interface NoMatchesProps {
   onClearFilter: () => void;
 }
 
-export const NoMatches = ({ icon, hasHistory, onClearFilter }: NoMatchesProps) =>
-  hasHistory ? (
+export const NoMatches = ({ icon, hasHistory, onClearFilter }: NoMatchesProps) => {
+  // A preloaded screen has not looked for its matches yet.
+  if (useIsPreloaded()) return null;
+  return hasHistory ? (
     <EmptyState icon={SearchIcon} message={translate("filter.noResults")}>
       <Button label={translate("filter.clear")} onPress={onClearFilter} />
     </EmptyState>
@@ -25,3 +28,4 @@ export const NoMatches = ({ icon, hasHistory, onClearFilter }: NoMatchesProps) =
       />
     </EmptyState>
   );
+};

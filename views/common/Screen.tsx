@@ -1,17 +1,16 @@
-import { type ReactNode, createContext, use } from "react";
+import { type ReactNode, use, useState } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import {
-  ChevronLeftIcon,
-  IconAction,
   ScreenHeader,
   type ScreenHeaderProps,
-  XIcon,
+  TAB_BAR_HEIGHT,
   layout,
   useGutter,
 } from "../../components";
-import { translate } from "../../i18n";
-import { navigateBack } from "./navigation";
+import { BackAction } from "./BackAction";
+import { ToastSpacer } from "./ToastSpacer";
+import { ToastLayoutContext } from "./toastLayout";
 
 export interface ScreenProps extends Partial<Omit<ScreenHeaderProps, "leading">> {
   /** Decides the header's leading button, and whether a tab bar covers the bottom inset. */
@@ -20,9 +19,6 @@ export interface ScreenProps extends Partial<Omit<ScreenHeaderProps, "leading">>
   footer?: ReactNode;
   children: ReactNode;
 }
-
-/** The navigator supplies the toast, and each screen gives it a place. */
-export const ToastContext = createContext<ReactNode>(null);
 
 export const Screen = ({
   kind,
@@ -35,15 +31,12 @@ export const Screen = ({
   const insets = useSafeAreaInsets();
   const gutter = useGutter();
 
-  const toast = use(ToastContext);
+  const toastLayout = use(ToastLayoutContext);
+  const [footerHeight, setFooterHeight] = useState(0);
+  const toastBottom =
+    insets.bottom + (kind === "tab" ? TAB_BAR_HEIGHT : 0) + (footer ? footerHeight : 0);
   const isModal = kind === "modal";
-  const leading = (isModal || kind === "pushed") && (
-    <IconAction
-      icon={isModal ? XIcon : ChevronLeftIcon}
-      label={translate(isModal ? "common.close" : "common.back")}
-      onPress={navigateBack}
-    />
-  );
+  const leading = (isModal || kind === "pushed") && <BackAction isModal={isModal} />;
 
   return (
     <View
@@ -54,8 +47,15 @@ export const Screen = ({
     >
       {title !== undefined && <ScreenHeader title={title} leading={leading} {...headerProps} />}
       <View style={layout.fill}>{children}</View>
-      {!isModal && <View style={{ paddingHorizontal: gutter }}>{toast}</View>}
-      {footer && <View style={[layout.footer, { paddingHorizontal: gutter }]}>{footer}</View>}
+      {!isModal && toastLayout && <ToastSpacer toastLayout={toastLayout} bottom={toastBottom} />}
+      {footer && (
+        <View
+          onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+          style={[layout.footer, { paddingHorizontal: gutter }]}
+        >
+          {footer}
+        </View>
+      )}
     </View>
   );
 };

@@ -2,8 +2,10 @@ import type { Store } from "@reduxjs/toolkit";
 import { NavigationContext } from "expo-router/react-navigation";
 import { type ContextType, use, useMemo, useState, useSyncExternalStore } from "react";
 import { useDispatch, useSelector, useStore } from "react-redux";
-import { type Database, getActivePlayer, getHistory } from "../../models/database";
+import { type Database, type Documents, getActivePlayer, getHistory } from "../../models/database";
+import type { Catalogue } from "../../models/entities/catalogue";
 import { commitChange } from "../../store/commitChange";
+import { selectCatalogue, selectDocuments } from "../../store/selectors";
 import type { AppDispatch, RootState } from "../../store/types";
 
 export const useAppDispatch = useDispatch.withTypes<AppDispatch>();
@@ -36,6 +38,11 @@ export const useFocusedSelector = <Value>(selector: (state: RootState) => Value)
 };
 
 export const useDatabase = (): Database => useFocusedSelector((state) => state.database);
+
+/** For a component that shows no matches, and so need not render when one is saved. */
+export const useDocuments = (): Documents => useFocusedSelector(selectDocuments);
+
+export const useCatalogue = (): Catalogue => useFocusedSelector(selectCatalogue);
 
 /** The database as it was on mount, for a form that must not react to its own change as it closes. */
 export const useInitialDatabase = (): Database => {

@@ -1,13 +1,5 @@
 import { StyleSheet } from "react-native";
-import {
-  AppText,
-  CheckMark,
-  ChevronRightIcon,
-  SPACING,
-  Touchable,
-  layout,
-  usePalette,
-} from "../../components";
+import { AppText, CheckMark, Chevron, SPACING, Touchable, layout } from "../../components";
 import { formatDate, formatLabelled, translate } from "../../i18n";
 import type { DayEntry } from "../../stats/historyEntries";
 import { listSelectionIds } from "../../stats/selection";
@@ -31,7 +23,6 @@ interface DayHeadingProps {
 
 /** Opens the day's recap or, while matches are being selected, ticks all of the day's. */
 export const DayHeading = ({ day, today, checked }: DayHeadingProps) => {
-  const palette = usePalette();
   const title = formatDay(day.dayStart, today);
   const record = getWinRecord(day.selection);
   const ids = checked ? listSelectionIds(day.selection) : [];
@@ -52,7 +43,7 @@ export const DayHeading = ({ day, today, checked }: DayHeadingProps) => {
         {formatShortRecord(record)}
       </AppText>
       {isChecked === undefined ? (
-        <ChevronRightIcon size={18} color={palette.secondary} />
+        <Chevron direction="right" />
       ) : (
         <CheckMark kind="checkbox" isChecked={isChecked} />
       )}

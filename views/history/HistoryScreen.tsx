@@ -102,7 +102,7 @@ export const HistoryScreen = () => {
       <IconAction
         icon={PlusIcon}
         label={translate("match.addPast")}
-        onPress={() => router.navigate("/match/new")}
+        onPress={() => router.navigate("/match/past")}
       />
     </>
   );

@@ -27,7 +27,7 @@ interface MatchListProps {
   header?: ReactElement;
 }
 
-const INITIAL_LIMIT = 100;
+const INITIAL_LIMIT = 30;
 const MAX_LIMIT_INCREASE = 20_000;
 
 const formatTimeOfDay = (match: Match) =>

@@ -24,7 +24,13 @@ import { useCurrentMinute, useToday } from "../common/clock";
 import { SaveError } from "../common/saving/SaveError";
 import { useSaveAction } from "../common/saving/useSaveAction";
 import { useServices } from "../common/services";
-import { useActivePlayer, useAppDispatch, useCommitChange } from "../common/storeHooks";
+import {
+  useActivePlayer,
+  useAppDispatch,
+  useCatalogue,
+  useCommitChange,
+  useDocuments,
+} from "../common/storeHooks";
 import { LoadoutCard } from "./LoadoutCard";
 import { LobbyChip } from "./LobbyChip";
 import { NowPlayingCard } from "./NowPlayingCard";
@@ -32,27 +38,31 @@ import { OutcomePair } from "./OutcomePair";
 import { PlayerSwitcher } from "./PlayerSwitcher";
 import { PowerChip } from "./PowerChip";
 import { RecentActivity } from "./RecentActivity";
+import { ScreenPreloader } from "./ScreenPreloader";
 import { StaleRotationPrompt } from "./StaleRotationPrompt";
+import { getQuickEntryLink } from "./quickEntryLink";
 
 export const HomeScreen = () => {
   const { createId } = useServices();
-  const { database, player, history } = useActivePlayer();
+  const { player, history } = useActivePlayer();
+  const documents = useDocuments();
+  const catalogue = useCatalogue();
   const dispatch = useAppDispatch();
   const commitChange = useCommitChange();
   const { trackSave, failure } = useSaveAction();
   const isLargeText = useIsLargeText();
   const now = useCurrentMinute();
   const today = useToday();
-  const rotation = useMemo(() => getTrackedRotation(database, player), [database, player]);
-  const setup = findCurrentSetup(database, player.id);
-  const stages = getRotationStages(database, rotation);
+  const rotation = useMemo(() => getTrackedRotation(documents, player), [documents, player]);
+  const setup = findCurrentSetup(documents, player.id);
+  const stages = getRotationStages(catalogue, rotation);
   const summary = useMemo(
     () => getHomeSummary(history, rotation, now, today),
     [history, rotation, now, today],
   );
 
   const openQuickEntry = (outcome: Outcome, stageId: string | undefined) =>
-    router.navigate({ pathname: "/match/new", params: { outcome, ...(stageId && { stageId }) } });
+    router.navigate(getQuickEntryLink(outcome, stageId));
 
   const saveWithDefaults = async (outcome: Outcome, stageId: string | undefined) => {
     const { values } = parseMatchDraft(await dispatch(getDefaultDraft(outcome, stageId)));
@@ -83,13 +93,13 @@ export const HomeScreen = () => {
     <Screen kind="tab" footer={footer}>
       <InkWash color={PLAYER_COLORS[player.slot]} top={46} />
       <PlayerSwitcher
-        players={database.players}
+        players={documents.players}
         activePlayerId={player.id}
         onSelect={(playerId) => trackSave(() => commitChange(changes.playerActivated(playerId)))}
       />
       <ScrollBody contentContainerStyle={styles.content}>
         <NowPlayingCard
-          catalogue={database}
+          catalogue={catalogue}
           ruleId={rotation.ruleId}
           stages={stages}
           records={summary.stageRecords}
@@ -108,15 +118,15 @@ export const HomeScreen = () => {
             />
           )}
         </NowPlayingCard>
-        <LoadoutCard catalogue={database} preset={findActivePreset(database, player)} />
+        <LoadoutCard catalogue={catalogue} preset={findActivePreset(documents, player)} />
         {!isLargeText && pairs}
-        {stages.length > 0 && !database.preferences.holdUsedPlayerIds?.includes(player.id) && (
+        {stages.length > 0 && !documents.preferences.holdUsedPlayerIds?.includes(player.id) && (
           <AppText variant="caption" tone="secondary" style={layout.centredText}>
             {translate("home.holdHint")}
           </AppText>
         )}
         <RecentActivity
-          catalogue={database}
+          catalogue={catalogue}
           summary={summary}
           taggableMatch={
             isFieldTracked(player, "tagIds")
@@ -125,6 +135,7 @@ export const HomeScreen = () => {
           }
         />
       </ScrollBody>
+      <ScreenPreloader stageId={stages.at(0)?.id} />
     </Screen>
   );
 };

@@ -2,13 +2,12 @@ import { StyleSheet, View } from "react-native";
 import {
   AppText,
   Card,
-  ChevronRightIcon,
+  Chevron,
   OutcomeStrip,
   SPACING,
   Touchable,
   layout,
   useContentWidth,
-  usePalette,
 } from "../../components";
 import { formatLabelled, joinDetails, joinList, translate } from "../../i18n";
 import type { HomeSummary } from "../../stats/homeSummary";
@@ -27,7 +26,6 @@ const formatStreak = ({ outcome, length }: CurrentSession["streak"]) =>
 
 /** Today's record. The play session is named only where it is not the same matches. */
 export const TodayCard = ({ summary: { today, session, stripWins } }: { summary: HomeSummary }) => {
-  const palette = usePalette();
   const stripWidth = useContentWidth() - 2 * SPACING.row;
   const title = translate("common.today");
   const remark = joinDetails([
@@ -49,7 +47,7 @@ export const TodayCard = ({ summary: { today, session, stripWins } }: { summary:
           <AppText variant="label">{formatOutcomeCounts(today)}</AppText>
         </View>
         <AppText variant="title">{formatWinRate(today)}</AppText>
-        {hasMatches && <ChevronRightIcon size={18} color={palette.secondary} />}
+        {hasMatches && <Chevron direction="right" />}
       </View>
       {hasMatches && <OutcomeStrip wins={stripWins} width={stripWidth} maxLineCount={1} />}
       {remark !== "" && (

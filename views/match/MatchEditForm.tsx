@@ -9,13 +9,13 @@ import { Observable } from "../../utils/Observable";
 import { FormScreen } from "../common/forms/FormScreen";
 import { PlayerChips } from "../common/forms/PlayerChips";
 import { useFormRoute } from "../common/forms/useFormRoute";
-import { useAppDispatch, useDatabase } from "../common/storeHooks";
+import { useAppDispatch, useDocuments } from "../common/storeHooks";
 import { DeleteMatchSheet } from "./DeleteMatchSheet";
 import { MatchFields } from "./MatchFields";
 import { readDraftValues, useDraftField, useDraftStatus } from "./draftStore";
 
 export const MatchEditForm = ({ match }: { match: Match }) => {
-  const database = useDatabase();
+  const documents = useDocuments();
   const dispatch = useAppDispatch();
   const [initialDraft] = useState(() => createEditDraft(match, is24HourClock()));
   const [draft] = useState(() => new Observable(initialDraft));
@@ -32,7 +32,7 @@ export const MatchEditForm = ({ match }: { match: Match }) => {
       invalidFieldLabels={invalidFieldLabels}
       title={translate("match.edit")}
       subtitle={translate("match.owner", {
-        name: findPlayer(database, playerId)?.name ?? "",
+        name: findPlayer(documents, playerId)?.name ?? "",
       })}
       actions={
         <IconAction
@@ -45,7 +45,7 @@ export const MatchEditForm = ({ match }: { match: Match }) => {
       onSave={canSave ? () => form.submitForm(writeMatch) : undefined}
     >
       <MatchFields draft={draft}>
-        <PlayerChips players={database.players} playerId={playerId} onSelect={setPlayerId} />
+        <PlayerChips players={documents.players} playerId={playerId} onSelect={setPlayerId} />
       </MatchFields>
       {isDeleting && (
         <DeleteMatchSheet

@@ -1,13 +1,14 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { RowGroup, layout } from "../../components";
+import { getActivePlayer } from "../../models/database";
 import {
   LOADOUT_FIELDS,
   type SingleItemField,
   listFieldsWith,
 } from "../../models/entities/matchFields";
 import { isFieldTracked } from "../../models/entities/tracking";
-import { useActivePlayer } from "../common/storeHooks";
+import { useDocuments } from "../common/storeHooks";
 import { DraftItemField } from "./DraftItemField";
 import { MoreSection } from "./MoreSection";
 import { OutcomeField } from "./OutcomeField";
@@ -27,7 +28,7 @@ const SETUP_FIELDS = listFieldsWith({ section: "setup" });
 
 /** The form that Quick Entry and Match Edit share. */
 export const MatchFields = ({ draft, isPastMatch = false, children }: MatchFieldsProps) => {
-  const { player } = useActivePlayer();
+  const player = getActivePlayer(useDocuments());
   const renderFields = (fields: SingleItemField[]) => (
     <RowGroup>
       {fields

@@ -11,6 +11,7 @@ import {
   useIsLargeText,
 } from "../../components";
 import { translate } from "../../i18n";
+import { getActivePlayer } from "../../models/database";
 import type { TypedField } from "../../models/drafts/matchDraft";
 import {
   FREE_TEXT_FIELDS,
@@ -21,7 +22,7 @@ import { isFieldTracked } from "../../models/entities/tracking";
 import { changes } from "../../store/changes";
 import { SaveError } from "../common/saving/SaveError";
 import { useSaveAction } from "../common/saving/useSaveAction";
-import { useActivePlayer, useCommitChange } from "../common/storeHooks";
+import { useCommitChange, useDocuments } from "../common/storeHooks";
 import { DraftItemsField } from "./DraftItemField";
 import { DraftFieldError, DraftTextField } from "./DraftTextField";
 import type { DraftStore } from "./draftStore";
@@ -35,7 +36,8 @@ const DETAIL_FIELDS = [
 /** The counts come before `children`, so that they are in view above the keyboard. The rest follows. */
 export const MoreSection = ({ draft, children }: { draft: DraftStore; children: ReactNode }) => {
   const isLargeText = useIsLargeText();
-  const { database, player } = useActivePlayer();
+  const documents = useDocuments();
+  const player = getActivePlayer(documents);
   const commitChange = useCommitChange();
   const { trackSave, failure } = useSaveAction();
   const inputsRef = useRef<Partial<Record<TypedField, TextInput | null>>>({});
@@ -44,7 +46,7 @@ export const MoreSection = ({ draft, children }: { draft: DraftStore; children: 
   const typedFields = [...COUNT_FIELDS, ...detailFields];
   const [isExpanded, setIsExpanded] = useState(
     () =>
-      database.preferences.expandedFormPlayerIds.includes(player.id) ||
+      documents.preferences.expandedFormPlayerIds.includes(player.id) ||
       [...typedFields, ...itemsFields].some((field) => draft.getValue()[field].length > 0),
   );
   const [wasToggled, setWasToggled] = useState(false);

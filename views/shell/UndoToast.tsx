@@ -1,17 +1,14 @@
-import { useIsFocused } from "expo-router";
 import { StyleSheet, View } from "react-native";
-import Animated, { useReducedMotion } from "react-native-reanimated";
 import { useStore } from "react-redux";
 import {
   AppText,
-  CheckIcon,
   GestureButton,
   IconAction,
-  InkBlot,
   LARGE_FONT_SCALE,
   MIN_TARGET_SIZE,
   RADIUS,
   SPACING,
+  SavedMark,
   XIcon,
   layout,
   usePalette,
@@ -25,15 +22,6 @@ import { getReferenceName } from "../common/matchText";
 import { SaveError } from "../common/saving/SaveError";
 import { useServices } from "../common/services";
 import { useAppDispatch, useAppSelector } from "../common/storeHooks";
-
-const SAVED_ANIMATION = {
-  animationName: {
-    from: { transform: [{ scale: 0.2 }, { rotate: "-50deg" }] },
-    "55%": { transform: [{ scale: 1.4 }, { rotate: "10deg" }] },
-    to: { transform: [{ scale: 1 }, { rotate: "0deg" }] },
-  },
-  animationDuration: 380,
-};
 
 const describeTarget = (database: Database, target: UndoTarget): string => {
   if (target.kind === "restorePoint") {
@@ -53,15 +41,13 @@ const describeTarget = (database: Database, target: UndoTarget): string => {
   ]);
 };
 
-/** Takes up its own space at the bottom of the focused screen, so that it never covers a button. */
 export const UndoToast = () => {
   const { reportError } = useServices();
   const palette = usePalette();
   const dispatch = useAppDispatch();
   const store = useStore<RootState>();
-  const isMotionReduced = useReducedMotion();
-  const isFocused = useIsFocused();
-  const undo = useAppSelector((state) => (isFocused ? state.undo : null));
+
+  const undo = useAppSelector((state) => state.undo);
   if (!undo) return null;
 
   const { target, expiresAt } = undo;
@@ -97,11 +83,7 @@ export const UndoToast = () => {
         </>
       ) : (
         <>
-          <Animated.View key={expiresAt} style={!isMotionReduced && SAVED_ANIMATION}>
-            <InkBlot size={34} color={isLoss ? palette.loseMark : palette.accent}>
-              <CheckIcon size={14} strokeWidth={4} color={palette.onFill} />
-            </InkBlot>
-          </Animated.View>
+          <SavedMark key={expiresAt} color={isLoss ? palette.loseMark : palette.accent} />
           <View style={layout.fill}>
             <View style={styles.firstLine}>
               <AppText maxFontSizeMultiplier={LARGE_FONT_SCALE} style={styles.saved}>

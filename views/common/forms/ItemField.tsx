@@ -5,7 +5,7 @@ import { findFieldItem, hasSelectableItems } from "../../../models/entities/cata
 import { type ReferenceField, listValueIds } from "../../../models/entities/matchFields";
 import { formatItemName } from "../labels";
 import { renderItemMark } from "../renderItemMark";
-import { useDatabase } from "../storeHooks";
+import { useDocuments } from "../storeHooks";
 import { ItemPicker } from "./ItemPicker";
 
 interface ItemFieldProps {
@@ -27,10 +27,10 @@ export const ItemField = ({
   maxLines,
   onChange,
 }: ItemFieldProps) => {
-  const database = useDatabase();
+  const documents = useDocuments();
   const label = customLabel ?? translate(`field.${field}`);
-  const item = findFieldItem(database, field, value);
-  const needsFirstItem = isRequired && !item && !hasSelectableItems(database, field);
+  const item = findFieldItem(documents, field, value);
+  const needsFirstItem = isRequired && !item && !hasSelectableItems(documents, field);
   const [isOpen, setIsOpen] = useState(needsFirstItem);
   const requiredPlaceholder = translate(
     needsFirstItem && !isOpen ? "picker.addNew" : "picker.choose",
@@ -49,7 +49,7 @@ export const ItemField = ({
         placeholder={isRequired ? requiredPlaceholder : translate("common.notSet")}
         isRequired={isRequired}
         maxLines={maxLines}
-        mark={renderItemMark(database, value)}
+        mark={renderItemMark(documents, value)}
         isOpen={isOpen}
         onPress={() => setIsOpen(true)}
       />

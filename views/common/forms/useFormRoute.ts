@@ -2,8 +2,8 @@ import { useNavigation } from "expo-router";
 import { usePreventRemove } from "expo-router/react-navigation";
 import { useEffect, useRef, useState } from "react";
 import { Keyboard } from "react-native";
-import { navigateBack } from "../navigation";
 import { useSaveAction } from "../saving/useSaveAction";
+import { useNavigateBack } from "../useNavigateBack";
 
 // Shorter than any back gesture.
 const SLOW_WRITE_MS = 150;
@@ -11,6 +11,7 @@ const SLOW_WRITE_MS = 150;
 /** Saving and leaving for a form that has its own route. Pass the result to `FormScreen`. */
 export const useFormRoute = (isDirty: boolean) => {
   const navigation = useNavigation();
+  const navigateBack = useNavigateBack();
   const { runSave, failure, getPendingSave } = useSaveAction();
   const isClosingRef = useRef(false);
   const [isWriteSlow, setIsWriteSlow] = useState(false);
@@ -21,7 +22,8 @@ export const useFormRoute = (isDirty: boolean) => {
     if (isClosingRef.current || !navigation.isFocused()) return;
     isClosingRef.current = true;
     Keyboard.dismiss();
-    navigateBack();
+    // Navigation is slower to render than the toast, which would otherwise wait for it.
+    setTimeout(() => navigation.isFocused() && navigateBack(), 0);
   };
 
   // Only this hook can stop the native back gesture of iOS.

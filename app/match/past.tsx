@@ -1,0 +1,1 @@
+export { PastMatchScreen as default } from "../../views/match/PastMatchScreen";

@@ -1,0 +1,3 @@
+import { NewMatchForm } from "./NewMatchForm";
+
+export const PastMatchScreen = () => <NewMatchForm isPastMatch />;
