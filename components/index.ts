@@ -41,6 +41,7 @@ export * from "./rows/ChoiceRow";
 export * from "./rows/DisclosureRow";
 export * from "./rows/LinkRow";
 export * from "./rows/MatchSummary";
+export * from "./rows/PickerRow";
 export * from "./rows/RowGroup";
 export * from "./rows/RowList";
 export * from "./rows/SelectRow";

@@ -2,7 +2,7 @@ import { StyleSheet } from "react-native";
 import type { IconComponent } from "../marks/icons";
 import { Touchable, type TouchableProps } from "../taps/Touchable";
 import { AppText } from "../text/AppText";
-import { usePalette } from "../theme/display";
+import { usePalette, useToneStyles } from "../theme/display";
 import type { Tone } from "../theme/palettes";
 import { RADIUS, SPACING, layout } from "../theme/theme";
 
@@ -30,12 +30,10 @@ export const Button = ({
   ...props
 }: ButtonProps) => {
   const palette = usePalette();
+  const { background } = useToneStyles();
   const { fill, label: labelTone } = VARIANT_TONES[variant];
   return (
-    <Touchable
-      style={[styles.button, fill && [styles.filled, { backgroundColor: palette[fill] }], style]}
-      {...props}
-    >
+    <Touchable style={[styles.button, fill && [styles.filled, background[fill]], style]} {...props}>
       {Icon && <Icon size={18} color={palette[labelTone]} />}
       <AppText
         variant={fill ? "strong" : "label"}

@@ -11,7 +11,7 @@ import {
 import type { IconComponent } from "../marks/icons";
 import { AppText } from "../text/AppText";
 import { ErrorMessage } from "../text/ErrorMessage";
-import { useIsLargeText, usePalette } from "../theme/display";
+import { useIsLargeText, usePalette, useToneStyles } from "../theme/display";
 import { MIN_TARGET_SIZE, RADIUS, SPACING } from "../theme/theme";
 
 interface TextFieldProps extends Omit<TextInputProps, "style"> {
@@ -35,11 +35,12 @@ export const TextField = ({
   ...props
 }: TextFieldProps) => {
   const palette = usePalette();
+  const { background, border, text } = useToneStyles();
   const [isFocused, setIsFocused] = useState(false);
   // A placeholder cannot wrap, so with large text the label moves above the field.
   const hasInnerLabel = !useIsLargeText() && Icon !== undefined;
-  const validBorderColor = isFocused ? palette.accent : palette.card;
-  const borderColor = isInvalid || error !== undefined ? palette.danger : validBorderColor;
+  const validBorder = isFocused ? border.accent : border.card;
+  const frameBorder = isInvalid || error !== undefined ? border.danger : validBorder;
   return (
     <View style={[styles.field, style]}>
       {!hasInnerLabel && (
@@ -47,7 +48,7 @@ export const TextField = ({
           {label}
         </AppText>
       )}
-      <View style={[styles.frame, { backgroundColor: palette.card, borderColor }]}>
+      <View style={[styles.frame, background.card, frameBorder]}>
         {Icon && <Icon size={18} color={palette.secondary} style={styles.icon} />}
         <TextInput
           aria-label={label}
@@ -62,7 +63,7 @@ export const TextField = ({
             styles.input,
             props.multiline && styles.multiline,
             props.scrollEnabled && styles.scrolling,
-            { color: palette.text },
+            text.text,
           ]}
           {...props}
         />

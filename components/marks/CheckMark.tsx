@@ -1,5 +1,5 @@
 import { StyleSheet, View } from "react-native";
-import { usePalette } from "../theme/display";
+import { usePalette, useToneStyles } from "../theme/display";
 import { CheckIcon } from "./icons";
 
 /** A radio button's or checkbox's state. An unchecked one is a plain view, since lists draw many. */
@@ -11,14 +11,13 @@ export const CheckMark = ({
   isChecked: boolean;
 }) => {
   const palette = usePalette();
+  const { background, border } = useToneStyles();
   return (
     <View
       style={[
         styles.mark,
         styles[kind],
-        isChecked
-          ? { backgroundColor: palette.accent, borderColor: palette.accent }
-          : { borderColor: palette.muted },
+        isChecked ? [background.accent, border.accent] : border.muted,
       ]}
     >
       {isChecked && <CheckIcon size={14} strokeWidth={3.5} color={palette.onFill} />}

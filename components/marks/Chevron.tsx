@@ -1,9 +1,9 @@
 import { StyleSheet, View } from "react-native";
-import { usePalette } from "../theme/display";
+import { useToneStyles } from "../theme/display";
 
 /** A plain view, since a form has many and SVG costs more. */
 export const Chevron = ({ direction }: { direction: "up" | "down" | "right" }) => (
-  <View style={[styles.chevron, styles[direction], { borderColor: usePalette().secondary }]} />
+  <View style={[styles.chevron, styles[direction], useToneStyles().border.secondary]} />
 );
 
 const styles = StyleSheet.create({

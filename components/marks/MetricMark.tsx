@@ -1,10 +1,10 @@
 import { StyleSheet, View } from "react-native";
-import { usePalette } from "../theme/display";
+import { useToneStyles } from "../theme/display";
 
 export type MarkedMetric = "splats" | "deaths" | "specials";
 
 export const MetricMark = ({ metric }: { metric: MarkedMetric }) => (
-  <View style={[styles[metric], { backgroundColor: usePalette()[metric] }]} />
+  <View style={[styles[metric], useToneStyles().background[metric]]} />
 );
 
 // The marks differ in shape as well as colour.

@@ -12,7 +12,7 @@ import { type CellRendererProps, Modal, type ModalProps, StyleSheet, View } from
 import { Dropdown, type IDropdownRef } from "react-native-element-dropdown";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { MIN_ROW_HEIGHT } from "../rows/ActionRow";
+import { PickerRow, type PickerRowProps, usePickerRowHeight } from "../rows/PickerRow";
 import { TapGuardArea } from "../taps/TapGuardArea";
 import { useGuardedLayer, useTapGuard } from "../taps/useGuardedPress";
 import { useGutter, usePalette, useWindowSize } from "../theme/display";
@@ -23,14 +23,14 @@ interface PickerPanelProps<Option> {
   /** Pinned above the options. */
   header: ReactElement;
   options: Option[];
-  renderOption: (option: Option) => ReactElement;
+  getRowProps: (option: Option) => PickerRowProps;
   /** Called once the panel's window has opened. */
   onShow?: () => void;
   onClose: () => void;
 }
 
-// The title and the search field.
-const MIN_HEADER_HEIGHT = 170;
+// The title, the search field and one button.
+const USUAL_HEADER_HEIGHT = 188;
 // In heights of the list. Most choices are made without scrolling, so at first only what is in view is rendered.
 const WINDOW_SIZES = { initial: 1, scrolled: 3 };
 
@@ -44,19 +44,20 @@ const PickerModal = ({ children, ...props }: ModalProps) => (
 );
 
 interface PickerItem {
-  render: () => ReactElement;
+  getRowProps: () => PickerRowProps;
   value: string;
 }
 
-const OptionRow = memo(function OptionRow({ item }: { item: PickerItem }) {
-  return item.render();
+const OptionRow = memo(function OptionRow({
+  item,
+  onLayout,
+}: Pick<CellRendererProps<PickerItem>, "item" | "onLayout">) {
+  return <PickerRow {...item.getRowProps()} onLayout={onLayout} />;
 });
 
 /** Leaves out the dropdown's own row, which has no role and renders again with every batch. */
 const OptionCell = ({ item, onLayout }: CellRendererProps<PickerItem>) => (
-  <View onLayout={onLayout}>
-    <OptionRow item={item} />
-  </View>
+  <OptionRow item={item} onLayout={onLayout} />
 );
 
 /** The open state of a picker: a full-height list that is shown while this is mounted. */
@@ -64,13 +65,14 @@ export const PickerPanel = <Option,>({
   label,
   header,
   options,
-  renderOption,
+  getRowProps,
   onShow,
   onClose,
 }: PickerPanelProps<Option>) => {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const windowSize = useWindowSize();
+  const rowHeight = usePickerRowHeight();
   const [hasScrolled, setHasScrolled] = useState(false);
   const width = windowSize.width - 2 * (useGutter() - SPACING.section);
   const keyboardHeight = useKeyboardState((state) => state.height);
@@ -81,8 +83,9 @@ export const PickerPanel = <Option,>({
 
   // The dropdown writes `_index` onto its items, so it gets wrappers.
   const items = useMemo(
-    () => options.map((option) => ({ render: () => renderOption(option), value: "unselected" })),
-    [options, renderOption],
+    () =>
+      options.map((option) => ({ getRowProps: () => getRowProps(option), value: "unselected" })),
+    [options, getRowProps],
   );
 
   // The dropdown's own field has no role, so `SelectRow` replaces it.
@@ -114,7 +117,17 @@ export const PickerPanel = <Option,>({
         flatListProps={{
           accessibilityLabel: undefined,
           CellRendererComponent: OptionCell,
-          initialNumToRender: Math.ceil((windowSize.height - MIN_HEADER_HEIGHT) / MIN_ROW_HEIGHT),
+          ...(rowHeight && {
+            getItemLayout: (_items, index) => ({
+              index,
+              length: rowHeight,
+              offset: index * rowHeight,
+            }),
+            initialNumToRender: Math.max(
+              Math.ceil((windowSize.height - insets.top - USUAL_HEADER_HEIGHT) / rowHeight),
+              1,
+            ),
+          }),
           windowSize: hasScrolled ? WINDOW_SIZES.scrolled : WINDOW_SIZES.initial,
           onScroll: () => setHasScrolled(true),
           contentContainerStyle: {

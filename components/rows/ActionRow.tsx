@@ -18,8 +18,6 @@ export interface ActionRowProps extends TouchableProps {
   trailing?: ReactNode;
 }
 
-export const MIN_ROW_HEIGHT = 52;
-
 export const ActionRow = ({
   title,
   subtitle,
@@ -33,11 +31,6 @@ export const ActionRow = ({
   ...props
 }: ActionRowProps) => {
   const palette = usePalette();
-  const titleText = (
-    <AppText variant={titleVariant} tone={tone} style={!subtitle && layout.fill}>
-      {title}
-    </AppText>
-  );
   return (
     <Touchable
       aria-label={title}
@@ -47,16 +40,16 @@ export const ActionRow = ({
     >
       {Icon && <Icon size={20} color={palette[tone ?? "secondary"]} />}
       {mark}
-      {subtitle ? (
-        <View style={layout.fill}>
-          {titleText}
+      <View style={layout.fill}>
+        <AppText variant={titleVariant} tone={tone}>
+          {title}
+        </AppText>
+        {subtitle ? (
           <AppText variant={subtitleVariant} tone="secondary">
             {subtitle}
           </AppText>
-        </View>
-      ) : (
-        titleText
-      )}
+        ) : null}
+      </View>
       {trailing}
     </Touchable>
   );
@@ -67,7 +60,7 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     gap: SPACING.row,
-    minHeight: MIN_ROW_HEIGHT,
+    minHeight: 52,
     paddingHorizontal: SPACING.row,
     paddingVertical: SPACING.small,
   },

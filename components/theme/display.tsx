@@ -33,6 +33,7 @@ const getToneStyles = memoizeByReference((palette: Palette) => {
   const tones = Object.keys(palette) as Tone[];
   return {
     text: StyleSheet.create(createRecord(tones, (tone) => ({ color: palette[tone] }))),
+    border: StyleSheet.create(createRecord(tones, (tone) => ({ borderColor: palette[tone] }))),
     background: StyleSheet.create(
       createRecord(tones, (tone) => ({ backgroundColor: palette[tone] })),
     ),

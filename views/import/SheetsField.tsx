@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { Button, CardSegment, ChoiceRow, PickerPanel, SelectRow } from "../../components";
+import { Button, CardSegment, PickerPanel, SelectRow } from "../../components";
 import { joinList, translate } from "../../i18n";
 import { type TableSheet, getSheetTitle } from "../../transfer/tables/table";
 import { toggleItem } from "../../utils/collections";
@@ -42,15 +42,13 @@ export const SheetsField = ({ sheets, chosenSheets, onChange }: SheetsFieldProps
           label={label}
           header={header}
           options={sheets}
-          renderOption={(sheet) => (
-            <ChoiceRow
-              role="checkbox"
-              title={getSheetTitle(sheet)}
-              subtitle={sheet.sheetName && sheet.fileName}
-              isChecked={chosenSheets.includes(sheet)}
-              onPress={() => onChange(toggleItem(chosenSheets, sheet))}
-            />
-          )}
+          getRowProps={(sheet) => ({
+            role: "checkbox",
+            title: getSheetTitle(sheet),
+            subtitle: sheet.sheetName && sheet.fileName,
+            isChecked: chosenSheets.includes(sheet),
+            onPress: () => onChange(toggleItem(chosenSheets, sheet)),
+          })}
           onClose={closePanel}
         />
       )}

@@ -5,9 +5,10 @@ import {
   AppText,
   ArchiveRestoreIcon,
   Button,
-  ChoiceRow,
   ClipboardListIcon,
   PickerPanel,
+  PickerRow,
+  type PickerRowProps,
   PlusIcon,
   RowGroup,
   SearchIcon,
@@ -111,16 +112,13 @@ export const ItemPicker = ({
     router.navigate({ pathname: "/items/paste", params: { list: FIELD_SPECS[field].list, field } });
   };
 
-  const renderOption = (item: CatalogueItem) => (
-    <ChoiceRow
-      key={item.id}
-      role={isMultiple ? "checkbox" : "radio"}
-      title={item.name}
-      mark={renderItemMark(database, item.id, 26)}
-      isChecked={selectedIds.includes(item.id)}
-      onPress={() => selectItem(item.id)}
-    />
-  );
+  const getRowProps = (item: CatalogueItem): PickerRowProps => ({
+    role: isMultiple ? "checkbox" : "radio",
+    title: item.name,
+    mark: renderItemMark(database, item.id, 26),
+    isChecked: selectedIds.includes(item.id),
+    onPress: () => selectItem(item.id),
+  });
 
   const emptyHint = allOptions.length === 0 && query === "" && translate("picker.emptyHint");
   const hint = namedItem?.archived
@@ -152,7 +150,11 @@ export const ItemPicker = ({
           <AppText variant="detail" tone="secondary">
             {translate("picker.didYouMean")}
           </AppText>
-          <RowGroup>{similarItems.map(renderOption)}</RowGroup>
+          <RowGroup>
+            {similarItems.map((item) => (
+              <PickerRow key={item.id} {...getRowProps(item)} />
+            ))}
+          </RowGroup>
         </>
       )}
       <Button
@@ -183,7 +185,7 @@ export const ItemPicker = ({
       // Inside a modal, Android's `autoFocus` comes before the window can show a keyboard.
       onShow={allOptions.length === 0 ? focusInput : undefined}
       options={options}
-      renderOption={renderOption}
+      getRowProps={getRowProps}
       onClose={onClose}
     />
   );

@@ -1,5 +1,5 @@
 import { useMemo, useState } from "react";
-import { AppText, ChoiceRow, PickerPanel, SearchIcon, TextField } from "../../../components";
+import { AppText, PickerPanel, SearchIcon, TextField } from "../../../components";
 import { translate } from "../../../i18n";
 import { normalizeSearchText } from "../../../utils/text";
 import { PanelTitle } from "../sheets/PanelTitle";
@@ -54,18 +54,16 @@ export const SearchPicker = <Value,>({
         </>
       }
       options={foundOptions}
-      renderOption={({ value, title, subtitle }) => (
-        <ChoiceRow
-          role="radio"
-          title={title}
-          subtitle={subtitle}
-          isChecked={value === selectedValue}
-          onPress={() => {
-            onClose();
-            onSelect(value);
-          }}
-        />
-      )}
+      getRowProps={({ value, title, subtitle }) => ({
+        role: "radio",
+        title,
+        subtitle,
+        isChecked: value === selectedValue,
+        onPress: () => {
+          onClose();
+          onSelect(value);
+        },
+      })}
       onClose={onClose}
     />
   );
