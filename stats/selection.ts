@@ -100,23 +100,6 @@ export const sliceSelection = (
   });
 };
 
-/** Splits `selection` into groups. `assignRows` pushes each row of a slice onto the list of its group, if any. */
-export const partitionSelection = (
-  selection: MatchSelection,
-  groupCount: number,
-  assignRows: (slice: PageSlice, rowsByGroup: number[][]) => void,
-): MatchSelection[] => {
-  const groups = Array.from({ length: groupCount }, (): PageSlice[] => []);
-  for (const slice of selection) {
-    const rowsByGroup = groups.map((): number[] => []);
-    assignRows(slice, rowsByGroup);
-    rowsByGroup.forEach(
-      (rows, index) => rows.length > 0 && groups[index].push({ page: slice.page, rows }),
-    );
-  }
-  return groups;
-};
-
 export const listWins = (selection: MatchSelection): boolean[] =>
   selection.flatMap(({ page, rows }) => rows.map((row) => page.getColumn("wins")[row] === 1));
 

@@ -2,6 +2,7 @@ import { type Dimension, FIELDS_BY_DIMENSION, isMultiValued } from "../models/en
 import { MAX_PAGE_ROWS } from "../models/history/matchHistory";
 import { type ItemsColumn, isItemsColumn } from "../models/history/pageColumns";
 import { type CalendarUnit, type TimeRange, getCalendarRange } from "../utils/calendar";
+import { repeatValue } from "../utils/collections";
 import { memoizeByValue } from "../utils/memoize";
 import { type MatchSelection, type PageSlice, splitByTime } from "./selection";
 import { type WinRecord, divideAndRound } from "./winRecord";
@@ -59,31 +60,41 @@ const accumulateSlice = ({ page, rows }: PageSlice, groups: Totals[], groupIndex
   }
 };
 
-/** Adds each row to the group of its first item, then of its second, and so on. */
+/** Adds each row of `slice` to the group of each of its items. A call per item would double the time on Hermes. */
 const accumulateItemLists = (
   { page, rows }: PageSlice,
   groups: Totals[],
   { starts, indexes }: ItemsColumn,
 ) => {
-  const groupIndexes = SINGLE_GROUP_INDEXES.slice();
-  let remainingRows = indexes.length > 0 ? rows : [];
-  for (let rank = 0; remainingRows.length > 0; rank++) {
-    const longerRows: number[] = [];
-    const countedRows: number[] = [];
-    for (const row of remainingRows) {
-      let position = starts[row];
-      const itemPosition = position + rank;
-      if (itemPosition >= starts[row + 1]) continue;
-      if (itemPosition + 1 < starts[row + 1]) longerRows.push(row);
-      const index = indexes[itemPosition];
-      // A match counts once for an item that it has twice.
-      while (indexes[position] !== index) position++;
-      if (position < itemPosition) continue;
-      groupIndexes[row] = index;
-      countedRows.push(row);
+  if (indexes.length === 0) return;
+  const wins = page.getColumn("wins");
+  const splats = page.getColumn("splats");
+  const deaths = page.getColumn("deaths");
+  // A match counts once for an item that it has twice.
+  const lastRows = repeatValue(-1, groups.length);
+  for (const row of rows) {
+    let position = starts[row];
+    const end = starts[row + 1];
+    if (position === end) continue;
+    const isWin = wins[row] === 1;
+    const splatCount = splats[row];
+    const deathCount = deaths[row];
+    for (; position < end; position++) {
+      const index = indexes[position];
+      if (lastRows[index] === row) continue;
+      lastRows[index] = row;
+      const totals = groups[index];
+      totals.matchCount++;
+      if (isWin) totals.winCount++;
+      if (splatCount !== null) {
+        totals.splatSum += splatCount;
+        totals.splatSampleSize++;
+      }
+      if (deathCount !== null) {
+        totals.deathSum += deathCount;
+        totals.deathSampleSize++;
+      }
     }
-    accumulateSlice({ page, rows: countedRows }, groups, groupIndexes);
-    remainingRows = longerRows;
   }
 };
 

@@ -13,8 +13,8 @@ export interface TimeRange {
 export const CALENDAR_UNITS = ["day", "week", "month", "season"] as const;
 export type CalendarUnit = (typeof CALENDAR_UNITS)[number];
 
-/** The local weekday of `time`, from 0 for Monday to 6 for Sunday. */
-export const getWeekdayIndex = (time: number): number => (new Date(time).getDay() + 6) % 7;
+/** The local weekday of `date`, from 0 for Monday to 6 for Sunday. */
+export const getWeekdayIndex = (date: Date): number => (date.getDay() + 6) % 7;
 
 /**
  * The local day, week (from Monday), month or season that contains `time`. This runs for every
@@ -35,7 +35,7 @@ export const getCalendarRange = (time: number, unit: CalendarUnit): TimeRange =>
   if (unit === "month") {
     return { start: new Date(year, month).getTime(), end: new Date(year, month + 1).getTime() };
   }
-  const firstDay = date.getDate() - (unit === "week" ? getWeekdayIndex(time) : 0);
+  const firstDay = date.getDate() - (unit === "week" ? getWeekdayIndex(date) : 0);
   const dayCount = unit === "week" ? 7 : 1;
   return {
     start: new Date(year, month, firstDay).getTime(),

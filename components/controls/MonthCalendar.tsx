@@ -56,7 +56,7 @@ export const MonthCalendar = ({
   const firstDay = getDayNumber(month.start);
   const lastDay = getDayNumber(month.end - 1);
 
-  const leadingCellCount = (getWeekdayIndex(month.start) - firstWeekdayIndex + 7) % 7;
+  const leadingCellCount = (getWeekdayIndex(new Date(month.start)) - firstWeekdayIndex + 7) % 7;
   const columnLabels = weekdayLabels.map(
     (_, column) => weekdayLabels[(firstWeekdayIndex + column) % 7],
   );

@@ -1,8 +1,8 @@
 import { FIELD_SPECS } from "../../models/entities/matchFields";
-import { getRunningTotals, sumValues } from "../../utils/collections";
-import { type MatchSelection, partitionSelection } from "../selection";
+import { getRunningTotals, repeatValue, sumValues } from "../../utils/collections";
+import { type MatchSelection, narrowSelection } from "../selection";
 import { type TableMetric, createAverage } from "../totals";
-import { type WinRecord, createWinRecord, getLossCount } from "../winRecord";
+import { type WinRecord, getLossCount, sumWinRecords } from "../winRecord";
 
 export interface MetricBand {
   /** Both are included. The last band's `max` is infinite. */
@@ -12,18 +12,21 @@ export interface MetricBand {
 
 /** The number of wins and matches for each value of `metric`. */
 const getHistogram = (selection: MatchSelection, metric: TableMetric): WinRecord[] => {
-  const records = Array.from({ length: FIELD_SPECS[metric].max + 1 }, createWinRecord);
+  const valueCount = FIELD_SPECS[metric].max + 1;
+  // Each value's losses, and then its wins.
+  const counts = repeatValue(0, 2 * valueCount);
   for (const { page, rows } of selection) {
     const values = page.getColumn(metric);
     const wins = page.getColumn("wins");
     for (const row of rows) {
       const value = values[row];
-      if (value === null) continue;
-      records[value].matchCount++;
-      records[value].winCount += wins[row];
+      if (value !== null) counts[2 * value + wins[row]]++;
     }
   }
-  return records;
+  return Array.from({ length: valueCount }, (_, value) => ({
+    matchCount: counts[2 * value] + counts[2 * value + 1],
+    winCount: counts[2 * value + 1],
+  }));
 };
 
 /** Up to three non-empty bands, with the least sum of squared sizes. Outcomes play no part in the choice. */
@@ -50,10 +53,16 @@ export const chooseBands = (counts: number[]): MetricBand[] => {
   }));
 };
 
+const selectBand = (selection: MatchSelection, metric: TableMetric, { min, max }: MetricBand) =>
+  narrowSelection(selection, ({ page, rows }) => {
+    const values = page.getColumn(metric);
+    return rows.filter((row) => values[row] !== null && values[row] >= min && values[row] <= max);
+  });
+
 export const splitByMetric = (selection: MatchSelection, metric: TableMetric) => {
   const histogram = getHistogram(selection, metric);
   const bands = chooseBands(histogram.map((record) => record.matchCount));
-  const bandIndexes = histogram.map((_, value) => bands.findIndex((band) => value <= band.max));
+
   const getAverage = (counts: number[]) =>
     createAverage(sumValues(counts.map((count, value) => count * value)), sumValues(counts));
   return {
@@ -62,12 +71,7 @@ export const splitByMetric = (selection: MatchSelection, metric: TableMetric) =>
       win: getAverage(histogram.map((record) => record.winCount)),
       lose: getAverage(histogram.map(getLossCount)),
     },
-    groups: partitionSelection(selection, bands.length, ({ page, rows }, rowsByGroup) => {
-      const values = page.getColumn(metric);
-      for (const row of rows) {
-        const value = values[row];
-        if (value !== null) rowsByGroup[bandIndexes[value]].push(row);
-      }
-    }),
+    records: bands.map(({ min, max }) => sumWinRecords(histogram.slice(min, max + 1))),
+    selectGroup: (index: number) => selectBand(selection, metric, bands[index]),
   };
 };

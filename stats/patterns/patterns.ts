@@ -2,8 +2,9 @@ import type { MatchHistory } from "../../models/history/matchHistory";
 import { sumValues } from "../../utils/collections";
 import { type MatchSelection, countSelection, sliceSelection } from "../selection";
 import { type Verdict, getPartitionVerdicts } from "../significance";
-import { MIN_SAMPLE_SIZE, type WinRecord, getWinRecord } from "../winRecord";
+import { MIN_SAMPLE_SIZE } from "../winRecord";
 import { splitByMetric } from "./metricBands";
+import { type Split, createSplit } from "./split";
 import { splitByPrecedingLosses } from "./streaks";
 import { splitByDayPart, splitByWeekday } from "./timeGroups";
 
@@ -19,12 +20,11 @@ export const PATTERN_NAMES = [
 ] as const;
 export type PatternName = (typeof PATTERN_NAMES)[number];
 
-type Split = { groups: MatchSelection[] } & Partial<ReturnType<typeof splitByMetric>>;
+type PatternSplit = Split & Partial<ReturnType<typeof splitByMetric>>;
 
-export interface Pattern extends Split {
+export interface Pattern extends PatternSplit {
   name: PatternName;
-  /** These two have one entry per group. */
-  records: WinRecord[];
+  /** One per group. */
   verdicts: Verdict[];
   /** The fewest further matches with which the groups could be compared. */
   missingMatchCount: number;
@@ -39,15 +39,17 @@ const splitRecentWindows = (selection: MatchSelection) => {
   ];
 };
 
-const SPLITTERS: Record<PatternName, (selection: MatchSelection, history: MatchHistory) => Split> =
-  {
-    deaths: (selection) => splitByMetric(selection, "deaths"),
-    splats: (selection) => splitByMetric(selection, "splats"),
-    improving: (selection) => ({ groups: splitRecentWindows(selection) }),
-    afterLosses: (selection, history) => ({ groups: splitByPrecedingLosses(history, selection) }),
-    timeOfDay: (selection) => ({ groups: splitByDayPart(selection) }),
-    weekday: (selection) => ({ groups: splitByWeekday(selection) }),
-  };
+const SPLITTERS: Record<
+  PatternName,
+  (selection: MatchSelection, history: MatchHistory) => PatternSplit
+> = {
+  deaths: (selection) => splitByMetric(selection, "deaths"),
+  splats: (selection) => splitByMetric(selection, "splats"),
+  improving: (selection) => createSplit(splitRecentWindows(selection)),
+  afterLosses: (selection, history) => createSplit(splitByPrecedingLosses(history, selection)),
+  timeOfDay: (selection) => createSplit(splitByDayPart(selection)),
+  weekday: (selection) => createSplit(splitByWeekday(selection)),
+};
 
 export const getPattern = (
   name: PatternName,
@@ -55,7 +57,7 @@ export const getPattern = (
   selection: MatchSelection,
 ): Pattern => {
   const split = SPLITTERS[name](selection, history);
-  const records = split.groups.map(getWinRecord);
+  const { records } = split;
   const requiredSize = name === "improving" ? COMPARISON_WINDOW_SIZE : MIN_SAMPLE_SIZE;
   const [largest, secondLargest = 0] = records
     .map((record) => record.matchCount)
@@ -63,7 +65,6 @@ export const getPattern = (
   return {
     ...split,
     name,
-    records,
     verdicts: getPartitionVerdicts(records),
     missingMatchCount: sumValues(
       [largest, secondLargest].map((size) => Math.max(requiredSize - size, 0)),

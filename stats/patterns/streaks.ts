@@ -3,7 +3,7 @@
 import type { Outcome } from "../../models/entities/entities";
 import type { MatchHistory } from "../../models/history/matchHistory";
 import { getRunningTotals } from "../../utils/collections";
-import { type MatchSelection, partitionSelection } from "../selection";
+import type { MatchSelection, PageSlice } from "../selection";
 import { MAX_SESSION_GAP_MS } from "../sessions";
 
 /** The selected matches that follow two losses in their play session, and the others that are in one. */
@@ -12,23 +12,31 @@ export const splitByPrecedingLosses = (
   selection: MatchSelection,
 ): MatchSelection[] => {
   const selectedRowsByPage = new Map(selection.map((slice) => [slice.page, slice.rows]));
-  const slices = history.map((page) => ({ page, rows: selectedRowsByPage.get(page) ?? [] }));
+  const groups: PageSlice[][] = [[], []];
   let lossStreak = 0;
-  let sessionEnd = -Infinity;
-  return partitionSelection(slices, 2, ({ page, rows }, [afterTwoLosses, otherRows]) => {
+  let previousTime = -Infinity;
+  for (const page of history) {
+    const rows = selectedRowsByPage.get(page) ?? [];
+    const { rowCount, hasDateOnlyRows } = page.header;
     const playedAt = page.getColumn("playedAt");
     const playedOn = page.getColumn("playedOn");
     const wins = page.getColumn("wins");
-    for (let row = 0, selectedIndex = 0; row < wins.length; row++) {
+    const afterTwoLosses: number[] = [];
+    const otherRows: number[] = [];
+    for (let row = 0, selectedIndex = 0; row < rowCount; row++) {
       const isSelected = rows[selectedIndex] === row;
       if (isSelected) selectedIndex++;
-      if (playedOn[row] !== null) continue;
-      if (playedAt[row] > sessionEnd) lossStreak = 0;
+      if (hasDateOnlyRows && playedOn[row] !== null) continue;
+      const time = playedAt[row];
+      if (time - previousTime > MAX_SESSION_GAP_MS) lossStreak = 0;
       if (isSelected) (lossStreak >= 2 ? afterTwoLosses : otherRows).push(row);
       lossStreak = wins[row] === 1 ? 0 : lossStreak + 1;
-      sessionEnd = playedAt[row] + MAX_SESSION_GAP_MS;
+      previousTime = time;
     }
-  });
+    groups[0].push({ page, rows: afterTwoLosses });
+    groups[1].push({ page, rows: otherRows });
+  }
+  return groups.map((slices) => slices.filter(({ rows }) => rows.length > 0));
 };
 
 /** A match that is not selected ends a streak. */
@@ -48,11 +56,12 @@ export const getLongestStreaks = (
     const wins = page.getColumn("wins");
     const pageStart = pageStarts.get(page) ?? 0;
     for (const row of rows) {
-      length =
-        pageStart + row === previousPosition + 1 && wins[row] === previousFlag ? length + 1 : 1;
-      previousPosition = pageStart + row;
-      previousFlag = wins[row];
-      if (length > longestByFlag[previousFlag]) longestByFlag[previousFlag] = length;
+      const position = pageStart + row;
+      const flag = wins[row];
+      length = flag === previousFlag && position === previousPosition + 1 ? length + 1 : 1;
+      if (length > longestByFlag[flag]) longestByFlag[flag] = length;
+      previousPosition = position;
+      previousFlag = flag;
     }
   }
   return { win: longestByFlag[1], lose: longestByFlag[0] };

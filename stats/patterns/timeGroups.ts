@@ -1,5 +1,6 @@
-import { getWeekdayIndex, setTimeOfDay } from "../../utils/calendar";
-import { type MatchSelection, partitionSelection } from "../selection";
+import { getWeekdayIndex } from "../../utils/calendar";
+import { memoizeByReference } from "../../utils/memoize";
+import { type MatchSelection, type PageSlice, narrowSelection, splitByTime } from "../selection";
 
 /** The four six-hour parts of a local day, from midnight. */
 export const DAY_PARTS = ["night", "morning", "afternoon", "evening"] as const;
@@ -7,34 +8,46 @@ export const HOURS_PER_PART = 6;
 
 const DAYS_PER_WEEK = 7;
 
+/** From `time` to the end of its part of the day. */
+const getDayPartRange = (time: number) => {
+  const date = new Date(time);
+  const part = Math.floor(date.getHours() / HOURS_PER_PART);
+  return {
+    part,
+    weekday: getWeekdayIndex(date),
+    start: time,
+    end: date.setHours((part + 1) * HOURS_PER_PART, 0, 0, 0),
+  };
+};
+
+// Local times are slow to compute, so both splits share them.
+const getDayPartBuckets = memoizeByReference((selection: MatchSelection) =>
+  splitByTime(selection, getDayPartRange),
+);
+
+const groupBuckets = (
+  selection: MatchSelection,
+  key: "part" | "weekday",
+  groupCount: number,
+): MatchSelection[] => {
+  const groups = Array.from({ length: groupCount }, (): PageSlice[] => []);
+  for (const bucket of getDayPartBuckets(selection))
+    for (const slice of bucket.selection) groups[bucket.range[key]].push(slice);
+  return groups;
+};
+
+const dropDateOnlyMatches = (selection: MatchSelection) =>
+  selection.some(({ page }) => page.header.hasDateOnlyRows)
+    ? narrowSelection(selection, ({ page, rows }) => {
+        const playedOn = page.getColumn("playedOn");
+        return page.header.hasDateOnlyRows ? rows.filter((row) => playedOn[row] === null) : rows;
+      })
+    : selection;
+
 /** In the order of `DAY_PARTS`, without date-only matches. */
 export const splitByDayPart = (selection: MatchSelection): MatchSelection[] =>
-  partitionSelection(selection, DAY_PARTS.length, ({ page, rows }, rowsByGroup) => {
-    const playedAt = page.getColumn("playedAt");
-    const playedOn = page.getColumn("playedOn");
-    let part = 0;
-    let partEnd = -Infinity;
-    for (const row of rows) {
-      if (playedAt[row] >= partEnd) {
-        const date = new Date(playedAt[row]);
-        part = Math.floor(date.getHours() / HOURS_PER_PART);
-        partEnd = date.setHours((part + 1) * HOURS_PER_PART, 0, 0, 0);
-      }
-      if (playedOn[row] === null) rowsByGroup[part].push(row);
-    }
-  });
+  groupBuckets(selection, "part", DAY_PARTS.length).map(dropDateOnlyMatches);
 
 /** From Monday to Sunday. */
 export const splitByWeekday = (selection: MatchSelection): MatchSelection[] =>
-  partitionSelection(selection, DAYS_PER_WEEK, ({ page, rows }, rowsByGroup) => {
-    const playedAt = page.getColumn("playedAt");
-    let weekday = 0;
-    let dayEnd = -Infinity;
-    for (const row of rows) {
-      if (playedAt[row] >= dayEnd) {
-        weekday = getWeekdayIndex(playedAt[row]);
-        dayEnd = setTimeOfDay(playedAt[row], 24);
-      }
-      rowsByGroup[weekday].push(row);
-    }
-  });
+  groupBuckets(selection, "weekday", DAYS_PER_WEEK);

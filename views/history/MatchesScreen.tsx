@@ -22,11 +22,11 @@ export const MatchesScreen = () => {
     today,
   } = useFilteredMatches(link?.filter ?? EMPTY_FILTER);
   const group = link?.group;
-  const selection = useMemo(
-    () =>
-      group ? (getPattern(group.pattern, history, filtered).groups[group.index] ?? []) : filtered,
-    [group, history, filtered],
-  );
+  const selection = useMemo(() => {
+    if (!group) return filtered;
+    const { records, selectGroup } = getPattern(group.pattern, history, filtered);
+    return group.index in records ? selectGroup(group.index) : [];
+  }, [group, history, filtered]);
   const record = useMemo(() => getWinRecord(selection), [selection]);
   if (!link) return <NotFoundScreen />;
   return (
