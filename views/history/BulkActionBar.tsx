@@ -16,23 +16,24 @@ import { useSaveAction } from "../common/saving/useSaveAction";
 import { ChoiceSheet } from "../common/sheets/ChoiceSheet";
 import { ConfirmationSheet } from "../common/sheets/ConfirmationSheet";
 import { useActivePlayer } from "../common/storeHooks";
+import type { CheckedMatches } from "./useCheckedMatches";
 
 type BulkAction = ReferenceField | "loadout" | "player" | "delete";
 
 interface BulkActionBarProps {
-  ids: ReadonlySet<string>;
+  checked: CheckedMatches;
   onFinish: () => void;
 }
 
 /** Changes or deletes the ticked matches, all or nothing. */
-export const BulkActionBar = ({ ids, onFinish }: BulkActionBarProps) => {
+export const BulkActionBar = ({ checked, onFinish }: BulkActionBarProps) => {
   const { database, player } = useActivePlayer();
   const commitMajorChange = useMajorChange();
   const { runSave, failure } = useSaveAction();
   const [action, setAction] = useState<BulkAction>();
   const closeAction = () => setAction(undefined);
-  const matchSet = { playerId: player.id, ids };
-  const matches = formatMatchCount(ids.size);
+  const getMatchSet = () => ({ playerId: player.id, ids: checked.getIds() });
+  const matches = formatMatchCount(checked.count);
 
   const updateMatches = async (getUpdate: (match: Match) => BulkUpdate) => {
     closeAction();
@@ -40,7 +41,7 @@ export const BulkActionBar = ({ ids, onFinish }: BulkActionBarProps) => {
       await runSave(() =>
         commitMajorChange(
           { kind: "bulkChange", name: matches },
-          updateMatchSet(matchSet, getUpdate),
+          updateMatchSet(getMatchSet(), getUpdate),
         ),
       )
     )
@@ -61,7 +62,10 @@ export const BulkActionBar = ({ ids, onFinish }: BulkActionBarProps) => {
             message={translate("history.deleteMessage")}
             confirmLabel={translate("common.delete")}
             onConfirm={() =>
-              commitMajorChange({ kind: "bulkDeletion", name: matches }, deleteMatchSet(matchSet))
+              commitMajorChange(
+                { kind: "bulkDeletion", name: matches },
+                deleteMatchSet(getMatchSet()),
+              )
             }
             onSuccess={onFinish}
             onClose={closeAction}
@@ -130,7 +134,7 @@ export const BulkActionBar = ({ ids, onFinish }: BulkActionBarProps) => {
       mark={false}
       isOn
       style={{ flexGrow: 1 }}
-      disabled={ids.size === 0}
+      disabled={checked.count === 0}
       onPress={() => setAction(chipAction)}
     />
   );
@@ -151,7 +155,7 @@ export const BulkActionBar = ({ ids, onFinish }: BulkActionBarProps) => {
           tone="danger"
           fill="card"
           label={translate("common.delete")}
-          disabled={ids.size === 0}
+          disabled={checked.count === 0}
           onPress={() => setAction("delete")}
         />
       </View>

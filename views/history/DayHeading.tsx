@@ -26,7 +26,7 @@ export const DayHeading = ({ day, today, checked }: DayHeadingProps) => {
   const title = formatDay(day.dayStart, today);
   const record = getWinRecord(day.selection);
   const ids = checked ? listSelectionIds(day.selection) : [];
-  const isChecked = checked && ids.every((id) => checked.ids.has(id));
+  const isChecked = checked && ids.every((id) => checked.hasId(id));
   return (
     <Touchable
       role={checked ? "checkbox" : "button"}

@@ -20,7 +20,7 @@ import {
 } from "../../components";
 import { translate } from "../../i18n";
 import { EMPTY_FILTER, type MatchFilter, isFilterActive } from "../../stats/filter";
-import { countSelection, listSelectionIds, narrowToRange } from "../../stats/selection";
+import { countSelection, narrowToRange } from "../../stats/selection";
 import { browsingChanged } from "../../store/browsingSlice";
 import { writeCsv } from "../../transfer/formats/csv/writeCsv";
 import { NoMatches } from "../common/NoMatches";
@@ -40,7 +40,7 @@ export const HistoryScreen = () => {
   const filter = useFocusedSelector((state) => state.browsing.historyFilter);
   const { database, player, history, selection, today } = useFilteredMatches(filter);
   const { exportFile, exportSheet } = useFileExport();
-  const { checked, startChecking, stopChecking } = useCheckedMatches(selection);
+
   const [isSearching, setIsSearching] = useState(false);
   const hasMatches = selection.length > 0;
 
@@ -53,6 +53,8 @@ export const HistoryScreen = () => {
     () => narrowToRange(selection, { start: -Infinity, end: jump.end }),
     [selection, jump.end],
   );
+
+  const { checked, startChecking, stopChecking } = useCheckedMatches(listedSelection);
 
   const setFilter = (historyFilter: MatchFilter) => dispatch(browsingChanged({ historyFilter }));
   const clearFilter = () => setFilter(EMPTY_FILTER);
@@ -68,14 +70,13 @@ export const HistoryScreen = () => {
       return { ...file, name: file.name.replace(".csv", `-${scope}.csv`) };
     });
 
-  const areAllChecked =
-    checked !== undefined && checked.ids.size >= countSelection(listedSelection);
+  const areAllChecked = checked !== undefined && checked.count >= countSelection(listedSelection);
   const actions = checked ? (
     <Fragment key="checking">
       <LabelledAction
         icon={ListChecksIcon}
         label={translate(areAllChecked ? "history.selectNone" : "history.selectAll")}
-        onPress={() => checked.setIds(areAllChecked ? [] : listSelectionIds(listedSelection))}
+        onPress={() => checked.setAll(!areAllChecked)}
       />
       <LabelledAction icon={XIcon} label={translate("common.done")} onPress={stopChecking} />
     </Fragment>
@@ -112,12 +113,12 @@ export const HistoryScreen = () => {
       kind="tab"
       title={
         checked
-          ? translate("history.selected", { count: checked.ids.size })
+          ? translate("history.selected", { count: checked.count })
           : translate("tabs.history")
       }
       subtitle={database.players.length > 1 ? player.name : undefined}
       actions={actions}
-      footer={checked && <BulkActionBar ids={checked.ids} onFinish={stopChecking} />}
+      footer={checked && <BulkActionBar checked={checked} onFinish={stopChecking} />}
     >
       {!checked && (
         <View style={{ paddingHorizontal: gutter }}>
@@ -157,6 +158,7 @@ export const HistoryScreen = () => {
               <Button
                 icon={ChevronUpIcon}
                 label={translate("history.showNewest")}
+                disabled={checked !== undefined}
                 onPress={() => jumpTo(Infinity)}
               />
             ) : undefined

@@ -62,7 +62,7 @@ export const MatchList = ({
     if (entry.type === "day") return <DayHeading day={entry} today={today} checked={checked} />;
     const id = getEntryKey(entry);
     const checkbox = checked && {
-      isChecked: checked.ids.has(id),
+      isChecked: checked.hasId(id),
       onToggle: () => checked.toggleIds([id]),
     };
     return (

@@ -1,25 +1,41 @@
 import { useState } from "react";
+import { type MatchSelection, countSelection, listSelectionIds } from "../../stats/selection";
 
-/** The matches that are ticked for a bulk change. A change of `resetKey` ends the selecting. */
-export const useCheckedMatches = (resetKey: unknown) => {
-  const [state, setState] = useState<{ resetKey: unknown; ids: ReadonlySet<string> }>();
-  if (state && state.resetKey !== resetKey) setState(undefined);
-  const setIds = (ids: Iterable<string>) => setState({ resetKey, ids: new Set(ids) });
+interface CheckState {
+  selection: MatchSelection;
+  /** True after "Select all", which then need not list every match. */
+  isInverted: boolean;
+  toggledIds: ReadonlySet<string>;
+}
 
-  const createChecked = (ids: ReadonlySet<string>) => ({
-    ids,
-    setIds,
-    /** Ticks all of `toggledIds`, or unticks them if they all are ticked. */
-    toggleIds: (toggledIds: string[]) => {
-      const nextIds = new Set(ids);
-      const method = toggledIds.every((id) => ids.has(id)) ? "delete" : "add";
-      for (const id of toggledIds) nextIds[method](id);
-      setState({ resetKey, ids: nextIds });
-    },
-  });
+/** The matches of `selection` that are ticked for a bulk change. A new `selection` ends the selecting. */
+export const useCheckedMatches = (selection: MatchSelection) => {
+  const [state, setState] = useState<CheckState>();
+  if (state && state.selection !== selection) setState(undefined);
+
+  const setAll = (isChecked: boolean) =>
+    setState({ selection, isInverted: isChecked, toggledIds: new Set() });
+
+  const createChecked = ({ isInverted, toggledIds }: CheckState) => {
+    const hasId = (id: string) => toggledIds.has(id) !== isInverted;
+    return {
+      count: isInverted ? countSelection(selection) - toggledIds.size : toggledIds.size,
+      hasId,
+      getIds: () => (isInverted ? new Set(listSelectionIds(selection).filter(hasId)) : toggledIds),
+      setAll,
+      /** Ticks all of `ids`, or unticks them if they all are ticked. */
+      toggleIds: (ids: string[]) => {
+        const nextIds = new Set(toggledIds);
+        const method = ids.every(hasId) === isInverted ? "add" : "delete";
+        for (const id of ids) nextIds[method](id);
+        setState({ selection, isInverted, toggledIds: nextIds });
+      },
+    };
+  };
+
   return {
-    checked: state && createChecked(state.ids),
-    startChecking: () => setIds([]),
+    checked: state && createChecked(state),
+    startChecking: () => setAll(false),
     stopChecking: () => setState(undefined),
   };
 };
