@@ -2,7 +2,7 @@ import { AxeBuilder } from "@axe-core/playwright";
 import { expect } from "@playwright/test";
 import { selectLocale, translate } from "../../i18n";
 import { test } from "./fixtures";
-import { TOURS } from "./scenes";
+import { TOURS } from "./tours";
 import { waitForStablePage } from "./waitForStablePage";
 
 const WCAG_TAGS = ["wcag2a", "wcag2aa", "wcag21a", "wcag21aa", "wcag22aa"];

@@ -1,0 +1,32 @@
+import { translate } from "../../../i18n";
+import { LONG_WEAPON, buildFullBackup } from "../fullBackup";
+import { pressEscape, tapKey } from "./tourSteps";
+
+export const tourCatalogueScreens = async (app, inspect, path) => {
+  await app.launch(buildFullBackup(), path);
+  await tapKey(app, "tabs.catalogue", "tab");
+  await inspect("rules");
+  await app.tap("Shell Toss");
+  await inspect("item actions");
+  await tapKey(app, "common.delete");
+  await inspect("delete item");
+  await pressEscape(app);
+  await tapKey(app, "list.gear");
+  await tapKey(app, "catalogue.add");
+  await inspect("add item");
+  await tapKey(app, "common.close");
+  await tapKey(app, "catalogue.paste");
+  await app.type(translate("catalogue.names"), "Cap\nBeret\ncap");
+  await inspect("paste list");
+  await tapKey(app, "common.save");
+  await inspect("paste result");
+  await tapKey(app, "common.ok");
+  await tapKey(app, "list.weapons");
+  await app.tap(LONG_WEAPON);
+  await tapKey(app, "catalogue.rename");
+  await inspect("rename");
+  await tapKey(app, "catalogue.mergeInto");
+  await inspect("merge picker");
+  await app.tap("Roller X", "radio");
+  await inspect("merge");
+};

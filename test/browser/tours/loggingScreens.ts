@@ -1,0 +1,36 @@
+import { joinList, translate } from "../../../i18n";
+import { LONG_STAGE, buildFullBackup } from "../fullBackup";
+import { pressEscape, tapChange, tapKey } from "./tourSteps";
+
+export const tourLoggingScreens = async (app, inspect, path) => {
+  await app.launch(buildFullBackup(), path);
+  await tapChange(app, "home.nowPlaying");
+  await inspect("rotation");
+  await tapKey(app, "field.stageId", "combobox");
+  await inspect("picker");
+  await pressEscape(app);
+  await tapKey(app, "common.close");
+  await tapChange(app, "home.loadout");
+  await inspect("presets");
+  await app.tap(translate("presets.editNamed", { name: "Weekend ranked build" }));
+  await inspect("preset form");
+  await tapKey(app, "common.delete");
+  await inspect("delete preset");
+  await pressEscape(app);
+  await tapKey(app, "common.close");
+  await tapKey(app, "common.back");
+  await app.tap(joinList([translate("outcome.lose"), LONG_STAGE]));
+  await inspect("quick entry");
+  await tapKey(app, "match.more");
+  await app.type(translate("field.splats"), "100");
+  await app.scrollDown(2000);
+  await inspect("more");
+  await tapKey(app, "common.close");
+  await inspect("discard");
+  await pressEscape(app);
+  await app.type(translate("field.splats"), "10");
+  await tapKey(app, "common.save");
+  await inspect("home");
+  await app.scrollDown(2000);
+  await inspect("recent matches");
+};

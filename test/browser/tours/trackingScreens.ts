@@ -1,0 +1,37 @@
+import { joinList, translate } from "../../../i18n";
+import { LONG_STAGE, LONG_WEAPON, buildFullBackup } from "../fullBackup";
+import { pressEscape, tapFirst, tapKey } from "./tourSteps";
+
+export const tourTrackingScreens = async (app, inspect, path) => {
+  await app.launch(buildFullBackup({ tracksEverything: true }), path);
+  await app.tap(joinList([translate("outcome.win"), LONG_STAGE]));
+  await tapKey(app, "match.more");
+  await app.scrollDown(2000);
+  await inspect("more");
+  await tapKey(app, "field.opponentWeaponIds", "combobox");
+  await app.tap(LONG_WEAPON, "checkbox");
+  await inspect("opponents picker");
+  await tapKey(app, "common.done");
+  await tapKey(app, "tracking.title");
+  await inspect("what I track");
+  await tapKey(app, "common.back");
+  await tapKey(app, "common.save");
+  await inspect("home");
+  await app.scrollDown(420);
+  await inspect("quick tags");
+  await tapFirst(app, translate("field.power"));
+  await inspect("power form");
+  await tapKey(app, "common.close");
+  await tapFirst(app, translate("field.lobbyId"));
+  await inspect("lobby picker");
+  await pressEscape(app);
+  await tapKey(app, "tabs.history", "tab");
+  await tapKey(app, "common.search");
+  await inspect("note search");
+  await tapKey(app, "tabs.stats", "tab");
+  await tapKey(app, "stats.opponents");
+  await inspect("by opponent");
+  await tapKey(app, "stats.periods");
+  await app.scrollDown(600);
+  await inspect("power chart");
+};
