@@ -31,8 +31,9 @@ interface PickerPanelProps<Option> {
 
 // The title, the search field and one button.
 const USUAL_HEADER_HEIGHT = 188;
-// In heights of the list. Most choices are made without scrolling, so at first only what is in view is rendered.
-const WINDOW_SIZES = { initial: 1, scrolled: 3 };
+// In heights of the list. Most choices need no scrolling, so at first the list ends one row below
+// its edge, where a screen reader can still move to.
+const WINDOW_SIZES = { initial: 1.18, scrolled: 3 };
 
 const ModalPropsContext = createContext<ModalProps>({});
 
@@ -72,6 +73,7 @@ export const PickerPanel = <Option,>({
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const windowSize = useWindowSize();
+  const listHeight = Math.max(windowSize.height - insets.top - USUAL_HEADER_HEIGHT, 0);
   const rowHeight = usePickerRowHeight();
   const [hasScrolled, setHasScrolled] = useState(false);
   const width = windowSize.width - 2 * (useGutter() - SPACING.section);
@@ -123,10 +125,7 @@ export const PickerPanel = <Option,>({
               length: rowHeight,
               offset: index * rowHeight,
             }),
-            initialNumToRender: Math.max(
-              Math.ceil((windowSize.height - insets.top - USUAL_HEADER_HEIGHT) / rowHeight),
-              1,
-            ),
+            initialNumToRender: Math.ceil(listHeight / rowHeight) + 1,
           }),
           windowSize: hasScrolled ? WINDOW_SIZES.scrolled : WINDOW_SIZES.initial,
           onScroll: () => setHasScrolled(true),

@@ -172,6 +172,15 @@ export const choreScenarios = {
     await app.expectStoredMatches([{ outcome: "win" }]);
   },
 
+  "a match that is unticked after Select all is left alone": async (app) => {
+    await launchAndSelectAll(app, { matches: describeMatches("WLW") });
+    await app.tap(/^Lose:/, "checkbox");
+    await app.tap("Delete");
+    await app.expectText("Delete 2 matches?");
+    await app.closeSheet("Delete");
+    await app.expectStoredMatches([{ outcome: "lose" }]);
+  },
+
   "History jumps to a month, and back": async (app) => {
     await app.launch(
       buildBackup({ matches: [{ stage: "Pier 9", playedAt: Date.UTC(2025, 2, 14) }, {}] }),

@@ -5,7 +5,7 @@ import { listHistoryEntries } from "../../stats/historyEntries";
 import { getHomeSummary } from "../../stats/homeSummary";
 import { createUsageCounter } from "../../stats/itemUsage";
 import { METRICS, getMetricAverage, getSplatsPerDeath } from "../../stats/metrics";
-import { getPattern } from "../../stats/patterns/patterns";
+import { PATTERN_NAMES, getPattern } from "../../stats/patterns/patterns";
 import { getLongestStreaks } from "../../stats/patterns/streaks";
 import { getCurrentPower, listPowerSeries } from "../../stats/power";
 import { listNewestMatches } from "../../stats/selection";
@@ -181,6 +181,17 @@ test("the bands of deaths hold the matches within their bounds", () =>
       ),
     );
   }));
+
+test.each(PATTERN_NAMES)(
+  "each group of the pattern %s selects the matches that it counts",
+  (name) =>
+    checkStatsProperty(({ history, selection }) => {
+      const { records, selectGroup } = getPattern(name, history, selection);
+      expect(
+        records.map((_, index) => countRecord(listNewestMatches(selectGroup(index), 1000))),
+      ).toEqual(records);
+    }),
+);
 
 test("each point of the rolling line covers the 50 matches up to it", () =>
   checkStatsProperty(({ selection, matches }) => {
