@@ -141,15 +141,13 @@ export const BulkActionBar = ({ checked, onFinish }: BulkActionBarProps) => {
   return (
     <>
       {failure && <SaveError error={failure.error} />}
-      <View style={layout.row}>
-        <View style={[layout.wrappingRow, layout.fill, { gap: SPACING.tight }]}>
-          {renderChip("stageId", translate("field.stageId"))}
-          {renderChip("ruleId", translate("field.ruleId"))}
-          {isFieldTracked(player, "lobbyId") && renderChip("lobbyId", translate("field.lobbyId"))}
-          {renderChip("loadout", translate("home.loadout"))}
-          {database.players.length > 1 && renderChip("player", translate("field.player"))}
-          {isFieldTracked(player, "tagIds") && renderChip("tagIds", translate("home.addTag"))}
-        </View>
+      <View style={[layout.wrappingRow, { gap: SPACING.tight }]}>
+        {renderChip("stageId", translate("field.stageId"))}
+        {renderChip("ruleId", translate("field.ruleId"))}
+        {isFieldTracked(player, "lobbyId") && renderChip("lobbyId", translate("field.lobbyId"))}
+        {renderChip("loadout", translate("home.loadout"))}
+        {database.players.length > 1 && renderChip("player", translate("field.player"))}
+        {isFieldTracked(player, "tagIds") && renderChip("tagIds", translate("home.addTag"))}
         <IconAction
           icon={TrashIcon}
           tone="danger"
