@@ -1,5 +1,5 @@
 import { type MatchPage, listMatchIds } from "../models/history/matchPage";
-import { getCalendarRange, getDayStart } from "../utils/calendar";
+import { type TimeRange, getCalendarRange, getDayStart } from "../utils/calendar";
 import {
   type MatchSelection,
   countSelection,
@@ -69,6 +69,15 @@ export const listHistoryEntries = (
   for (const day of days.reverse())
     appendDayEntries(entries, { type: "day", dayStart: day.range.start, selection: day.selection });
   return entries;
+};
+
+/** The local day that `entry` is listed under. */
+export const getEntryDay = (entry: HistoryEntry): TimeRange => {
+  if (entry.type === "run") return getEntryDay(entry.newestMatch);
+  return getCalendarRange(
+    entry.type === "day" ? entry.dayStart : entry.page.getColumn("playedAt")[entry.row],
+    "day",
+  );
 };
 
 export const getEntryKey = (entry: HistoryEntry): string => {

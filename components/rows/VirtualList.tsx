@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
-import { useRef } from "react";
+import { type RefObject, useRef } from "react";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { useChangeEffect } from "../hooks/useChangeEffect";
 import { useGutter } from "../theme/display";
@@ -10,6 +10,7 @@ export interface VirtualListProps<Item> extends FlashListProps<Item> {
   hasGutter?: boolean;
   /** The list scrolls to its top when this changes. */
   scrollResetKey?: unknown;
+  ref?: RefObject<FlashListRef<Item> | null>;
 }
 
 // About two rows. The list draws twice this much ahead while it is at its top.
@@ -27,11 +28,13 @@ const NO_SCROLL_ANCHORING = { disabled: true };
 export const VirtualList = <Item extends { type: string }>({
   hasGutter = true,
   scrollResetKey,
+  ref,
   ...props
 }: VirtualListProps<Item>) => {
   const gutter = useGutter();
   const keyboardHeight = useKeyboardState((state) => state.height);
-  const listRef = useRef<FlashListRef<Item>>(null);
+  const ownRef = useRef<FlashListRef<Item>>(null);
+  const listRef = ref ?? ownRef;
   useChangeEffect(scrollResetKey, () => listRef.current?.scrollToTop({ animated: false }));
   return (
     <FlashList

@@ -181,6 +181,19 @@ export const choreScenarios = {
     await app.expectStoredMatches([{ outcome: "lose" }]);
   },
 
+  "after the last match before a jump is deleted, History lists the newest again": async (app) => {
+    await app.launch(
+      buildBackup({ matches: [{ stage: "Pier 9", playedAt: Date.UTC(2025, 2, 14) }, {}] }),
+    );
+    await app.openTab("History");
+    await app.tap("Jump to a month");
+    await app.tap("Mar 2025", "radio");
+    await app.tap(/^Win: Pier 9/);
+    await app.tap("Delete");
+    await app.closeSheet("Delete");
+    await app.expectControl(/^Win: Harbor Deck/);
+  },
+
   "History jumps to a month, and back": async (app) => {
     await app.launch(
       buildBackup({ matches: [{ stage: "Pier 9", playedAt: Date.UTC(2025, 2, 14) }, {}] }),

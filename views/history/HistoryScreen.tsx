@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import { Fragment, useMemo, useState } from "react";
+import { Fragment, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import {
   Button,
@@ -20,7 +20,7 @@ import {
 } from "../../components";
 import { translate } from "../../i18n";
 import { EMPTY_FILTER, type MatchFilter, isFilterActive } from "../../stats/filter";
-import { countSelection, narrowToRange } from "../../stats/selection";
+import { countSelection } from "../../stats/selection";
 import { browsingChanged } from "../../store/browsingSlice";
 import { writeCsv } from "../../transfer/formats/csv/writeCsv";
 import { NoMatches } from "../common/NoMatches";
@@ -33,6 +33,7 @@ import { BulkActionBar } from "./BulkActionBar";
 import { HistorySummary } from "./HistorySummary";
 import { MatchList } from "./MatchList";
 import { useCheckedMatches } from "./useCheckedMatches";
+import { useTimeJump } from "./useTimeJump";
 
 export const HistoryScreen = () => {
   const gutter = useGutter();
@@ -44,16 +45,10 @@ export const HistoryScreen = () => {
   const [isSearching, setIsSearching] = useState(false);
   const hasMatches = selection.length > 0;
 
-  // After a jump to a month, the list starts at that month's end.
-  const scopeKey = JSON.stringify([player.id, filter]);
-  const [jump, setJump] = useState({ scopeKey, end: Infinity });
-  if (jump.scopeKey !== scopeKey) setJump({ scopeKey, end: Infinity });
-  const jumpTo = (end: number) => setJump({ scopeKey, end });
-  const listedSelection = useMemo(
-    () => narrowToRange(selection, { start: -Infinity, end: jump.end }),
-    [selection, jump.end],
+  const { listedSelection, hasJumped, jumpCount, jumpTo } = useTimeJump(
+    selection,
+    JSON.stringify([player.id, filter]),
   );
-
   const { checked, startChecking, stopChecking } = useCheckedMatches(listedSelection);
 
   const setFilter = (historyFilter: MatchFilter) => dispatch(browsingChanged({ historyFilter }));
@@ -151,10 +146,11 @@ export const HistoryScreen = () => {
           catalogue={database}
           selection={listedSelection}
           today={today}
-          resetKey={scopeKey + jump.end}
+          resetKey={jumpCount}
+          onRestart={jumpTo}
           checked={checked}
           header={
-            jump.end < Infinity ? (
+            hasJumped ? (
               <Button
                 icon={ChevronUpIcon}
                 label={translate("history.showNewest")}

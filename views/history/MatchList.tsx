@@ -1,34 +1,26 @@
-import { type ComponentProps, type ReactElement, memo, useMemo, useState } from "react";
+import { type ComponentProps, type ReactElement, memo, useState } from "react";
 import { CardSegment, SwipeArea, VirtualList } from "../../components";
 import { formatDate } from "../../i18n";
 import type { Catalogue } from "../../models/entities/catalogue";
 import type { Match } from "../../models/entities/entities";
 import { readMatch } from "../../models/history/matchPage";
-import {
-  type HistoryEntry,
-  type MatchEntry,
-  getEntryKey,
-  listHistoryEntries,
-} from "../../stats/historyEntries";
-import { type MatchSelection, countSelection } from "../../stats/selection";
+import { type HistoryEntry, type MatchEntry, getEntryKey } from "../../stats/historyEntries";
+import type { MatchSelection } from "../../stats/selection";
 import { MatchRow } from "../common/MatchRow";
 import { DeleteMatchSheet } from "../match/DeleteMatchSheet";
 import { DayHeading } from "./DayHeading";
 import { RunHeading } from "./RunHeading";
 import type { CheckedMatches } from "./useCheckedMatches";
+import { type ListingOptions, useListedEntries } from "./useListedEntries";
 
-interface MatchListProps {
+interface MatchListProps extends ListingOptions {
   catalogue: Catalogue;
   selection: MatchSelection;
   today: number;
-  /** The list starts again from its newest match when this changes. */
-  resetKey?: string;
+
   checked?: CheckedMatches;
   header?: ReactElement;
 }
-
-const INITIAL_LIMIT = 30;
-const MAX_LIMIT_INCREASE = 20_000;
 
 const formatTimeOfDay = (match: Match) =>
   match.playedOn !== null ? "" : formatDate(match.playedAt, "time");
@@ -50,13 +42,12 @@ export const MatchList = ({
   selection,
   today,
   resetKey,
+  onRestart,
   checked,
   header,
 }: MatchListProps) => {
-  const [extension, setExtension] = useState({ resetKey, limit: INITIAL_LIMIT });
+  const { entries, listRef, extendList } = useListedEntries(selection, { resetKey, onRestart });
   const [matchToDelete, setMatchToDelete] = useState<Match>();
-  const limit = extension.resetKey === resetKey ? extension.limit : INITIAL_LIMIT;
-  const entries = useMemo(() => listHistoryEntries(selection, limit), [selection, limit]);
 
   const renderEntry = ({ item: entry, index }: { item: HistoryEntry; index: number }) => {
     if (entry.type === "day") return <DayHeading day={entry} today={today} checked={checked} />;
@@ -90,15 +81,13 @@ export const MatchList = ({
     <>
       <SwipeArea>
         <VirtualList
+          ref={listRef}
           data={entries}
           keyExtractor={getEntryKey}
           renderItem={renderEntry}
           ListHeaderComponent={header}
           scrollResetKey={resetKey}
-          onEndReached={() =>
-            limit < countSelection(selection) &&
-            setExtension({ resetKey, limit: limit + Math.min(limit, MAX_LIMIT_INCREASE) })
-          }
+          onEndReached={extendList}
         />
       </SwipeArea>
       {matchToDelete && (
