@@ -1,15 +1,6 @@
-import {
-  type ReactElement,
-  createContext,
-  memo,
-  use,
-  useEffect,
-  useMemo,
-  useRef,
-  useState,
-} from "react";
+import { type ReactElement, createContext, memo, use, useMemo, useState } from "react";
 import { type CellRendererProps, Modal, type ModalProps, StyleSheet, View } from "react-native";
-import { Dropdown, type IDropdownRef } from "react-native-element-dropdown";
+import { Dropdown } from "react-native-element-dropdown";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { PickerRow, type PickerRowProps, usePickerRowHeight } from "../rows/PickerRow";
@@ -29,10 +20,10 @@ interface PickerPanelProps<Option> {
   onClose: () => void;
 }
 
-// The title, the search field and one button.
+// An estimate, which only decides how many rows are rendered first.
 const USUAL_HEADER_HEIGHT = 188;
-// In heights of the list. Most choices need no scrolling, so at first the list ends one row below
-// its edge, where a screen reader can still move to.
+// In heights of the list, half of the excess being below it. Most choices need no scrolling, so at
+// first there is one row below the edge, which a screen reader needs in order to move on.
 const WINDOW_SIZES = { initial: 1.18, scrolled: 3 };
 
 const ModalPropsContext = createContext<ModalProps>({});
@@ -79,8 +70,6 @@ export const PickerPanel = <Option,>({
   const width = windowSize.width - 2 * (useGutter() - SPACING.section);
   const keyboardHeight = useKeyboardState((state) => state.height);
   const { shieldLastTouch } = useTapGuard();
-  const dropdownRef = useRef<IDropdownRef>(null);
-  useEffect(() => dropdownRef.current?.open(), []);
   useGuardedLayer();
 
   // The dropdown writes `_index` onto its items, so it gets wrappers.
@@ -90,11 +79,11 @@ export const PickerPanel = <Option,>({
     [options, getRowProps],
   );
 
-  // The dropdown's own field has no role, so `SelectRow` replaces it.
+  // The dropdown's own field has no role, so `SelectRow` replaces it. patches/ adds `isAlwaysOpen`.
   return (
     <ModalPropsContext value={{ "aria-label": label, onShow }}>
       <Dropdown
-        ref={dropdownRef}
+        isAlwaysOpen
         mode="modal"
         dropdownPosition="bottom"
         autoScroll={false}
@@ -102,14 +91,14 @@ export const PickerPanel = <Option,>({
         data={items}
         labelField="label"
         valueField="value"
-        placeholder=""
+
         renderInputSearch={() => (
           <View onAccessibilityEscape={onClose} style={styles.header}>
             {header}
           </View>
         )}
         renderItem={() => null}
-        renderRightIcon={() => null}
+
         onChange={onClose}
         onBlur={() => {
           shieldLastTouch();
@@ -144,14 +133,12 @@ export const PickerPanel = <Option,>({
             backgroundColor: palette.page,
           },
         ]}
-        style={styles.anchor}
       />
     </ModalPropsContext>
   );
 };
 
 const styles = StyleSheet.create({
-  anchor: { position: "absolute", width: "100%", height: 0, overflow: "hidden" },
   header: { padding: SPACING.section, paddingVertical: SPACING.small, gap: SPACING.small },
   panel: {
     position: "absolute",

@@ -1,5 +1,4 @@
 import "expo-router/testing-library";
-import { View } from "react-native";
 import { takeUnexpectedErrors } from "../support/testServices";
 import { device } from "./device";
 
@@ -50,8 +49,6 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
 beforeEach(() => {
   jest.useFakeTimers();
   device.reset();
-  // The dropdown opens only after it has measured itself.
-  View.prototype.measureInWindow = (callback) => callback(0, 0, 390, 48);
 });
 
 afterEach(() => expect(takeUnexpectedErrors()).toEqual([]));
