@@ -345,6 +345,7 @@ export const en = {
     restoreArchived: "Restore the archived names",
     share: "Share this list",
     similarNames: "You already have: %{names}",
+    losingNotes: "These players' stage notes for it will be deleted: %{names}.",
   },
   settings: {
     players: "Players",

@@ -339,6 +339,7 @@ export const ja: Translations = {
     restoreArchived: "アーカイブ済みの名前を復元する",
     share: "このリストを共有",
     similarNames: "似た名前があります：%{names}",
+    losingNotes: "次のプレイヤーのステージメモも削除されます：%{names}。",
   },
   settings: {
     players: "プレイヤー",

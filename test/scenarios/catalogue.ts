@@ -51,6 +51,18 @@ export const catalogueScenarios = {
     await app.expectNoControl("Roller X");
   },
 
+  "deleting a stage says whose notes go with it": async (app) => {
+    await app.launch(buildBackup({ rotation: ROTATION }));
+    await app.tap(/^What to bring/);
+    await app.tap("Add notes");
+    await app.type("My notes", "Hold the left ramp");
+    await app.tap("Save");
+    await app.tap("Back");
+    await openCatalogueItem(app, "Stages", "Harbor Deck");
+    await app.tap("Delete");
+    await app.expectText(/stage notes for it will be deleted: Aoi\./);
+  },
+
   "a restored item is offered in pickers again": async (app) => {
     await app.launch(
       buildBackup({ rotation: ROTATION, items: [{ rule: "Relic Run" }], archived: ["Relic Run"] }),

@@ -1,6 +1,8 @@
 import * as fc from "fast-check";
+import { TRANSLATIONS } from "../../i18n";
 import { forEachLine } from "../../transfer/bytes/textStream";
 import { detectLayout } from "../../transfer/tables/detectLayout";
+import { HEADING_KEYS, TABLE_FIELDS, normalizeHeading } from "../../transfer/tables/headings";
 import { readTable } from "../support/importHarness";
 
 const ROWS = [
@@ -184,3 +186,11 @@ test("lines are the same however the bytes are split into chunks", () =>
       },
     ),
   ));
+
+test.each(Object.keys(TRANSLATIONS))("each field's label in %s is a known heading", (language) => {
+  const labels = TRANSLATIONS[language].field;
+  const unknownFields = TABLE_FIELDS.filter(
+    (field) => !HEADING_KEYS[field].includes(normalizeHeading(labels[field])),
+  );
+  expect(unknownFields).toEqual([]);
+});

@@ -16,7 +16,11 @@ interface DeleteItemSheetProps {
 const joinNames = (entities: { name: string }[]) => joinList(entities.map((entity) => entity.name));
 
 export const DeleteItemSheet = ({ field, item, onClose }: DeleteItemSheetProps) => {
-  const { presets, rotationPlayers } = findItemDefaults(useDatabase(), item.id);
+  const database = useDatabase();
+  const { presets, rotationPlayers } = findItemDefaults(database, item.id);
+  const noteOwners = database.players.filter((player) =>
+    database.stageNotes.some((note) => note.playerId === player.id && note.stageId === item.id),
+  );
   const commitChange = useCommitChange();
   return (
     <ConfirmationSheet
@@ -27,6 +31,8 @@ export const DeleteItemSheet = ({ field, item, onClose }: DeleteItemSheetProps) 
         presets.length > 0 && translate("catalogue.losingPresets", { names: joinNames(presets) }),
         rotationPlayers.length > 0 &&
           translate("catalogue.losingRotations", { names: joinNames(rotationPlayers) }),
+        noteOwners.length > 0 &&
+          translate("catalogue.losingNotes", { names: joinNames(noteOwners) }),
       ])}
       confirmLabel={translate("common.delete")}
       onConfirm={() => commitChange(changes.itemDeleted({ field, id: item.id }))}
