@@ -15,7 +15,7 @@ const ANIMATION = {
   animationDuration: 380,
 };
 
-/** A blot with a tick that splashes in. It is drawn after its surroundings, so that it never delays them. */
+/** An animated blot with a check mark. Its render is deferred, so that it never delays its parent. */
 export const SavedMark = ({ color }: { color: string }) => {
   const palette = usePalette();
   const isMotionReduced = useReducedMotion();

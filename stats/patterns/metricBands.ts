@@ -13,7 +13,7 @@ export interface MetricBand {
 /** The number of wins and matches for each value of `metric`. */
 const getHistogram = (selection: MatchSelection, metric: TableMetric): WinRecord[] => {
   const valueCount = FIELD_SPECS[metric].max + 1;
-  // Each value's losses, and then its wins.
+  // Each value's losses and then its wins, so that a match takes one increment.
   const counts = repeatValue(0, 2 * valueCount);
   for (const { page, rows } of selection) {
     const values = page.getColumn(metric);

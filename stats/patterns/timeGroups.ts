@@ -31,8 +31,14 @@ const groupBuckets = (
   groupCount: number,
 ): MatchSelection[] => {
   const groups = Array.from({ length: groupCount }, (): PageSlice[] => []);
-  for (const bucket of getDayPartBuckets(selection))
-    for (const slice of bucket.selection) groups[bucket.range[key]].push(slice);
+  for (const bucket of getDayPartBuckets(selection)) {
+    const slices = groups[bucket.range[key]];
+    for (const { page, rows } of bucket.selection) {
+      const lastSlice: PageSlice | undefined = slices[slices.length - 1];
+      if (lastSlice?.page === page) lastSlice.rows = lastSlice.rows.concat(rows);
+      else slices.push({ page, rows });
+    }
+  }
   return groups;
 };
 

@@ -2,7 +2,7 @@ import { expect } from "@playwright/test";
 import { scrollToListEnd } from "../../tools/scrollToListEnd";
 import { test } from "./fixtures";
 
-test("after a save, a very long History starts again from the day that was in view", async ({
+test("after a save, a very long History restarts from the day that was in view", async ({
   app,
 }) => {
   await app.launch(undefined, "/history?sample=12000");

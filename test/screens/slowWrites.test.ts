@@ -55,6 +55,14 @@ test("a form that is being saved does not offer Discard", async () => {
   await app.expectText("Saved");
 });
 
+test("a form that was covered during its write closes when it is uncovered", async () => {
+  const app = await launchWithSlowWrites();
+  for (const name of ["Win", "More", "Save", "What I track"]) await app.tap(name);
+  await finishWrites(app);
+  await app.tap("Back");
+  await app.expectNoControl("Save");
+});
+
 test("a form that is closed during a failing write stays open with the error", async () => {
   const app = await launchWithSlowWrites();
   app.services.storage.capacityBytes = 0;

@@ -10,6 +10,7 @@ import {
 } from "../../components";
 import { BackAction } from "./BackAction";
 import { ToastSpacer } from "./ToastSpacer";
+import { ToastSuppressor } from "./ToastSuppressor";
 import { ToastLayoutContext } from "./toastLayout";
 
 export interface ScreenProps extends Partial<Omit<ScreenHeaderProps, "leading">> {
@@ -17,6 +18,8 @@ export interface ScreenProps extends Partial<Omit<ScreenHeaderProps, "leading">>
   kind: "tab" | "pushed" | "modal" | "initial";
   /** Pinned below the content. */
   footer?: ReactNode;
+  /** Lets the toast appear over a modal screen, at its position on the screen below. */
+  allowsToast?: boolean;
   children: ReactNode;
 }
 
@@ -24,7 +27,7 @@ export const Screen = ({
   kind,
   title,
   footer,
-
+  allowsToast = false,
   children,
   ...headerProps
 }: ScreenProps) => {
@@ -32,9 +35,12 @@ export const Screen = ({
   const gutter = useGutter();
 
   const toastLayout = use(ToastLayoutContext);
-  const [footerHeight, setFooterHeight] = useState(0);
+  const [measuredFooterHeight, setFooterHeight] = useState<number>();
+  const footerHeight = footer ? measuredFooterHeight : 0;
   const toastBottom =
-    insets.bottom + (kind === "tab" ? TAB_BAR_HEIGHT : 0) + (footer ? footerHeight : 0);
+    footerHeight === undefined
+      ? undefined
+      : insets.bottom + (kind === "tab" ? TAB_BAR_HEIGHT : 0) + footerHeight;
   const isModal = kind === "modal";
   const leading = (isModal || kind === "pushed") && <BackAction isModal={isModal} />;
 
@@ -47,6 +53,7 @@ export const Screen = ({
     >
       {title !== undefined && <ScreenHeader title={title} leading={leading} {...headerProps} />}
       <View style={layout.fill}>{children}</View>
+      {isModal && !allowsToast && toastLayout && <ToastSuppressor toastLayout={toastLayout} />}
       {!isModal && toastLayout && <ToastSpacer toastLayout={toastLayout} bottom={toastBottom} />}
       {footer && (
         <View

@@ -9,9 +9,10 @@ export const ToastSpacer = ({
   bottom,
 }: {
   toastLayout: ToastLayout;
-  bottom: number;
+  /** Undefined until it has been measured. */
+  bottom: number | undefined;
 }) => {
-  useToastAnchor(bottom);
+  useToastAnchor(toastLayout, bottom);
   const height = useSyncExternalStore(toastLayout.height.subscribe, toastLayout.height.getValue);
   const isShown = useFocusedSelector((state) => state.undo !== null);
   return isShown && <View style={{ height }} />;

@@ -1,21 +1,32 @@
 import { useIsFocused } from "expo-router";
-import { createContext, use, useLayoutEffect } from "react";
+import { createContext, useId, useLayoutEffect } from "react";
 import type { Observable } from "../../utils/Observable";
 
-/** The toast lies above the navigator. Through this, it and the screen below it agree on its place. */
+export interface ToastAnchor {
+  screenId: string;
+  /** The offset from the bottom of the window. Undefined hides the toast. */
+  bottom: number | undefined;
+}
+
+/** The layout that the floating toast shares with the screens below it. */
 export interface ToastLayout {
-  /** From the bottom of the window. Undefined hides the toast. */
-  bottom: Observable<number | undefined>;
+  /** One for each mounted screen that has had the focus, the most recently focused last. */
+  anchors: Observable<ToastAnchor[]>;
   height: Observable<number>;
 }
 
 export const ToastLayoutContext = createContext<ToastLayout | null>(null);
 
-/** Places the toast from when the caller's screen is focused until another screen does so. */
-export const useToastAnchor = (bottom: number | undefined) => {
-  const toastLayout = use(ToastLayoutContext);
+const removeAnchor = ({ anchors }: ToastLayout, screenId: string) =>
+  anchors.setValue(anchors.getValue().filter((anchor) => anchor.screenId !== screenId));
+
+export const useToastAnchor = (toastLayout: ToastLayout, bottom: ToastAnchor["bottom"]) => {
+  const screenId = useId();
   const isFocused = useIsFocused();
   useLayoutEffect(() => {
-    if (isFocused) toastLayout?.bottom.setValue(bottom);
-  }, [toastLayout, isFocused, bottom]);
+    if (!isFocused) return;
+    removeAnchor(toastLayout, screenId);
+    toastLayout.anchors.setValue([...toastLayout.anchors.getValue(), { screenId, bottom }]);
+  }, [toastLayout, screenId, isFocused, bottom]);
+  useLayoutEffect(() => () => removeAnchor(toastLayout, screenId), [toastLayout, screenId]);
 };

@@ -45,7 +45,7 @@ export const HistoryScreen = () => {
   const [isSearching, setIsSearching] = useState(false);
   const hasMatches = selection.length > 0;
 
-  const { listedSelection, hasJumped, jumpCount, jumpTo } = useTimeJump(
+  const { listedSelection, hasJumped, resetKey, jumpTo } = useTimeJump(
     selection,
     JSON.stringify([player.id, filter]),
   );
@@ -146,7 +146,7 @@ export const HistoryScreen = () => {
           catalogue={database}
           selection={listedSelection}
           today={today}
-          resetKey={jumpCount}
+          resetKey={resetKey}
           onRestart={jumpTo}
           checked={checked}
           header={

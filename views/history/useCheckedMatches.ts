@@ -4,7 +4,7 @@ import { type MatchSelection, countSelection, listSelectionIds } from "../../sta
 interface CheckState {
   selection: MatchSelection;
   /** True after "Select all", which then need not list every match. */
-  isInverted: boolean;
+  isCheckedByDefault: boolean;
   toggledIds: ReadonlySet<string>;
 }
 
@@ -14,21 +14,26 @@ export const useCheckedMatches = (selection: MatchSelection) => {
   if (state && state.selection !== selection) setState(undefined);
 
   const setAll = (isChecked: boolean) =>
-    setState({ selection, isInverted: isChecked, toggledIds: new Set() });
+    setState({ selection, isCheckedByDefault: isChecked, toggledIds: new Set() });
 
-  const createChecked = ({ isInverted, toggledIds }: CheckState) => {
-    const hasId = (id: string) => toggledIds.has(id) !== isInverted;
+  const createChecked = ({ isCheckedByDefault, toggledIds }: CheckState) => {
+    const hasId = (id: string) => toggledIds.has(id) !== isCheckedByDefault;
     return {
-      count: isInverted ? countSelection(selection) - toggledIds.size : toggledIds.size,
+      count: isCheckedByDefault ? countSelection(selection) - toggledIds.size : toggledIds.size,
       hasId,
-      getIds: () => (isInverted ? new Set(listSelectionIds(selection).filter(hasId)) : toggledIds),
+      getIds: () =>
+        isCheckedByDefault ? new Set(listSelectionIds(selection).filter(hasId)) : toggledIds,
       setAll,
       /** Ticks all of `ids`, or unticks them if they all are ticked. */
       toggleIds: (ids: string[]) => {
         const nextIds = new Set(toggledIds);
-        const method = ids.every(hasId) === isInverted ? "add" : "delete";
-        for (const id of ids) nextIds[method](id);
-        setState({ selection, isInverted, toggledIds: nextIds });
+        const shouldCheck = !ids.every(hasId);
+        const differsFromDefault = shouldCheck !== isCheckedByDefault;
+        for (const id of ids) {
+          if (differsFromDefault) nextIds.add(id);
+          else nextIds.delete(id);
+        }
+        setState({ selection, isCheckedByDefault, toggledIds: nextIds });
       },
     };
   };

@@ -10,10 +10,10 @@ const MAX_LIMIT_INCREASE = 20_000;
 const MAX_UPDATED_LIMIT = 10_000;
 
 export interface ListingOptions {
-  /** The list starts again from its newest match when this changes. */
+  /** The list restarts from its newest match when this changes. */
   resetKey?: number;
-  /** Called in place of updating a very long list. It should start again from the time `end`. */
-  onRestart?: (end: number) => void;
+  /** Called in place of updating a very long list. `end` ends the day in view, unless that is the first. */
+  onRestart?: (end?: number) => void;
 }
 
 /** The entries of the newest matches of `selection`, which `extendList` adds older ones to. */
@@ -26,19 +26,17 @@ export const useListedEntries = (
   if (extension.resetKey !== resetKey) setExtension({ resetKey, selection, limit: INITIAL_LIMIT });
   const limit = extension.resetKey === resetKey ? extension.limit : INITIAL_LIMIT;
 
-  const restartsOnChange = onRestart !== undefined && limit > MAX_UPDATED_LIMIT;
-  const listedSelection = restartsOnChange ? extension.selection : selection;
-  const entries = useMemo(
-    () => listHistoryEntries(listedSelection, limit),
-    [listedSelection, limit],
-  );
+  const listedCount = Math.min(limit, countSelection(extension.selection));
+  const restartsOnChange = onRestart !== undefined && listedCount > MAX_UPDATED_LIMIT;
+  const entrySource = restartsOnChange ? extension.selection : selection;
+  const entries = useMemo(() => listHistoryEntries(entrySource, limit), [entrySource, limit]);
 
   useChangeEffect(selection, () => {
     if (!restartsOnChange) return;
     const { end } = getEntryDay(
       entries[listRef.current?.getFirstVisibleIndex() ?? 0] ?? entries[0],
     );
-    onRestart(end === getEntryDay(entries[0]).end ? Infinity : end);
+    onRestart(end === getEntryDay(entries[0]).end ? undefined : end);
   });
 
   const extendList = () => {

@@ -11,9 +11,9 @@ const FORM_DELAY_MS = 300;
 const TAB_DELAY_MS = 700;
 const PRELOADED_TABS = ["/history", "/stats"];
 
-/** While Home is idle, mounts the screens that are opened next out of sight, Quick Entry first. */
+/** While Home is idle, preloads the screens that are usually opened next, Quick Entry first. */
 export const ScreenPreloader = ({ stageId }: { stageId: string | undefined }) => {
-  const stack = useNavigation<{ getState: () => { preloadedRoutes: unknown[] } }>("/");
+  const stack = useNavigation<{ getState: () => { preloadedRoutes: { name: string }[] } }>("/");
   const documents = useDocuments();
   const isFocused = useIsFocused();
   // Preloading must not delay Undo.
@@ -23,7 +23,8 @@ export const ScreenPreloader = ({ stageId }: { stageId: string | undefined }) =>
 
   useEffect(() => {
     const isFormCurrent =
-      formDocumentsRef.current === documents && stack.getState().preloadedRoutes.length > 0;
+      formDocumentsRef.current === documents &&
+      stack.getState().preloadedRoutes.some((route) => route.name === "match/new");
     // Without a stage to choose, the form would open its picker.
     if (!isIdle || isFormCurrent || !hasSelectableItems(documents, "stageId")) return undefined;
     const timer = setTimeout(() => {

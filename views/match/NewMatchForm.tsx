@@ -69,7 +69,7 @@ export const NewMatchForm = ({ outcome, stageId, isPastMatch = false }: NewMatch
     draft.setValue(nextDraft);
   };
 
-  // A preloaded form learns which button was tapped only as it opens.
+  // A preloaded form receives its final `outcome` and `stageId` when it opens.
   useChangeEffect(`${outcome}:${stageId}`, () => {
     if (!isDirty) resetDraft(createInitialDraft());
   });
@@ -116,6 +116,7 @@ export const NewMatchForm = ({ outcome, stageId, isPastMatch = false }: NewMatch
       title={translate(isPastMatch ? "match.addPast" : "match.quickEntry")}
       subtitle={translate("match.owner", { name: player.name })}
       scrollResetKey={initialDraft}
+      allowsToast={!isPastMatch}
       onSave={canSave ? () => form.submitForm(writeMatch) : undefined}
       footer={isPastMatch && <SaveAndAddFooter onPress={canSave ? saveAndStartNext : undefined} />}
     >

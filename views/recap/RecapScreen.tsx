@@ -18,6 +18,7 @@ import { listSessionRanges } from "../../stats/sessions";
 import { type TimeRange, formatIsoDate, getCalendarRange } from "../../utils/calendar";
 import { NotFoundScreen } from "../common/NotFoundScreen";
 import { Screen } from "../common/Screen";
+import { useClockSettings } from "../common/clock";
 import { useServices } from "../common/services";
 import { useActivePlayer } from "../common/storeHooks";
 import { useJsonParameter } from "../common/useJsonParameter";
@@ -34,6 +35,9 @@ export const RecapScreen = () => {
 };
 
 const RecapContent = ({ time, showsSession }: v.Infer<typeof recapLinkSchema>) => {
+  // The formatted times depend on the clock's settings, which the compiler cannot see.
+  "use no memo";
+  useClockSettings();
   const { captureImage } = useServices();
   const { database, player, history } = useActivePlayer();
   const { exportFile, exportSheet } = useFileExport();

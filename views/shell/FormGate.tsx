@@ -8,13 +8,10 @@ import { useClockSettings } from "../common/clock";
 import { useIsPreloaded } from "../common/preloading";
 import { useAppDispatch } from "../common/storeHooks";
 
-interface Opening {
-  /** True if what the form was mounted with has changed since, or may be about to. */
-  isOutdated: boolean;
-  pendingChanges?: Promise<void>;
-}
-
-/** Ensures that a form starts from the data that is current when it opens, even if it was preloaded. */
+/**
+ * Ensures that a form starts from the data that is current when it opens: it waits for pending
+ * changes, and is remounted if it was preloaded with older data. Opening also ends the offer of Undo.
+ */
 export const FormGate = ({ children }: { children: ReactNode }) => {
   const store = useStore<RootState>();
   const dispatch = useAppDispatch();
@@ -22,20 +19,19 @@ export const FormGate = ({ children }: { children: ReactNode }) => {
   const clockSettings = useClockSettings();
   const readFormInputs = () => ({ documents: selectDocuments(store.getState()), clockSettings });
   const [mountedInputs] = useState(readFormInputs);
-  const [opening, setOpening] = useState<Opening>();
+  const [status, setStatus] = useState<"unopened" | "waiting" | "open">("unopened");
+  const [formKey, setFormKey] = useState(0);
 
-  if (!isPreloaded && !opening) {
-    const pendingChanges = dispatch(getPendingChanges());
-    const hasChanged = !shallowEqual(readFormInputs(), mountedInputs);
-    setOpening({ isOutdated: hasChanged || pendingChanges !== undefined, pendingChanges });
+  if (status === "unopened" && !isPreloaded) {
+    setStatus(dispatch(getPendingChanges()) ? "waiting" : "open");
+    if (!shallowEqual(readFormInputs(), mountedInputs)) setFormKey(formKey + 1);
   }
 
   useEffect(() => {
-    if (opening?.pendingChanges)
-      opening.pendingChanges.then(() => setOpening({ isOutdated: true }));
-    else if (opening) dispatch(undoDismissed());
-  }, [dispatch, opening]);
+    if (status === "waiting")
+      Promise.resolve(dispatch(getPendingChanges())).then(() => setStatus("open"));
+    if (status === "open") dispatch(undoDismissed());
+  }, [dispatch, status]);
 
-  if (opening?.pendingChanges) return null;
-  return <Fragment key={opening?.isOutdated ? "remounted" : "initial"}>{children}</Fragment>;
+  return status !== "waiting" && <Fragment key={formKey}>{children}</Fragment>;
 };

@@ -2,7 +2,7 @@ import { useIsFocused } from "expo-router";
 import { type ReactNode, startTransition, useEffect, useState } from "react";
 import { PreloadContext } from "../common/preloading";
 
-/** Mounts a preloaded screen as a transition, so that its first render gives way to any tap. */
+/** Mounts a preloaded screen as a transition, so that a tap can interrupt its first render. */
 export const PreloadBoundary = ({ children }: { children: ReactNode }) => {
   const isFocused = useIsFocused();
   const [wasOpened, setWasOpened] = useState(isFocused);

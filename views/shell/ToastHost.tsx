@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { useGutter, usePalette } from "../../components";
 import { Observable } from "../../utils/Observable";
 import { useAppSelector } from "../common/storeHooks";
-import { type ToastLayout, ToastLayoutContext } from "../common/toastLayout";
+import { type ToastAnchor, type ToastLayout, ToastLayoutContext } from "../common/toastLayout";
 import { UndoToast } from "./UndoToast";
 
 // With the default text size. Starting from it saves most screens a second layout.
@@ -12,7 +12,8 @@ const DEFAULT_TOAST_HEIGHT = 54;
 const FloatingToast = ({ toastLayout }: { toastLayout: ToastLayout }) => {
   const palette = usePalette();
   const gutter = useGutter();
-  const bottom = useSyncExternalStore(toastLayout.bottom.subscribe, toastLayout.bottom.getValue);
+  const { anchors } = toastLayout;
+  const bottom = useSyncExternalStore(anchors.subscribe, () => anchors.getValue().at(-1)?.bottom);
   const isShown = useAppSelector((state) => state.undo !== null);
   if (!isShown || bottom === undefined) return null;
   return (
@@ -28,7 +29,7 @@ const FloatingToast = ({ toastLayout }: { toastLayout: ToastLayout }) => {
 /** Draws the toast above the screens, so that Undo can be tapped while a form is still closing. */
 export const ToastHost = ({ children }: { children: ReactNode }) => {
   const [toastLayout] = useState<ToastLayout>(() => ({
-    bottom: new Observable<number | undefined>(undefined),
+    anchors: new Observable<ToastAnchor[]>([]),
     height: new Observable(DEFAULT_TOAST_HEIGHT),
   }));
   return (

@@ -19,12 +19,15 @@ export const useFormRoute = (isDirty: boolean) => {
 
   /** Leaves without asking. */
   const closeForm = () => {
-    if (isClosingRef.current || !navigation.isFocused()) return;
+    if (isClosingRef.current) return;
     isClosingRef.current = true;
     Keyboard.dismiss();
     // Navigation is slower to render than the toast, which would otherwise wait for it.
     setTimeout(() => navigation.isFocused() && navigateBack(), 0);
   };
+
+  // If another screen covered the form during its write, the form closes once it is focused again.
+  useEffect(() => navigation.addListener("focus", () => isClosingRef.current && navigateBack()));
 
   // Only this hook can stop the native back gesture of iOS.
   usePreventRemove(isDirty || isWriteSlow, ({ data: { action } }) => {
