@@ -6,7 +6,7 @@ import {
   readMatches,
 } from "../models/history/matchPage";
 import type { TimeRange } from "../utils/calendar";
-import { findPartitionIndex, sumValues } from "../utils/collections";
+import { findPartitionIndex, groupItems, sumValues } from "../utils/collections";
 
 /** Some rows of a page, in ascending order. Never empty. */
 export interface PageSlice {
@@ -117,3 +117,10 @@ export const narrowToRange = (
 
 export const listSelectionIds = (selection: MatchSelection): string[] =>
   selection.flatMap(({ page, rows }) => listMatchIds(page, rows));
+
+/** Each of `selections` must be later than the one before it. */
+export const joinSelections = (selections: MatchSelection[]): MatchSelection =>
+  Array.from(
+    groupItems(selections.flat(), (slice) => slice.page),
+    ([page, slices]) => ({ page, rows: slices.flatMap((slice) => slice.rows) }),
+  );

@@ -3,7 +3,7 @@ import { useId, useMemo, useState } from "react";
 import { type GestureResponderEvent, StyleSheet, View } from "react-native";
 import { Circle, Defs, LinearGradient, Path, Stop, Svg } from "react-native-svg";
 import { AppText } from "../text/AppText";
-import { usePalette } from "../theme/display";
+import { useContentWidth, usePalette } from "../theme/display";
 import { estimateTextWidth } from "../theme/estimateTextWidth";
 import { SPACING, typography } from "../theme/theme";
 
@@ -71,7 +71,8 @@ export const TrendChart = ({
 }: TrendChartProps) => {
   const palette = usePalette();
   const gradientId = useId().replace(/\W/g, "");
-  const [width, setWidth] = useState(0);
+  // Starting from the plot's width inside a card saves drawing it twice.
+  const [width, setWidth] = useState(useContentWidth() - 2 * SPACING.row - AXIS_WIDTH);
   const [start, end] = domain ?? [points[0].position, points[points.length - 1].position];
 
   const { coordinates, linePath, areaPath } = useMemo(() => {

@@ -47,8 +47,8 @@ const SPLITTERS: Record<
   splats: (selection) => splitByMetric(selection, "splats"),
   improving: (selection) => createSplit(splitRecentWindows(selection)),
   afterLosses: (selection, history) => createSplit(splitByPrecedingLosses(history, selection)),
-  timeOfDay: (selection) => createSplit(splitByDayPart(selection)),
-  weekday: (selection) => createSplit(splitByWeekday(selection)),
+  timeOfDay: splitByDayPart,
+  weekday: splitByWeekday,
 };
 
 export const getPattern = (
