@@ -22,6 +22,7 @@ runWithPreview(async (browser, baseURL) => {
     await page.clock.install({ time: "2026-11-21T21:30Z" });
     await page.goto("/?sample=600&seed=2");
     await page.getByRole("tab", { name: screenshot.tab }).click();
+    await page.waitForTimeout(ANIMATION_WAIT_MS);
     if ("segment" in screenshot)
       await page.getByRole("button", { name: screenshot.segment }).click();
     await page.waitForTimeout(ANIMATION_WAIT_MS);
