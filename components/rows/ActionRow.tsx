@@ -1,11 +1,11 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import type { IconComponent } from "../marks/icons";
 import { Touchable, type TouchableProps } from "../taps/Touchable";
 import { AppText } from "../text/AppText";
 import { usePalette } from "../theme/display";
 import type { Tone } from "../theme/palettes";
-import { SPACING, layout } from "../theme/theme";
+import { layout } from "../theme/theme";
 
 export interface ActionRowProps extends TouchableProps {
   title: string;
@@ -35,7 +35,7 @@ export const ActionRow = ({
     <Touchable
       aria-label={title}
       accessibilityHint={subtitle}
-      style={[styles.row, style]}
+      style={[layout.listRow, style]}
       {...props}
     >
       {Icon && <Icon size={20} color={palette[tone ?? "secondary"]} />}
@@ -54,14 +54,3 @@ export const ActionRow = ({
     </Touchable>
   );
 };
-
-const styles = StyleSheet.create({
-  row: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: SPACING.row,
-    minHeight: 52,
-    paddingHorizontal: SPACING.row,
-    paddingVertical: SPACING.small,
-  },
-});

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import { CheckMark } from "../marks/CheckMark";
 import { Touchable, type TouchableProps } from "../taps/Touchable";
 import { AppText } from "../text/AppText";
@@ -30,7 +30,7 @@ export const PickerRow = ({ title, subtitle, mark, isChecked, ...props }: Picker
       aria-label={title}
       aria-checked={isChecked}
       accessibilityHint={subtitle}
-      style={[styles.row, { height }]}
+      style={[layout.listRow, { height }]}
       {...props}
     >
       {mark}
@@ -52,13 +52,3 @@ export const PickerRow = ({ title, subtitle, mark, isChecked, ...props }: Picker
     </Touchable>
   );
 };
-
-const styles = StyleSheet.create({
-  row: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: SPACING.row,
-    paddingHorizontal: SPACING.row,
-    paddingVertical: SPACING.small,
-  },
-});
