@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Button, Chip, IconAction, SPACING, TrashIcon, layout } from "../../components";
 import { formatMatchCount, joinDetails, translate } from "../../i18n";
 import { getPlayerPresets } from "../../models/database";
@@ -130,6 +130,7 @@ export const BulkActionBar = ({ checked, onFinish }: BulkActionBarProps) => {
 
   const renderChip = (chipAction: BulkAction, label: string) => (
     <Chip
+      key={chipAction}
       label={label}
       mark={false}
       isOn
@@ -138,26 +139,39 @@ export const BulkActionBar = ({ checked, onFinish }: BulkActionBarProps) => {
       onPress={() => setAction(chipAction)}
     />
   );
+  const chips = [
+    renderChip("stageId", translate("field.stageId")),
+    renderChip("ruleId", translate("field.ruleId")),
+    isFieldTracked(player, "lobbyId") && renderChip("lobbyId", translate("field.lobbyId")),
+    renderChip("loadout", translate("home.loadout")),
+    database.players.length > 1 && renderChip("player", translate("field.player")),
+    isFieldTracked(player, "tagIds") && renderChip("tagIds", translate("home.addTag")),
+  ].filter(Boolean);
+
   return (
     <>
       {failure && <SaveError error={failure.error} />}
-      <View style={[layout.wrappingRow, { gap: SPACING.tight }]}>
-        {renderChip("stageId", translate("field.stageId"))}
-        {renderChip("ruleId", translate("field.ruleId"))}
-        {isFieldTracked(player, "lobbyId") && renderChip("lobbyId", translate("field.lobbyId"))}
-        {renderChip("loadout", translate("home.loadout"))}
-        {database.players.length > 1 && renderChip("player", translate("field.player"))}
-        {isFieldTracked(player, "tagIds") && renderChip("tagIds", translate("home.addTag"))}
-        <IconAction
-          icon={TrashIcon}
-          tone="danger"
-          fill="card"
-          label={translate("common.delete")}
-          disabled={checked.count === 0}
-          onPress={() => setAction("delete")}
-        />
+      <View style={[layout.wrappingRow, styles.actions]}>
+        {chips.slice(0, -1)}
+        {/* Grouped with the last chip, Delete never wraps onto a row of its own. */}
+        <View style={[layout.row, styles.actions, styles.lastActions]}>
+          {chips.at(-1)}
+          <IconAction
+            icon={TrashIcon}
+            tone="danger"
+            fill="card"
+            label={translate("common.delete")}
+            disabled={checked.count === 0}
+            onPress={() => setAction("delete")}
+          />
+        </View>
       </View>
       {renderAction()}
     </>
   );
 };
+
+const styles = StyleSheet.create({
+  actions: { gap: SPACING.tight },
+  lastActions: { flexGrow: 1 },
+});
